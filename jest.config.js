@@ -1,0 +1,34 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@expo',
+  'expo',
+  'marked',
+  'github-slugger',
+  'react-error-boundary',
+];
+
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/mockNativeModules.ts', '<rootDir>/test/setup.ts'],
+  moduleNameMapper: {
+    // The React Native build of axios needs XMLHttpRequest, which Jest's environment lacks.
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],
+  clearMocks: true,
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 30_000,
+};
