@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 
+import { createEmitter } from '../dev/services/emitter';
 import type { PickedImage, UploadFile } from '../src/services/imagePicker';
 import type { PermissionStatus } from '../src/services/permission';
 import type { PushMessage } from '../src/services/pushMessage';
@@ -8,17 +9,6 @@ import type { ViewfinderProps } from '../src/services/qrScanner';
 import type { Services } from '../src/services/types';
 
 const createAsyncMock = () => jest.fn((..._args: unknown[]) => Promise.resolve());
-
-function createEmitter<Value>() {
-  const handlers = new Set<(value: Value) => void>();
-  return {
-    emit: (value: Value) => handlers.forEach((handler) => handler(value)),
-    subscribe: (handler: (value: Value) => void) => {
-      handlers.add(handler);
-      return () => void handlers.delete(handler);
-    },
-  };
-}
 
 function createFakePermission() {
   return {
