@@ -1,4 +1,5 @@
-import { createEventInCalendarAsync } from 'expo-calendar/legacy';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
 
 export interface CalendarEntry {
   title: string;
@@ -17,8 +18,18 @@ export interface Calendar {
   openEventDialog(entry: CalendarEntry): Promise<void>;
 }
 
+const FIRST_IOS_VERSION_WITHOUT_PERMISSION = 17;
+
+function isPermissionRequired(): boolean {
+  return (
+    Platform.OS === 'ios' && parseInt(Platform.Version, 10) < FIRST_IOS_VERSION_WITHOUT_PERMISSION
+  );
+}
+
 export const expoCalendar: Calendar = {
   async openEventDialog({ startsAt, endsAt, ...details }) {
+    // After a refusal, createEventInCalendarAsync rejects.
+    if (isPermissionRequired()) await requestCalendarPermissionsAsync();
     await createEventInCalendarAsync({
       ...details,
       startDate: new Date(startsAt),
