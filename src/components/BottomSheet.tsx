@@ -1,0 +1,92 @@
+import { type PropsWithChildren, useEffect, useEffectEvent, useRef } from 'react';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { strings } from '../i18n/en';
+import { createThemedStyles, useTheme } from '../styles/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const SLIDE_DISTANCE = 80;
+const SLIDE_DURATION_MS = 220;
+
+interface BottomSheetProps extends PropsWithChildren {
+  isVisible: boolean;
+  onClose: () => void;
+  title?: string;
+  /** Called once the sheet has left the screen. iOS presents no other modal before then. */
+  onDismiss?: () => void;
+}
+
+export function BottomSheet({ isVisible, onClose, title, onDismiss, children }: BottomSheetProps) {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useAndroidDismissal(isVisible, onDismiss);
+
+  useEffect(() => {
+    offset.set(withTiming(isVisible ? 0 : SLIDE_DISTANCE, { duration: SLIDE_DURATION_MS }));
+  }, [isVisible, offset]);
+
+  return (
+    <Modal
+      visible={isVisible}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
+          <View style={styles.header}>
+            <View style={styles.title}>
+              {title ? <AppText role="heading" variant="title" numberOfLines={3} style={styles.titleText}>{title}</AppText> : null}
+            </View>
+            <IconButton icon="close" label={strings.common.close} onPress={onClose} />
+          </View>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** Modal does not call `onDismiss` on Android. */
+function useAndroidDismissal(isVisible: boolean, onDismiss?: () => void) {
+  const wasVisible = useRef(isVisible);
+  const notifyDismissal = useEffectEvent(() => onDismiss?.());
+
+  useEffect(() => {
+    if (Platform.OS === 'android' && wasVisible.current && !isVisible) notifyDismissal();
+    wasVisible.current = isVisible;
+  }, [isVisible]);
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  header: { flexDirection: 'row', paddingTop: spacing.md, paddingLeft: 20, paddingRight: spacing.sm },
+  title: { flex: 1, paddingVertical: 9 },
+  titleText: { fontSize: 20, lineHeight: 26 },
+  content: { gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xs },
+}));

@@ -1,0 +1,75 @@
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { type ColorName, createThemedStyles, useTheme } from '../styles/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const labelColors = {
+  primary: 'white',
+  secondary: 'text',
+  danger: 'white',
+  ghost: 'accent',
+  light: 'navy',
+  overlay: 'white',
+} satisfies Record<string, ColorName>;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  /** `light` and `overlay` are for covers and the camera. */
+  variant?: keyof typeof labelColors;
+  icon?: IconName;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  isCompact?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label, onPress, variant = 'primary', icon, isLoading = false, isDisabled = false, isCompact = false,
+  accessibilityLabel = label, style,
+}: ButtonProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const labelColor = labelColors[variant];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant], isCompact && styles.compact, isDisabled && styles.disabled, style]}
+    >
+      <View style={[styles.content, isLoading && styles.hidden]}>
+        {icon && <Icon name={icon} size={isCompact ? 16 : 19} color={labelColor} />}
+        <AppText variant={isCompact ? 'label' : 'rowTitle'} color={labelColor} align="center" style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+      {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} style={StyleSheet.absoluteFill} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  button: {
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    paddingHorizontal: 20,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: 14 },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
+  disabled: { opacity: 0.45 },
+  primary: { backgroundColor: colors.primary },
+  secondary: { backgroundColor: colors.fill },
+  danger: { backgroundColor: colors.destructive },
+  ghost: { backgroundColor: 'transparent' },
+  light: { backgroundColor: colors.white },
+  overlay: { backgroundColor: colors.scrim, borderRadius: radii.pill },
+}));

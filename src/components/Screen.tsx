@@ -1,0 +1,15 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../styles/theme';
+
+export function Screen({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return <View style={[styles.screen, { paddingTop: insets.top }]}>{children}</View>;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

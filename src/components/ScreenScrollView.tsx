@@ -1,0 +1,30 @@
+import type { PropsWithChildren } from 'react';
+import { RefreshControl } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { useContentPadding } from '../hooks/useContentPadding';
+import { useRefresh } from '../hooks/useRefresh';
+import { useTheme } from '../styles/theme';
+
+// Keeps the error text under a focused field above the keyboard.
+const KEYBOARD_CLEARANCE = 48;
+
+interface ScreenScrollViewProps extends PropsWithChildren {
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function ScreenScrollView({ onRefresh, children }: ScreenScrollViewProps) {
+  const { spacing } = useTheme();
+  const padding = useContentPadding();
+  const refreshProps = useRefresh(onRefresh);
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[padding, { flexGrow: 1, gap: spacing.lg }]}
+      refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}

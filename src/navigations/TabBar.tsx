@@ -1,0 +1,68 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { BrandGradient } from '../components/BrandGradient';
+import { Icon, type IconName } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { strings } from '../i18n/en';
+import { createThemedStyles } from '../styles/theme';
+
+type TabName = keyof typeof strings.common.tabs;
+
+const tabIcons = {
+  Events: { active: 'calendar', inactive: 'calendar-outline' },
+  People: { active: 'people', inactive: 'people-outline' },
+  Saved: { active: 'bookmark', inactive: 'bookmark-outline' },
+  Me: { active: 'person-circle', inactive: 'person-circle-outline' },
+} satisfies Record<string, Record<string, IconName>>;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+
+  function selectTab(route: (typeof state.routes)[number]) {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => (
+        <Tab key={route.key} name={route.name as TabName} isSelected={index === state.index} onPress={() => selectTab(route)} />
+      ))}
+    </View>
+  );
+}
+
+interface TabProps {
+  name: TabName;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Tab({ name, isSelected, onPress }: TabProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'textSecondary';
+  const label = strings.common.tabs[name];
+  return (
+    <Touchable role="tab" aria-label={label} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+      {name === 'Scan' ? (
+        <BrandGradient style={styles.icon}>
+          <Icon name="scan" size={21} color="white" />
+        </BrandGradient>
+      ) : (
+        <View style={styles.icon}>
+          <Icon name={tabIcons[name][isSelected ? 'active' : 'inactive']} size={24} color={color} />
+        </View>
+      )}
+      <AppText variant="chip" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>{label}</AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 7, paddingBottom: 5 },
+  icon: { width: 52, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  label: { fontSize: 11 },
+}));
