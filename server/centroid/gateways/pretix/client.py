@@ -1,0 +1,82 @@
+"""HTTP plumbing for the pretix REST API: error mapping and pagination."""
+
+from collections.abc import AsyncIterator, Container, Mapping
+from datetime import timedelta
+from http import HTTPStatus
+from itertools import count
+from typing import TypeVar
+
+import httpx
+from pydantic import BaseModel, ValidationError
+
+from centroid.gateways.booking_platform import BookingPlatformError, PlatformBusyError
+from centroid.gateways.pretix.resources import Page, ResourceT
+
+DEFAULT_RETRY_AFTER = timedelta(seconds=5)
+# pretix answers 409 for a lock timeout or a concurrent idempotency key, never for sold out.
+RETRY_LATER_STATUSES = (HTTPStatus.CONFLICT, HTTPStatus.TOO_MANY_REQUESTS)
+
+ModelT = TypeVar("ModelT", bound=BaseModel)
+
+
+async def send_request(
+    client: httpx.AsyncClient,
+    method: str,
+    path: str,
+    *,
+    params: Mapping[str, str] | None = None,
+    json: object = None,
+    headers: Mapping[str, str] | None = None,
+    expected_error_statuses: Container[int] = (),
+) -> httpx.Response:
+    # Messages omit the query string and the body, which can contain an email address.
+    description = f"pretix {method} /{path}"
+    try:
+        response = await client.request(method, path, params=params, json=json, headers=headers)
+    except httpx.HTTPError as error:
+        raise BookingPlatformError(f"{description} failed: {type(error).__name__}") from error
+    if response.is_success or response.status_code in expected_error_statuses:
+        return response
+    message = f"{description} returned HTTP {response.status_code}"
+    if response.status_code in RETRY_LATER_STATUSES:
+        raise PlatformBusyError(message, _parse_retry_after(response))
+    raise BookingPlatformError(message)
+
+
+def parse_response(response: httpx.Response, model: type[ModelT]) -> ModelT:
+    try:
+        return model.model_validate_json(response.content)
+    except ValidationError:
+        # The cause is dropped because it quotes the body, which can contain an email address.
+        raise BookingPlatformError(f"pretix response is not a valid {model.__name__}") from None
+
+
+async def iterate_pages(
+    client: httpx.AsyncClient,
+    path: str,
+    params: Mapping[str, str],
+    page_model: type[Page[ResourceT]],
+) -> AsyncIterator[tuple[httpx.Response, list[ResourceT]]]:
+    # Pages are requested by number: behind a proxy, the `next` URL can name another host.
+    for page_number in count(1):
+        page_params = {**params, "page": str(page_number)}
+        response = await send_request(client, "GET", path, params=page_params)
+        page = parse_response(response, page_model)
+        yield response, page.results
+        if page.next is None:
+            return
+
+
+async def list_resources(
+    client: httpx.AsyncClient,
+    path: str,
+    params: Mapping[str, str],
+    page_model: type[Page[ResourceT]],
+) -> list[ResourceT]:
+    pages = iterate_pages(client, path, params, page_model)
+    return [resource async for _, resources in pages for resource in resources]
+
+
+def _parse_retry_after(response: httpx.Response) -> timedelta:
+    seconds = response.headers.get("Retry-After", "")
+    return timedelta(seconds=int(seconds)) if seconds.isdecimal() else DEFAULT_RETRY_AFTER
