@@ -34,7 +34,12 @@ export function ActionSheet({ isVisible, onClose, title, actions }: ActionSheetP
   }
 
   return (
-    <BottomSheet isVisible={isVisible} onClose={onClose} onDismiss={runSelectedAction} title={title}>
+    <BottomSheet
+      isVisible={isVisible}
+      onClose={onClose}
+      onDismiss={runSelectedAction}
+      title={title}
+    >
       <RowGroup>
         {actions.map((action) => (
           <ListRow

@@ -9,7 +9,13 @@ interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
-export function AppText({ variant = 'body', color = 'text', align, style, ...textProps }: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps) {
   const { colors } = useTheme();
   const isLargeVariant = variant === 'display' || variant === 'title';
   return (

@@ -26,20 +26,43 @@ interface AvatarProps {
 
 export function Avatar({ member, size = 48, ringColor }: AvatarProps) {
   const { colors } = useTheme();
-  const source = usePhotoSource(member.photoUrl, size > MAX_THUMBNAIL_AVATAR_SIZE ? 'full' : 'thumbnail');
-  const gradient = avatarGradients[hashString(member.id) % avatarGradients.length] ?? avatarGradients[0];
+  const source = usePhotoSource(
+    member.photoUrl,
+    size > MAX_THUMBNAIL_AVATAR_SIZE ? 'full' : 'thumbnail',
+  );
+  const gradient =
+    avatarGradients[hashString(member.id) % avatarGradients.length] ?? avatarGradients[0];
   const initials = getInitials(member.name).slice(0, size < MIN_SIZE_FOR_TWO_INITIALS ? 1 : 2);
-  const ringStyle = ringColor && { padding: Math.max(2, Math.round(size / 24)), backgroundColor: colors[ringColor] };
+  const ringStyle = ringColor && {
+    padding: Math.max(2, Math.round(size / 24)),
+    backgroundColor: colors[ringColor],
+  };
 
   return (
     <View aria-hidden style={[{ width: size, height: size, borderRadius: size }, ringStyle]}>
-      <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={[styles.disc, { borderRadius: size }]}>
-        <AppText variant="section" color="white" allowFontScaling={false} style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}>
+      <LinearGradient
+        colors={gradient}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={[styles.disc, { borderRadius: size }]}
+      >
+        <AppText
+          variant="section"
+          color="white"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
+        >
           {initials.join('')}
         </AppText>
         {source && (
           // recyclingKey clears the previous member's photo when a list row is reused.
-          <Image testID="avatar-photo" alt="" source={source} recyclingKey={source.uri} style={StyleSheet.absoluteFill} />
+          <Image
+            testID="avatar-photo"
+            alt=""
+            source={source}
+            recyclingKey={source.uri}
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </LinearGradient>
     </View>

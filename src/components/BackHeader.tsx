@@ -18,13 +18,21 @@ export function BackHeader({ title, subtitle, action }: BackHeaderProps) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton icon="chevron-back" label={strings.common.back} onPress={() => navigation.goBack()} />
+      <IconButton
+        icon="chevron-back"
+        label={strings.common.back}
+        onPress={() => navigation.goBack()}
+      />
       <View style={styles.titles}>
         {title ? (
-          <AppText role="heading" variant="section" align="center" numberOfLines={1}>{title}</AppText>
+          <AppText role="heading" variant="section" align="center" numberOfLines={1}>
+            {title}
+          </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="caption" color="textSecondary" align="center" numberOfLines={1}>{subtitle}</AppText>
+          <AppText variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+            {subtitle}
+          </AppText>
         ) : null}
       </View>
       <View style={styles.action}>{action}</View>

@@ -1,7 +1,12 @@
 import { type PropsWithChildren, useEffect, useEffectEvent, useRef } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '../i18n/en';
@@ -44,12 +49,24 @@ export function BottomSheet({ isVisible, onClose, title, onDismiss, children }: 
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
           <View style={styles.header}>
             <View style={styles.title}>
-              {title ? <AppText role="heading" variant="title" numberOfLines={3} style={styles.titleText}>{title}</AppText> : null}
+              {title ? (
+                <AppText role="heading" variant="title" numberOfLines={3} style={styles.titleText}>
+                  {title}
+                </AppText>
+              ) : null}
             </View>
             <IconButton icon="close" label={strings.common.close} onPress={onClose} />
           </View>
@@ -85,7 +102,12 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  header: { flexDirection: 'row', paddingTop: spacing.md, paddingLeft: 20, paddingRight: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    paddingTop: spacing.md,
+    paddingLeft: 20,
+    paddingRight: spacing.sm,
+  },
   title: { flex: 1, paddingVertical: 9 },
   titleText: { fontSize: 20, lineHeight: 26 },
   content: { gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xs },

@@ -28,8 +28,15 @@ interface ButtonProps {
 }
 
 export function Button({
-  label, onPress, variant = 'primary', icon, isLoading = false, isDisabled = false, isCompact = false,
-  accessibilityLabel = label, style,
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  isCompact = false,
+  accessibilityLabel = label,
+  style,
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -40,15 +47,28 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], isCompact && styles.compact, isDisabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isCompact && styles.compact,
+        isDisabled && styles.disabled,
+        style,
+      ]}
     >
       <View style={[styles.content, isLoading && styles.hidden]}>
         {icon && <Icon name={icon} size={isCompact ? 16 : 19} color={labelColor} />}
-        <AppText variant={isCompact ? 'label' : 'rowTitle'} color={labelColor} align="center" style={styles.label}>
+        <AppText
+          variant={isCompact ? 'label' : 'rowTitle'}
+          color={labelColor}
+          align="center"
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>
-      {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} style={StyleSheet.absoluteFill} />}
+      {isLoading && (
+        <ActivityIndicator aria-hidden color={colors[labelColor]} style={StyleSheet.absoluteFill} />
+      )}
     </Touchable>
   );
 }
@@ -62,7 +82,12 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.control,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: 14 },
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },
   disabled: { opacity: 0.45 },

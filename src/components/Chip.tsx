@@ -16,7 +16,14 @@ interface ChipProps {
   accessibilityLabel?: string;
 }
 
-export function Chip({ label, tone = 'neutral', icon, size = 'small', onPress, accessibilityLabel = label }: ChipProps) {
+export function Chip({
+  label,
+  tone = 'neutral',
+  icon,
+  size = 'small',
+  onPress,
+  accessibilityLabel = label,
+}: ChipProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
@@ -25,7 +32,12 @@ export function Chip({ label, tone = 'neutral', icon, size = 'small', onPress, a
   const chip = (
     <View style={[styles.chip, styles[size], { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={isSmall ? 13 : 16} color={foreground} />}
-      <AppText variant={isSmall ? 'chip' : 'label'} color={foreground} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant={isSmall ? 'chip' : 'label'}
+        color={foreground}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -40,7 +52,12 @@ export function Chip({ label, tone = 'neutral', icon, size = 'small', onPress, a
 }
 
 const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
-  target: { maxWidth: '100%', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    maxWidth: '100%',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',

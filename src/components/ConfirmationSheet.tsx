@@ -22,8 +22,16 @@ interface ConfirmationSheetProps {
 }
 
 export function ConfirmationSheet({
-  isVisible, onClose, title, message, confirmLabel, cancelLabel = strings.common.cancel, onConfirm,
-  isDestructive = false, isLoading = false, error,
+  isVisible,
+  onClose,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = strings.common.cancel,
+  onConfirm,
+  isDestructive = false,
+  isLoading = false,
+  error,
 }: ConfirmationSheetProps) {
   const styles = useStyles();
   return (
@@ -31,7 +39,12 @@ export function ConfirmationSheet({
       <AppText color="textSecondary">{message}</AppText>
       {error ? <Notice tone="danger" icon="alert-circle" title={error} /> : null}
       <View style={styles.buttons}>
-        <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} isLoading={isLoading} onPress={onConfirm} />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isLoading}
+          onPress={onConfirm}
+        />
         <Button label={cancelLabel} variant="secondary" onPress={onClose} />
       </View>
     </BottomSheet>

@@ -30,19 +30,43 @@ function generateDots(seed: string, radius: number) {
   });
 }
 
-export const Constellation = memo(function Constellation({ seed, focus = CENTER, spread = 0.48 }: ConstellationProps) {
+export const Constellation = memo(function Constellation({
+  seed,
+  focus = CENTER,
+  spread = 0.48,
+}: ConstellationProps) {
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const radius = Math.min(width, height) * spread;
   const coreRadius = Math.sqrt(radius) * 0.5 + radius * 0.05;
   const dots = generateDots(seed, radius);
 
   return (
-    <View aria-hidden style={styles.canvas} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
+    <View
+      aria-hidden
+      style={styles.canvas}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+    >
       {radius > 0 && (
-        <Svg width={width} height={height} viewBox={`${-focus.x * width} ${-focus.y * height} ${width} ${height}`}>
-          <Path d={dots.map((dot) => `M0 0L${dot.x} ${dot.y}`).join('')} stroke="white" strokeOpacity={0.22} strokeWidth={0.7} />
+        <Svg
+          width={width}
+          height={height}
+          viewBox={`${-focus.x * width} ${-focus.y * height} ${width} ${height}`}
+        >
+          <Path
+            d={dots.map((dot) => `M0 0L${dot.x} ${dot.y}`).join('')}
+            stroke="white"
+            strokeOpacity={0.22}
+            strokeWidth={0.7}
+          />
           {dots.map((dot, index) => (
-            <Circle key={index} cx={dot.x} cy={dot.y} r={dot.radius} fill="white" fillOpacity={dot.opacity} />
+            <Circle
+              key={index}
+              cx={dot.x}
+              cy={dot.y}
+              r={dot.radius}
+              fill="white"
+              fillOpacity={dot.opacity}
+            />
           ))}
           <Circle r={coreRadius * 2} fill="white" fillOpacity={0.2} />
           <Circle r={coreRadius} fill="white" />

@@ -14,11 +14,19 @@ interface CoverProps extends PropsWithChildren, ConstellationProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Cover({ type, hasScrim = false, style, children, ...constellationProps }: CoverProps) {
+export function Cover({
+  type,
+  hasScrim = false,
+  style,
+  children,
+  ...constellationProps
+}: CoverProps) {
   return (
     <View style={[styles.cover, style]}>
       <LinearGradient colors={coverGradients[type]} {...DIAGONAL} style={StyleSheet.absoluteFill} />
-      {hasScrim && <LinearGradient colors={coverScrimGradient} {...DIAGONAL} style={StyleSheet.absoluteFill} />}
+      {hasScrim && (
+        <LinearGradient colors={coverScrimGradient} {...DIAGONAL} style={StyleSheet.absoluteFill} />
+      )}
       <Constellation {...constellationProps} />
       {children}
     </View>

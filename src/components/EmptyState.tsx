@@ -23,9 +23,22 @@ export function EmptyState({ icon, title, message, action, tone = 'brand' }: Emp
       <View style={[styles.tile, { backgroundColor: colors[background] }]}>
         <Icon name={icon} size={40} color={foreground} />
       </View>
-      <AppText role="heading" variant="title" align="center" style={styles.title}>{title}</AppText>
-      {message ? <AppText color="textSecondary" align="center" style={styles.message}>{message}</AppText> : null}
-      {action && <Button label={action.label} variant="secondary" onPress={action.onPress} style={styles.action} />}
+      <AppText role="heading" variant="title" align="center" style={styles.title}>
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </AppText>
+      ) : null}
+      {action && (
+        <Button
+          label={action.label}
+          variant="secondary"
+          onPress={action.onPress}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }
@@ -39,7 +52,14 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  tile: { width: 88, height: 88, alignItems: 'center', justifyContent: 'center', marginBottom: spacing.md, borderRadius: 28 },
+  tile: {
+    width: 88,
+    height: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.md,
+    borderRadius: 28,
+  },
   title: { fontSize: 20, lineHeight: 26 },
   message: { maxWidth: 300 },
   action: { marginTop: spacing.md },

@@ -22,6 +22,12 @@ export function ErrorState({ error, onRetry }: ErrorStateProps) {
     );
   }
   return (
-    <EmptyState icon="alert-circle-outline" tone="danger" title={strings.common.loadFailed} message={getErrorMessage(error)} action={action} />
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={strings.common.loadFailed}
+      message={getErrorMessage(error)}
+      action={action}
+    />
   );
 }

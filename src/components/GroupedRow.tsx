@@ -29,6 +29,10 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
   divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
 }));

@@ -12,10 +12,20 @@ interface IconButtonProps {
   hasBadge?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'plain', hasBadge = false }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  hasBadge = false,
+}: IconButtonProps) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, styles[variant]]}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant]]}
+    >
       <Icon name={icon} color={variant === 'overlay' ? 'white' : 'text'} />
       {hasBadge && <View style={styles.badge} />}
     </Touchable>

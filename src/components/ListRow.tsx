@@ -20,9 +20,15 @@ interface ListRowProps extends PropsWithChildren {
 }
 
 export function ListRow({
-  title, subtitle, icon, leading, onPress,
+  title,
+  subtitle,
+  icon,
+  leading,
+  onPress,
   trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />,
-  isDestructive = false, numberOfLines, children,
+  isDestructive = false,
+  numberOfLines,
+  children,
 }: ListRowProps) {
   const styles = useStyles();
   const content = (
@@ -30,7 +36,11 @@ export function ListRow({
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'brand'} />}
       {leading}
       <View style={styles.text}>
-        <AppText variant="rowTitle" color={isDestructive ? 'danger' : 'text'} numberOfLines={numberOfLines}>
+        <AppText
+          variant="rowTitle"
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={numberOfLines}
+        >
           {title}
         </AppText>
         {subtitle ? (

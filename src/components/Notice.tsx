@@ -26,8 +26,14 @@ export function Notice({ tone = 'neutral', icon, title, message, trailing }: Not
     >
       <Icon name={icon} color={foreground} />
       <View style={styles.text}>
-        <AppText variant={message ? 'rowTitle' : 'label'} color={foreground}>{title}</AppText>
-        {message ? <AppText variant="secondary" color="textSecondary">{message}</AppText> : null}
+        <AppText variant={message ? 'rowTitle' : 'label'} color={foreground}>
+          {title}
+        </AppText>
+        {message ? (
+          <AppText variant="secondary" color="textSecondary">
+            {message}
+          </AppText>
+        ) : null}
       </View>
       {trailing}
     </View>

@@ -13,8 +13,12 @@ export function OfflineBanner({ message = strings.common.offlineMessage }: { mes
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={17} color="warning" />
-      <AppText variant="label" color="warning">{strings.common.offline}</AppText>
-      <AppText variant="secondary" color="warning" style={styles.message}>{message}</AppText>
+      <AppText variant="label" color="warning">
+        {strings.common.offline}
+      </AppText>
+      <AppText variant="secondary" color="warning" style={styles.message}>
+        {message}
+      </AppText>
     </View>
   );
 }

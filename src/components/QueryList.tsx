@@ -18,7 +18,10 @@ interface ListQueryState extends QueryState<unknown> {
   fetchNextPage?: () => Promise<unknown>;
 }
 
-interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'renderItem' | 'ListHeaderComponent'> {
+interface QueryListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'data' | 'renderItem' | 'ListHeaderComponent'
+> {
   query: ListQueryState;
   items: readonly Item[] | undefined;
   renderItem: (info: ListRenderItemInfo<Item>) => ReactElement | null;
@@ -30,13 +33,24 @@ interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data' | 'rend
 }
 
 export function QueryList<Item>({
-  query, items = [], renderItem, empty, skeleton, isGrouped = false, contentContainerStyle, ...listProps
+  query,
+  items = [],
+  renderItem,
+  empty,
+  skeleton,
+  isGrouped = false,
+  contentContainerStyle,
+  ...listProps
 }: QueryListProps<Item>) {
   const padding = useContentPadding();
   const refreshProps = useRefresh(query.refetch);
 
   function renderGroupedItem(info: ListRenderItemInfo<Item>) {
-    return <GroupedRow index={info.index} count={items.length}>{renderItem(info)}</GroupedRow>;
+    return (
+      <GroupedRow index={info.index} count={items.length}>
+        {renderItem(info)}
+      </GroupedRow>
+    );
   }
 
   function loadNextPage() {
@@ -75,7 +89,13 @@ export function QueryList<Item>({
 function PagingFooter({ query, onRetry }: { query: ListQueryState; onRetry: () => void }) {
   const { colors, spacing } = useTheme();
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={strings.common.loading} color={colors.brand} style={{ padding: spacing.lg }} />;
+    return (
+      <ActivityIndicator
+        aria-label={strings.common.loading}
+        color={colors.brand}
+        style={{ padding: spacing.lg }}
+      />
+    );
   }
   if (query.isFetchNextPageError) {
     return <Button label={strings.common.loadMoreFailed} variant="ghost" onPress={onRetry} />;

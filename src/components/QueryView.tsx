@@ -23,7 +23,11 @@ interface QueryViewProps<Data> {
 }
 
 /** Renders cached data whenever there is any; otherwise the loading, offline or error state. */
-export function QueryView<Data>({ query, skeleton = <RowListSkeleton />, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({
+  query,
+  skeleton = <RowListSkeleton />,
+  children,
+}: QueryViewProps<Data>) {
   const padding = useContentPadding();
 
   if (query.data !== undefined) return children(query.data);
@@ -35,7 +39,12 @@ export function QueryView<Data>({ query, skeleton = <RowListSkeleton />, childre
     );
   }
   return (
-    <View accessible role="progressbar" aria-label={strings.common.loading} style={[styles.skeleton, padding]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={strings.common.loading}
+      style={[styles.skeleton, padding]}
+    >
       {skeleton}
     </View>
   );

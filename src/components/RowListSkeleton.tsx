@@ -22,6 +22,12 @@ export function RowListSkeleton({ rowCount = 6 }: { rowCount?: number }) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   lines: { flex: 1, gap: spacing.sm },
 }));

@@ -70,7 +70,9 @@ export function SearchField({ placeholder, onSearch, query = '' }: SearchFieldPr
         enterKeyHint="search"
         style={styles.input}
       />
-      {text !== '' && <IconButton icon="close-circle" label={strings.common.clearSearch} onPress={clearText} />}
+      {text !== '' && (
+        <IconButton icon="close-circle" label={strings.common.clearSearch} onPress={clearText} />
+      )}
     </View>
   );
 }

@@ -13,7 +13,9 @@ export function SectionTitle({ title, action }: SectionTitleProps) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <AppText role="heading" variant="section" style={styles.title}>{title}</AppText>
+      <AppText role="heading" variant="section" style={styles.title}>
+        {title}
+      </AppText>
       {action}
     </View>
   );

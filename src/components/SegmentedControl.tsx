@@ -10,16 +10,31 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>({ options, value, onChange }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={option.value} role="tab" aria-selected={isSelected} onPress={() => onChange(option.value)} style={styles.segment}>
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
-              <AppText variant="label" color={isSelected ? 'text' : 'textSecondary'} align="center" maxFontSizeMultiplier={1.3}>
+              <AppText
+                variant="label"
+                color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+                maxFontSizeMultiplier={1.3}
+              >
                 {option.label}
               </AppText>
             </View>

@@ -1,6 +1,11 @@
 import { useEffect } from 'react';
 import type { DimensionValue } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useTheme } from '../styles/theme';
 
@@ -21,5 +26,9 @@ export function Skeleton({ width = '100%', height = 14, radius = 7 }: SkeletonPr
     opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
   }, [opacity]);
 
-  return <Animated.View style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, pulseStyle]} />;
+  return (
+    <Animated.View
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.border }, pulseStyle]}
+    />
+  );
 }

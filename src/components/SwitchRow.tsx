@@ -11,7 +11,13 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
-export function SwitchRow({ title, subtitle, value, onValueChange, isDisabled = false }: SwitchRowProps) {
+export function SwitchRow({
+  title,
+  subtitle,
+  value,
+  onValueChange,
+  isDisabled = false,
+}: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <ListRow

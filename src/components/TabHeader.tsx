@@ -13,7 +13,9 @@ export function TabHeader({ title, action }: TabHeaderProps) {
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="display" style={styles.title}>{title}</AppText>
+      <AppText role="heading" variant="display" style={styles.title}>
+        {title}
+      </AppText>
       {action}
     </View>
   );

@@ -16,7 +16,16 @@ interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, error, hint, characterLimit, style, onFocus, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  error,
+  hint,
+  characterLimit,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -25,9 +34,14 @@ export function TextField({ label, error, hint, characterLimit, style, onFocus, 
   return (
     <View style={styles.field}>
       <View style={styles.header}>
-        <AppText variant="label" style={styles.label}>{label}</AppText>
+        <AppText variant="label" style={styles.label}>
+          {label}
+        </AppText>
         {characterLimit !== undefined && (
-          <AppText variant="caption" color={characterCount > characterLimit ? 'danger' : 'textSecondary'}>
+          <AppText
+            variant="caption"
+            color={characterCount > characterLimit ? 'danger' : 'textSecondary'}
+          >
             {strings.common.characterCount(characterCount, characterLimit)}
           </AppText>
         )}
@@ -46,13 +60,25 @@ export function TextField({ label, error, hint, characterLimit, style, onFocus, 
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, isFocused && styles.focused, Boolean(error) && styles.invalid, style]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          style,
+        ]}
         {...inputProps}
       />
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="danger">{error}</AppText>
+        <AppText role="alert" aria-live="polite" variant="secondary" color="danger">
+          {error}
+        </AppText>
       ) : null}
-      {hint && !error ? <AppText variant="secondary" color="textSecondary">{hint}</AppText> : null}
+      {hint && !error ? (
+        <AppText variant="secondary" color="textSecondary">
+          {hint}
+        </AppText>
+      ) : null}
     </View>
   );
 }

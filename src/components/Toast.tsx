@@ -36,7 +36,9 @@ function ToastMessage({ text1, isVisible, props: { action } }: ToastConfigParams
   if (!isVisible) return null;
   return (
     <View style={styles.toast}>
-      <AppText variant="secondary" color="white" style={styles.message}>{text1}</AppText>
+      <AppText variant="secondary" color="white" style={styles.message}>
+        {text1}
+      </AppText>
       {action && (
         <Touchable
           style={styles.action}
@@ -45,7 +47,9 @@ function ToastMessage({ text1, isVisible, props: { action } }: ToastConfigParams
             action.onPress();
           }}
         >
-          <AppText variant="label" color="toastAction">{action.label}</AppText>
+          <AppText variant="label" color="toastAction">
+            {action.label}
+          </AppText>
         </Touchable>
       )}
     </View>
@@ -58,7 +62,9 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  return (
+    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
@@ -72,5 +78,10 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     boxShadow: '0 6px 20px rgba(13, 11, 30, 0.25)',
   },
   message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
-  action: { maxWidth: '50%', minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.lg },
+  action: {
+    maxWidth: '50%',
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
 }));

@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -6,7 +12,11 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 export function Touchable({ style, ...pressableProps }: TouchableProps) {
   return (
-    <Pressable role="button" style={({ pressed }) => [style, pressed && styles.pressed]} {...pressableProps} />
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
   );
 }
 

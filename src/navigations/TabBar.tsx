@@ -28,7 +28,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => (
-        <Tab key={route.key} name={route.name as TabName} isSelected={index === state.index} onPress={() => selectTab(route)} />
+        <Tab
+          key={route.key}
+          name={route.name as TabName}
+          isSelected={index === state.index}
+          onPress={() => selectTab(route)}
+        />
       ))}
     </View>
   );
@@ -45,7 +50,13 @@ function Tab({ name, isSelected, onPress }: TabProps) {
   const color = isSelected ? 'accent' : 'textSecondary';
   const label = strings.common.tabs[name];
   return (
-    <Touchable role="tab" aria-label={label} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
       {name === 'Scan' ? (
         <BrandGradient style={styles.icon}>
           <Icon name="scan" size={21} color="white" />
@@ -55,14 +66,27 @@ function Tab({ name, isSelected, onPress }: TabProps) {
           <Icon name={tabIcons[name][isSelected ? 'active' : 'inactive']} size={24} color={color} />
         </View>
       )}
-      <AppText variant="chip" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>{label}</AppText>
+      <AppText variant="chip" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>
+        {label}
+      </AppText>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 7, paddingBottom: 5 },
-  icon: { width: 52, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  icon: {
+    width: 52,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
   label: { fontSize: 11 },
 }));

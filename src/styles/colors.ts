@@ -67,10 +67,7 @@ export const tones = {
   success: { foreground: 'success', background: 'successTint' },
   warning: { foreground: 'warning', background: 'warningTint' },
   danger: { foreground: 'danger', background: 'dangerTint' },
-} as const satisfies Record<
-  string,
-  { foreground: ColorName; background: ColorName }
->;
+} as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 
 export const brandGradient = ['#4C1DB5', '#E30464'] as const;
 

@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
@@ -7,19 +6,55 @@ import { strings } from '../i18n/en';
 /** An ISO 8601 string, epoch milliseconds or a Date. */
 type Instant = string | number | Date;
 
-/** Without `timeZone`, the result is in the device's zone. */
-function toZonedDate(instant: Instant, timeZone?: string): Date {
-  const date = new Date(instant);
-  return timeZone ? new TZDate(date, timeZone) : date;
+const NOON = 12;
+
+// Constructing a DateTimeFormat is slow in Hermes, and lists format a date per row.
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** Requests numeric fields only: Hermes's `timeZoneName` output differs between platforms. */
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formattersByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  formattersByTimeZone.set(timeZone, formatter);
+  return formatter;
 }
 
+/**
+ * Returns the calendar day and time of `instant` in `timeZone` (default: the device's zone).
+ * The time is separate from `day` because it may not exist in the device's zone on that day.
+ */
+function getLocalDateTime(instant: Instant, timeZone?: string) {
+  const date = new Date(instant);
+  if (!timeZone) return { day: date, hour: date.getHours(), minute: date.getMinutes() };
+
+  const parts = getFormatter(timeZone).formatToParts(date);
+  const getPart = (type: Intl.DateTimeFormatPartTypes) =>
+    Number(parts.find((part) => part.type === type)?.value);
+  return {
+    day: new Date(getPart('year'), getPart('month') - 1, getPart('day'), NOON),
+    hour: getPart('hour'),
+    minute: getPart('minute'),
+  };
+}
+
+/** `pattern` is a date-fns pattern without time fields. */
 export function formatDate(instant: Instant, pattern: string, timeZone?: string): string {
-  return format(toZonedDate(instant, timeZone), pattern);
+  return format(getLocalDateTime(instant, timeZone).day, pattern);
 }
 
 /** "18:30" */
 export function formatTime(instant: Instant, timeZone?: string): string {
-  return formatDate(instant, 'HH:mm', timeZone);
+  const { hour, minute } = getLocalDateTime(instant, timeZone);
+  return [hour, minute].map((value) => String(value).padStart(2, '0')).join(':');
 }
 
 /** "Thu 21 Jan" */
@@ -39,7 +74,10 @@ export function formatDayMonth(instant: Instant, timeZone?: string): string {
 
 /** Negative when `end` is on an earlier day than `start`. */
 export function countCalendarDays(start: Instant, end: Instant, timeZone?: string): number {
-  return differenceInCalendarDays(toZonedDate(end, timeZone), toZonedDate(start, timeZone));
+  return differenceInCalendarDays(
+    getLocalDateTime(end, timeZone).day,
+    getLocalDateTime(start, timeZone).day,
+  );
 }
 
 /** "Today", "Yesterday" or "7 Jan", in the device's zone. */
