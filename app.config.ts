@@ -48,7 +48,11 @@ export default withoutPushEntitlement({
   },
   android: {
     package: APPLICATION_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundImage: './assets/adaptive-icon-background.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+    },
     // The cache holds private notes, which must not reach a cloud backup.
     allowBackup: false,
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
@@ -78,7 +82,12 @@ export default withoutPushEntitlement({
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 200,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: '#0D0B1E' },
+      },
     ],
     ...getGooglePlugins(process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
   ],
