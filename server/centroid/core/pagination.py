@@ -1,0 +1,69 @@
+"""Keyset pagination: a cursor holds the sort key of the last row of the previous page."""
+
+import base64
+from collections.abc import Callable, Mapping
+from typing import Annotated, Any, Generic, TypeVar
+
+from fastapi import Query
+from pydantic import TypeAdapter
+from sqlalchemy import Row, Select, SQLColumnExpression, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from centroid.core.errors import InvalidInputError
+from centroid.core.schemas import ApiSchema
+from centroid.core.text import reject_unstorable_text
+
+ItemT = TypeVar("ItemT")
+
+Cursor = Annotated[str | None, Query(max_length=2000)]
+
+
+class Page(ApiSchema, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+class Paginator:
+    """Orders a statement by `sort_columns`, whose values together must be unique and not null."""
+
+    def __init__(
+        self, *sort_columns: SQLColumnExpression[Any], page_size: int, descending: bool = False
+    ) -> None:
+        self._sort_key = tuple_(*sort_columns)
+        self._labels = [column.label(f"sort_{index}") for index, column in enumerate(sort_columns)]
+        self._order = [column.desc() if descending else column.asc() for column in sort_columns]
+        self._page_size = page_size
+        self._descending = descending
+        value_types = tuple(label.type.python_type for label in self._labels)
+        self._cursor_adapter: TypeAdapter[Any] = TypeAdapter(tuple.__class_getitem__(value_types))
+
+    async def fetch_page(
+        self,
+        session: AsyncSession,
+        statement: Select[*tuple[Any, ...]],
+        cursor: str | None,
+        build_item: Callable[[Row[*tuple[Any, ...]]], ItemT],
+        parameters: Mapping[str, object] | None = None,
+    ) -> Page[ItemT]:
+        """Return the page after `cursor`. `build_item` reads a row's columns by name."""
+        if cursor:
+            last_key = self._decode_cursor(cursor)
+            statement = statement.where(
+                self._sort_key < last_key if self._descending else self._sort_key > last_key
+            )
+        statement = statement.add_columns(*self._labels).order_by(*self._order)
+        rows = (await session.execute(statement.limit(self._page_size + 1), parameters)).all()
+        page_rows = rows[: self._page_size]
+        next_cursor = self._encode_cursor(page_rows[-1]) if len(rows) > self._page_size else None
+        return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
+
+    def _encode_cursor(self, row: Row[*tuple[Any, ...]]) -> str:
+        key_json = self._cursor_adapter.dump_json(tuple(row[-len(self._labels) :]))
+        return base64.urlsafe_b64encode(key_json).decode()
+
+    def _decode_cursor(self, cursor: str) -> tuple[object, ...]:
+        try:
+            key = self._cursor_adapter.validate_json(base64.urlsafe_b64decode(cursor))
+            return tuple(reject_unstorable_text(value) for value in key)
+        except ValueError as error:
+            raise InvalidInputError({"cursor": "must be a nextCursor of this list"}) from error

@@ -1,0 +1,26 @@
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends
+from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.requests import HTTPConnection
+
+from centroid.context import AppContext
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_context)]
+
+
+async def open_request_session(context: Context) -> AsyncIterator[AsyncSession]:
+    async with context.database.open_session() as session:
+        yield session
+        await session.commit()
+
+
+# The "function" scope commits before the response is sent, so an acknowledged write is durable.
+DatabaseSession = Annotated[AsyncSession, Depends(open_request_session, scope="function")]

@@ -1,0 +1,33 @@
+"""Who may see whom. Every statement that returns members filters by one of these conditions.
+
+`viewer_id` may be `VIEWER_ID`, so that a frequent statement can be built once, at import, and
+executed with `{"viewer_id": ...}`.
+"""
+
+from uuid import UUID
+
+from sqlalchemy import BindParameter, ColumnElement, Uuid, and_, bindparam, or_, select, union_all
+
+from centroid.models.members import Block, Member, MemberStatus
+
+ViewerId = UUID | BindParameter[UUID]
+
+VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid)
+
+
+def is_visible_to(viewer_id: ViewerId) -> ColumnElement[bool]:
+    """The member is active, has a profile, and no block stands between them and the viewer."""
+    blocked_or_blocking_ids = union_all(
+        select(Block.blocked_id).where(Block.blocker_id == viewer_id).correlate(None),
+        select(Block.blocker_id).where(Block.blocked_id == viewer_id).correlate(None),
+    )
+    return and_(
+        Member.status == MemberStatus.ACTIVE,
+        Member.profile_completed_at.is_not(None),
+        Member.id.not_in(blocked_or_blocking_ids),
+    )
+
+
+def is_listed_for(viewer_id: ViewerId) -> ColumnElement[bool]:
+    """The member is visible and not hidden from lists. A hidden member still sees themself."""
+    return and_(is_visible_to(viewer_id), or_(~Member.hidden_from_lists, Member.id == viewer_id))

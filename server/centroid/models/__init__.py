@@ -1,0 +1,1 @@
+"""The tables. Any feature may read any table; only the feature that owns one writes it."""
