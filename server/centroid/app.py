@@ -43,7 +43,7 @@ def get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
 
-def create_app(context: AppContext) -> FastAPI:
+def create_api() -> FastAPI:
     app = FastAPI(
         title="Centroid",
         generate_unique_id_function=get_operation_id,
@@ -52,10 +52,15 @@ def create_app(context: AppContext) -> FastAPI:
         openapi_url=None,
         telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
-    app.state.context = context
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    return app
+
+
+def create_app(context: AppContext) -> FastAPI:
+    app = create_api()
+    app.state.context = context
     return app

@@ -6,7 +6,7 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Query
 from pydantic import TypeAdapter
-from sqlalchemy import Row, Select, SQLColumnExpression, tuple_
+from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.core.errors import InvalidInputError
@@ -30,7 +30,9 @@ class Paginator:
         self, *sort_columns: SQLColumnExpression[Any], page_size: int, descending: bool = False
     ) -> None:
         self._sort_key = tuple_(*sort_columns)
-        self._labels = [column.label(f"sort_{index}") for index, column in enumerate(sort_columns)]
+        self._labels: list[Label[Any]] = [
+            column.label(f"sort_{index}") for index, column in enumerate(sort_columns)
+        ]
         self._order = [column.desc() if descending else column.asc() for column in sort_columns]
         self._page_size = page_size
         self._descending = descending

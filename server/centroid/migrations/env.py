@@ -16,7 +16,9 @@ for module in pkgutil.iter_modules(models.__path__, prefix="centroid.models."):
 # The `alembic` command passes no attributes and reads DATABASE_URL.
 settings = DatabaseSettings(**context.config.attributes)
 
-with create_engine(build_driver_url(settings.database_url), poolclass=NullPool).connect() as connection:
+with create_engine(
+    build_driver_url(settings.database_url), poolclass=NullPool
+).connect() as connection:
     context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
         context.run_migrations()

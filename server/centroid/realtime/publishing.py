@@ -25,7 +25,9 @@ async def publish_envelopes(session: AsyncSession, envelopes: Iterable[Envelope]
     await session.execute(NOTIFY_EACH, {"payloads": payloads})
 
 
-async def publish_attendee_count(session: AsyncSession, event_id: UUID, attendee_count: int) -> None:
+async def publish_attendee_count(
+    session: AsyncSession, event_id: UUID, attendee_count: int
+) -> None:
     message = AttendeesUpdated(event_id=event_id, attendee_count=attendee_count)
     await publish_envelopes(session, [Envelope(recipient_id=None, message=message)])
 
