@@ -24,17 +24,15 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
   message: 'Imports in src/ run downward through LAYERS in eslint.config.js.',
 }));
 
-const screenZones = fs
-  .readdirSync(`${__dirname}/src/screens`)
-  .map((screen) => ({
-    target: `./src/screens/${screen}`,
-    from: './src/screens',
-    except: [`./${screen}`],
-    message: 'Move code that two screens share to src/components or src/hooks.',
-  }));
+const screenZones = fs.readdirSync(`${__dirname}/src/screens`).map((screen) => ({
+  target: `./src/screens/${screen}`,
+  from: './src/screens',
+  except: [`./${screen}`],
+  message: 'Move code that two screens share to src/components or src/hooks.',
+}));
 
 const productionZone = {
-  target: ['./src', './App.tsx', './index.ts'],
+  target: ['./src', './App.tsx', './startApp.tsx', './index.ts'],
   from: ['./dev', './test', './e2e'],
   message: 'Production code must not import development or test code.',
 };
@@ -70,7 +68,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/**/*.{ts,tsx}', 'App.tsx', 'index.ts'],
+    files: ['src/**/*.{ts,tsx}', 'App.tsx', 'startApp.tsx', 'index.ts'],
     languageOptions: {
       parser: typescriptEslint.parser,
       parserOptions: { projectService: true, tsconfigRootDir: __dirname },

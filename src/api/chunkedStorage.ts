@@ -1,0 +1,51 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createSerialQueue } from '../utils/serialQueue';
+
+// Android cannot read a value over 2 MB. With the `u` flag a chunk holds whole code points, each of
+// at most 4 bytes.
+const CHUNK_PATTERN = /[^]{1,100000}/gu;
+
+const getChunkKey = (key: string, index: number) => `${key}/${index}`;
+
+async function listChunkKeys(key: string): Promise<string[]> {
+  const storedKeys = await AsyncStorage.getAllKeys();
+  return storedKeys.filter((storedKey) => storedKey.startsWith(`${key}/`));
+}
+
+async function readChunks(key: string): Promise<string | null> {
+  const chunkCount = Number(await AsyncStorage.getItem(getChunkKey(key, 0)));
+  if (chunkCount === 0) return null;
+  const chunkKeys = Array.from({ length: chunkCount }, (_, index) => getChunkKey(key, index + 1));
+  const entries = await AsyncStorage.multiGet(chunkKeys);
+  return entries.map(([, chunk]) => chunk).join('');
+}
+
+async function writeChunks(key: string, value: string): Promise<void> {
+  const chunks = value.match(CHUNK_PATTERN) ?? [];
+  const entries = [String(chunks.length), ...chunks].map((chunk, index): [string, string] => [
+    getChunkKey(key, index),
+    chunk,
+  ]);
+  await AsyncStorage.multiSet(entries);
+  await removeChunks(
+    key,
+    entries.map(([chunkKey]) => chunkKey),
+  );
+}
+
+async function removeChunks(key: string, retainedKeys: string[] = []): Promise<void> {
+  const staleKeys = (await listChunkKeys(key)).filter(
+    (chunkKey) => !retainedKeys.includes(chunkKey),
+  );
+  if (staleKeys.length > 0) await AsyncStorage.multiRemove(staleKeys);
+}
+
+const enqueue = createSerialQueue();
+
+/** Splits a value across AsyncStorage keys: `key/0` holds the chunk count, `key/1` the first chunk. */
+export const chunkedStorage = {
+  getItem: (key: string) => enqueue(() => readChunks(key)),
+  setItem: (key: string, value: string) => enqueue(() => writeChunks(key, value)),
+  removeItem: (key: string) => enqueue(() => removeChunks(key)),
+};

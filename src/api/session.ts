@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { AxiosError } from 'axios';
+
+import type { TokenStore } from '../services/tokenStore';
+import { getAuthHeaders, httpClient, setSessionToken } from './client';
+import { getErrorCode, getErrorStatus } from './errors';
+import type { Me, SignInResult } from './generated';
+
+const MEMBER_KEY = 'sessionMember';
+
+export type SessionRefusal = 'expired' | 'suspended';
+
+/** Authenticates the API client from storage. Resolves to the member, or null when signed out. */
+export async function restoreSession(tokenStore: TokenStore): Promise<Me | null> {
+  const [token, memberJson] = await Promise.all([
+    tokenStore.getToken(),
+    AsyncStorage.getItem(MEMBER_KEY),
+  ]);
+  // The iOS keychain outlives an uninstall, so a token alone is not a session.
+  if (!token || !memberJson) return null;
+  const member = JSON.parse(memberJson) as Me;
+  setSessionToken(token);
+  return member;
+}
+
+export function storeSessionMember(member: Me): Promise<void> {
+  return AsyncStorage.setItem(MEMBER_KEY, JSON.stringify(member));
+}
+
+export async function storeSession(
+  tokenStore: TokenStore,
+  { token, member }: SignInResult,
+): Promise<void> {
+  await Promise.all([tokenStore.setToken(token), storeSessionMember(member)]);
+  setSessionToken(token);
+}
+
+export async function clearSession(tokenStore: TokenStore): Promise<void> {
+  setSessionToken(null);
+  await Promise.all([tokenStore.clearToken(), AsyncStorage.removeItem(MEMBER_KEY)]);
+}
+
+/** Calls `listener` when the server refuses the current session. Returns the unsubscribe function. */
+export function subscribeToSessionRefusal(listener: (refusal: SessionRefusal) => void): () => void {
+  const interceptorId = httpClient.interceptors.response.use(null, (error: AxiosError) => {
+    const sentAuthorization = error.config?.headers.Authorization;
+    // A late response to an earlier session says nothing about the current one.
+    if (sentAuthorization === getAuthHeaders().Authorization) {
+      if (getErrorCode(error) === 'account_suspended') listener('suspended');
+      if (sentAuthorization && getErrorStatus(error) === 401) listener('expired');
+    }
+    throw error;
+  });
+  return () => httpClient.interceptors.response.eject(interceptorId);
+}

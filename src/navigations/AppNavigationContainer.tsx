@@ -1,0 +1,33 @@
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useMemo, type PropsWithChildren } from 'react';
+
+import { useTheme } from '../styles/theme';
+
+export function AppNavigationContainer(props: PropsWithChildren<{ initialState?: InitialState }>) {
+  const { colors, isDark } = useTheme();
+
+  // The root view shows behind screen transitions and the keyboard.
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.background);
+  }, [colors]);
+
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={hideSplashScreen}
+      {...props}
+    />
+  );
+}

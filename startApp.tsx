@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+
+import { App } from './App';
+import { setApiUrl } from './src/api/client';
+import { trackConnectivity } from './src/api/connectivity';
+import type { Services } from './src/services/types';
+
+interface StartOptions {
+  apiUrl: string;
+  services: Services;
+  /** Rendered above the screens, inside the app's providers. */
+  overlay?: ReactNode;
+}
+
+export function startApp({ apiUrl, services, overlay }: StartOptions): void {
+  void preventAutoHideAsync();
+  setApiUrl(apiUrl);
+  trackConnectivity();
+  registerRootComponent(() => <App services={services}>{overlay}</App>);
+}

@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { httpClient, setApiUrl, setSessionToken } from '../src/api/client';
+import { clearPersistedQueries } from '../src/api/queryPersistence';
+import { server } from './server';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// Node cannot send React Native's file parts, so the server receives the form's entries as JSON.
+httpClient.interceptors.request.use(
+  (request) => {
+    if (request.data instanceof FormData) {
+      request.data = Object.fromEntries(request.data as unknown as Iterable<[string, unknown]>);
+      request.headers.setContentType('application/json');
+    }
+    return request;
+  },
+  null,
+  { synchronous: true },
+);
+
+beforeAll(async () => {
+  httpClient.defaults.proxy = false;
+  setApiUrl(await server.start());
+});
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
+afterEach(async () => {
+  cleanup();
+  server.reset();
+  setSessionToken(null);
+  onlineManager.setOnline(true);
+  await clearPersistedQueries();
+  await AsyncStorage.clear();
+});
+
+afterAll(() => server.stop());
