@@ -51,7 +51,7 @@ export default withoutPushEntitlement({
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundImage: './assets/adaptive-icon-background.png',
-      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      monochromeImage: './assets/adaptive-icon.png',
     },
     // The cache holds private notes, which must not reach a cloud backup.
     allowBackup: false,
