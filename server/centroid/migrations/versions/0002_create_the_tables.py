@@ -127,6 +127,80 @@ def upgrade() -> None:
         op.f("ix_check_ins_via_member_id"), "check_ins", ["via_member_id"], unique=False
     )
     op.create_table(
+        "member_badges",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "code",
+            sa.Enum(
+                "first_check_in",
+                "regular",
+                "fixture",
+                "photographer",
+                name="badgecode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("earned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_member_badges_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "code", name=op.f("pk_member_badges")),
+    )
+    op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "remove_photo",
+                "remove_profile_photo",
+                "suspend_member",
+                "reinstate_member",
+                "dismiss_report",
+                name="moderationactionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("organizer_id", sa.Uuid(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_moderation_actions_member_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organizer_id"],
+            ["members.id"],
+            name=op.f("fk_moderation_actions_organizer_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_created_at_id"),
+        "moderation_actions",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_member_id"), "moderation_actions", ["member_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_organizer_id"),
+        "moderation_actions",
+        ["organizer_id"],
+        unique=False,
+    )
+    op.create_table(
         "news_posts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -183,6 +257,94 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("upload_id", sa.Text(), nullable=True),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "removed", name="photostate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_photos_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["members.id"], name=op.f("fk_photos_uploader_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+        sa.UniqueConstraint("storage_key", name=op.f("uq_photos_storage_key")),
+        sa.UniqueConstraint(
+            "uploader_id",
+            "event_id",
+            "upload_id",
+            name=op.f("uq_photos_uploader_id_event_id_upload_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_photos_event_id_created_at_id"),
+        "photos",
+        ["event_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "point_events",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("checkin", "photo", name="pointkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("season", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_point_events_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_point_events_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_point_events")),
+        sa.UniqueConstraint("ref_id", "points", name=op.f("uq_point_events_ref_id_points")),
+    )
+    op.create_index(
+        op.f("ix_point_events_member_id_event_id"),
+        "point_events",
+        ["member_id", "event_id"],
+        unique=False,
+    )
+    op.create_table(
+        "point_totals",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("period", sa.Text(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("reached_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_point_totals_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "period", name=op.f("pk_point_totals")),
+    )
+    op.create_index(
+        "ix_point_totals_rank",
+        "point_totals",
+        ["period", sa.literal_column("points DESC"), "reached_at", "member_id"],
+        unique=False,
+    )
+    op.create_table(
         "registrations",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("event_id", sa.Uuid(), nullable=False),
@@ -219,6 +381,67 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_registrations_member_id"), "registrations", ["member_id"], unique=False
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("member", "photo", name="reporttargettype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "inappropriate",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "actioned", "dismissed", name="reportstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reported_member_id"],
+            ["members.id"],
+            name=op.f("fk_reports_reported_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["members.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        op.f("ix_reports_reported_member_id"), "reports", ["reported_member_id"], unique=False
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_state_created_at_id"),
+        "reports",
+        ["state", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reports_target_id_reporter_id"),
+        "reports",
+        ["target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'open'"),
     )
     op.create_table(
         "saved_people",
