@@ -32,3 +32,6 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+
+// React Native's own Modal mock omits the `onDismiss` call that iOS makes after closing.
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./FakeModal'));

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
-import { usePhotoSource } from '../hooks/usePhotoSource';
+import { getImageSource } from '../api/client';
 import { avatarGradients } from '../styles/colors';
 import { type ColorName, useTheme } from '../styles/theme';
 import { hashString } from '../utils/random';
@@ -10,7 +10,6 @@ import { getInitials } from '../utils/text';
 import { AppText } from './AppText';
 
 const MIN_SIZE_FOR_TWO_INITIALS = 36;
-const MAX_THUMBNAIL_AVATAR_SIZE = 120;
 
 export interface AvatarMember {
   id: string;
@@ -26,10 +25,7 @@ interface AvatarProps {
 
 export function Avatar({ member, size = 48, ringColor }: AvatarProps) {
   const { colors } = useTheme();
-  const source = usePhotoSource(
-    member.photoUrl,
-    size > MAX_THUMBNAIL_AVATAR_SIZE ? 'full' : 'thumbnail',
-  );
+  const source = member.photoUrl === null ? null : getImageSource(member.photoUrl);
   const gradient =
     avatarGradients[hashString(member.id) % avatarGradients.length] ?? avatarGradients[0];
   const initials = getInitials(member.name).slice(0, size < MIN_SIZE_FOR_TWO_INITIALS ? 1 : 2);

@@ -75,7 +75,7 @@ export function QueryList<Item>({
             keyboardDismissMode="on-drag"
             // Anchoring would hide rows that a refetch inserts at the top.
             maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={loadNextPage}
+            onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
             onEndReachedThreshold={1}
             ListFooterComponent={<PagingFooter query={query} onRetry={loadNextPage} />}
             {...listProps}

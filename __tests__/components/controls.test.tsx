@@ -1,0 +1,26 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+
+import { Button } from '../../src/components/Button';
+import { TextField } from '../../src/components/TextField';
+
+test('a loading button ignores presses', async () => {
+  const onPress = jest.fn();
+  render(<Button label="Register" isLoading onPress={onPress} />);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Register', busy: true }));
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('the counter of a text field counts code points of the trimmed text', () => {
+  render(<TextField label="Role" value=" 🚀🚀 " characterLimit={60} />);
+
+  expect(screen.getByText('2/60')).toBeOnTheScreen();
+});
+
+test('the error of a text field replaces its hint', () => {
+  render(<TextField label="Link" hint="Optional" error="Enter a web address." />);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a web address.');
+  expect(screen.queryByText('Optional')).toBeNull();
+});
