@@ -39,7 +39,7 @@ class SmtpMailer:
     timeout_seconds: float = 10
 
     async def send_mail(self, mail: Mail) -> None:
-        await asyncio.to_thread(self._send_message, self._build_message(mail))
+        await asyncio.to_thread(self._send_message, mail)
 
     async def check_connection(self) -> None:
         await asyncio.to_thread(self._send_noop)
@@ -56,9 +56,9 @@ class SmtpMailer:
         message.set_content(mail.body, cte="quoted-printable")
         return message
 
-    def _send_message(self, message: EmailMessage) -> None:
+    def _send_message(self, mail: Mail) -> None:
         with self._open_connection() as connection:
-            connection.send_message(message)
+            connection.send_message(self._build_message(mail), to_addrs=[mail.recipient])
 
     def _send_noop(self) -> None:
         with self._open_connection() as connection:

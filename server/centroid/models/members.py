@@ -2,7 +2,7 @@ import secrets
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import Text
+from sqlalchemy import Computed, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -21,8 +21,34 @@ class MemberStatus(StrEnum):
     SUSPENDED = "suspended"
 
 
+def build_search_indexes(column_name: str) -> tuple[Index, Index]:
+    """Return a trigram index, and an index for the words that are too short to have a trigram."""
+    return (
+        Index(
+            f"ix_members_{column_name}_trigrams",
+            column_name,
+            postgresql_using="gin",
+            postgresql_ops={column_name: "gin_trgm_ops"},
+            # A pending list would have to be scanned by every search.
+            postgresql_with={"fastupdate": "off"},
+        ),
+        Index(
+            f"ix_members_{column_name}_short_substrings",
+            text(f"list_short_substrings({column_name})"),
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+        ),
+    )
+
+
 class Member(Base):
     __tablename__ = "members"
+    __table_args__ = (
+        Index(None, "profile_completed_at", "id"),
+        *build_search_indexes("search_name"),
+        *build_search_indexes("search_company"),
+        *build_search_indexes("search_interests"),
+    )
 
     id: Mapped[PrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)
@@ -43,6 +69,14 @@ class Member(Base):
     hidden_from_lists: Mapped[bool] = mapped_column(default=False)
     reminders_enabled: Mapped[bool] = mapped_column(default=True)
     news_enabled: Mapped[bool] = mapped_column(default=True)
+
+    search_name: Mapped[str] = mapped_column(Computed("normalize_search_text(name)"), deferred=True)
+    search_company: Mapped[str] = mapped_column(
+        Computed("normalize_search_text(coalesce(company, ''))"), deferred=True
+    )
+    search_interests: Mapped[str] = mapped_column(
+        Computed("normalize_search_tags(interests)"), deferred=True
+    )
 
 
 class Block(Base):

@@ -65,11 +65,117 @@ def upgrade() -> None:
         sa.Column("hidden_from_lists", sa.Boolean(), nullable=False),
         sa.Column("reminders_enabled", sa.Boolean(), nullable=False),
         sa.Column("news_enabled", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed(
+                "normalize_search_text(name)",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_company",
+            sa.Text(),
+            sa.Computed(
+                "normalize_search_text(coalesce(company, ''))",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_interests",
+            sa.Text(),
+            sa.Computed(
+                "normalize_search_tags(interests)",
+            ),
+            nullable=False,
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
         sa.UniqueConstraint("email", name=op.f("uq_members_email")),
         sa.UniqueConstraint("google_subject", name=op.f("uq_members_google_subject")),
         sa.UniqueConstraint("photo_key", name=op.f("uq_members_photo_key")),
         sa.UniqueConstraint("qr_token", name=op.f("uq_members_qr_token")),
+    )
+    op.create_index(
+        op.f("ix_members_profile_completed_at_id"),
+        "members",
+        ["profile_completed_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_members_search_company_short_substrings",
+        "members",
+        [sa.literal_column("list_short_substrings(search_company)")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_members_search_company_trigrams",
+        "members",
+        ["search_company"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_company": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_members_search_interests_short_substrings",
+        "members",
+        [sa.literal_column("list_short_substrings(search_interests)")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_members_search_interests_trigrams",
+        "members",
+        ["search_interests"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_interests": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_members_search_name_short_substrings",
+        "members",
+        [sa.literal_column("list_short_substrings(search_name)")],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_members_search_name_trigrams",
+        "members",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("ip_address_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("wrong_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_redeemed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_email_hash_id"), "sign_in_codes", ["email_hash", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_ip_address_hash_created_at"),
+        "sign_in_codes",
+        ["ip_address_hash", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "suspended_addresses",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_suspended_addresses")),
     )
     op.create_table(
         "auth_sessions",
@@ -448,7 +554,7 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("saved_id", sa.Uuid(), nullable=False),
         sa.Column("note", sa.Text(), nullable=False),
-        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("version", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column(
             "source",
             sa.Enum("manual", "scan", name="savesource", native_enum=False, length=32),
@@ -467,6 +573,12 @@ def upgrade() -> None:
             ["saved_id"], ["members.id"], name=op.f("fk_saved_people_saved_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("owner_id", "saved_id", name=op.f("pk_saved_people")),
+    )
+    op.create_index(
+        op.f("ix_saved_people_owner_id_created_at_saved_id"),
+        "saved_people",
+        ["owner_id", "created_at", "saved_id"],
+        unique=False,
     )
     op.create_index(op.f("ix_saved_people_saved_id"), "saved_people", ["saved_id"], unique=False)
     op.create_table(

@@ -1,0 +1,80 @@
+"""Member search, grouped by the field that matched.
+
+Matches are paged newest member first. That order is unrelated to the text, so a common word
+fills its page after a short scan of the order's index, and a rare word uses a text index.
+Ranking by relevance would have to read every match, so it applies within each page only.
+"""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, Text, bindparam, false, literal, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from centroid.core.pagination import Page, Paginator
+from centroid.members.schemas import MemberSearchResults, SearchGroup
+from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary, build_member_summary
+from centroid.members.text_matching import (
+    contains_word_by_bigrams,
+    contains_word_by_trigrams,
+    has_trigram,
+)
+from centroid.members.visibility import VIEWER_ID, is_listed_for
+from centroid.models.members import Member
+
+SEARCH_COLUMNS = {
+    SearchGroup.NAME: Member.search_name,
+    SearchGroup.COMPANY: Member.search_company,
+    SearchGroup.INTEREST: Member.search_interests,
+}
+PAGINATOR = Paginator(Member.profile_completed_at, Member.id, page_size=20, descending=True)
+
+
+async def search_members(session: AsyncSession, viewer_id: UUID, query: str) -> MemberSearchResults:
+    """Return the first page of each group."""
+    return MemberSearchResults(
+        by_name=await search_group(session, viewer_id, SearchGroup.NAME, query, None),
+        by_company=await search_group(session, viewer_id, SearchGroup.COMPANY, query, None),
+        by_interest=await search_group(session, viewer_id, SearchGroup.INTEREST, query, None),
+    )
+
+
+async def search_group(
+    session: AsyncSession, viewer_id: UUID, group: SearchGroup, query: str, cursor: str | None
+) -> Page[MemberSummary]:
+    statement = _select_matches(group, _get_trigram_flags(query))
+    parameters = _build_parameters(viewer_id, query)
+    page = await PAGINATOR.fetch_page(session, statement, cursor, build_member_summary, parameters)
+    return _rank_page(page, query)
+
+
+def _get_trigram_flags(query: str) -> tuple[bool, ...]:
+    return tuple(has_trigram(word) for word in query.split())
+
+
+def _build_parameters(viewer_id: UUID, query: str) -> dict[str, object]:
+    words = {f"word_{index}": word for index, word in enumerate(query.split())}
+    return {"viewer_id": viewer_id, **words}
+
+
+def _select_matches(
+    group: SearchGroup, trigram_flags: tuple[bool, ...]
+) -> Select[*tuple[Any, ...]]:
+    statement = select(literal(group.value).label("search_group"), *MEMBER_SUMMARY_COLUMNS)
+    for index, is_trigram in enumerate(trigram_flags):
+        contains = contains_word_by_trigrams if is_trigram else contains_word_by_bigrams
+        word = bindparam(f"word_{index}", type_=Text)
+        statement = statement.where(contains(SEARCH_COLUMNS[group], word))
+    return statement.where(is_listed_for(VIEWER_ID) if trigram_flags else false())
+
+
+def _rank_page(page: Page[MemberSummary], query: str) -> Page[MemberSummary]:
+    """Sort by name, starting with the names that have a word which begins with `query`."""
+    word_start = f" {query.casefold()}"
+
+    def get_sort_key(member: MemberSummary) -> tuple[bool, str]:
+        name = f" {member.name.casefold()}"
+        return word_start not in name, name
+
+    page.items.sort(key=get_sort_key)
+    return page

@@ -1,0 +1,97 @@
+"""People to meet: an event's attendees, ranked by the interests that they share with the viewer."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, Text, bindparam, func, select, true
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from centroid.members.saved_entries import EVENT_REFERENCE
+from centroid.members.schemas import EventReference
+from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, build_member_summary
+from centroid.members.visibility import VIEWER_ID, is_listed_for
+from centroid.models.events import Event
+from centroid.models.members import Member
+from centroid.models.registrations import Registration, RegistrationState
+from centroid.models.saved_people import SavedPerson
+from centroid.suggestions.schemas import NextEventSuggestions, Suggestion
+
+SUGGESTION_COUNT = 10
+
+
+def _select_shared_interests() -> Select[*tuple[Any, ...]]:
+    """One row per attendee and shared interest, with the number of attendees who hold it."""
+    interest = func.unnest(Member.interests).table_valued("name").render_derived().lateral()
+    viewer_interests = func.unnest(bindparam("viewer_interests", type_=ARRAY(Text)))
+    return (
+        select(
+            Member.id.label("member_id"),
+            interest.c.name.label("interest"),
+            func.count().over(partition_by=func.lower(interest.c.name)).label("holder_count"),
+        )
+        .join_from(Registration, Member, Member.id == Registration.member_id)
+        .join(interest, true())
+        .where(
+            Registration.event_id == bindparam("event_id"),
+            Registration.state == RegistrationState.REGISTERED,
+            Member.id != VIEWER_ID,
+            is_listed_for(VIEWER_ID),
+            func.lower(interest.c.name).in_(select(func.lower(viewer_interests))),
+        )
+    )
+
+
+def _select_suggestions() -> Select[*tuple[Any, ...]]:
+    shared = _select_shared_interests().subquery()
+    rarest_first = aggregate_order_by(shared.c.interest, shared.c.holder_count, shared.c.interest)
+    saved_ids = select(SavedPerson.saved_id).where(SavedPerson.owner_id == VIEWER_ID)
+    score = func.sum(1 / shared.c.holder_count)
+    return (
+        select(*MEMBER_SUMMARY_COLUMNS, func.array_agg(rarest_first).label("shared_interests"))
+        .join(shared, shared.c.member_id == Member.id)
+        .where(Member.id.not_in(saved_ids))
+        .group_by(Member.id)
+        .order_by(score.desc(), Member.id)
+        .limit(SUGGESTION_COUNT)
+    )
+
+
+SUGGESTIONS = _select_suggestions()
+
+
+async def list_suggestions(
+    session: AsyncSession, viewer: Member, event_id: UUID
+) -> list[Suggestion]:
+    rows = await session.execute(
+        SUGGESTIONS,
+        {"viewer_id": viewer.id, "viewer_interests": viewer.interests, "event_id": event_id},
+    )
+    return [
+        Suggestion(member=build_member_summary(row), shared_interests=row.shared_interests)
+        for row in rows
+    ]
+
+
+async def get_next_event_suggestions(
+    session: AsyncSession, viewer: Member, now: datetime
+) -> NextEventSuggestions:
+    event = await session.scalar(
+        select(EVENT_REFERENCE)
+        .join(Registration, Registration.event_id == Event.id)
+        .where(
+            Registration.member_id == viewer.id,
+            Registration.state == RegistrationState.REGISTERED,
+            Event.ends_at > now,
+            ~Event.is_cancelled,
+        )
+        .order_by(Event.starts_at, Event.id)
+        .limit(1)
+    )
+    if event is None:
+        return NextEventSuggestions(event=None, items=[])
+    return NextEventSuggestions(
+        event=EventReference.model_validate(event),
+        items=await list_suggestions(session, viewer, event.id),
+    )
