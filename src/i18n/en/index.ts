@@ -3,6 +3,7 @@ import { auth } from './auth';
 import { blockedMembers } from './blockedMembers';
 import { common } from './common';
 import { errors } from './errors';
+import { eventDetail } from './eventDetail';
 import { events } from './events';
 import { gallery } from './gallery';
 import { inbox } from './inbox';
@@ -13,6 +14,7 @@ import { myQr } from './myQr';
 import { organizer } from './organizer';
 import { people } from './people';
 import { profileForm } from './profileForm';
+import { registration } from './registration';
 import { report } from './report';
 import { saved } from './saved';
 import { scan } from './scan';
@@ -24,6 +26,7 @@ export const strings = {
   blockedMembers,
   common,
   errors,
+  eventDetail,
   events,
   gallery,
   inbox,
@@ -34,6 +37,7 @@ export const strings = {
   organizer,
   people,
   profileForm,
+  registration,
   report,
   saved,
   scan,
