@@ -28,7 +28,14 @@ def upgrade() -> None:
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.Column("is_public", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.Column("sales_start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sales_end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("spots_left", sa.Integer(), nullable=True),
         sa.Column("attendee_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "are_bookings_imported", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
         sa.UniqueConstraint("external_id", name=op.f("uq_events_external_id")),
     )
@@ -178,6 +185,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_suspended_addresses")),
     )
     op.create_table(
+        "sync_cursors",
+        sa.Column("feed_name", sa.Text(), nullable=False),
+        sa.Column("modified_since", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("feed_name", name=op.f("pk_sync_cursors")),
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -194,6 +207,27 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
     )
     op.create_table(
+        "availability_alerts",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_availability_alerts_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_availability_alerts_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "event_id", name=op.f("pk_availability_alerts")),
+    )
+    op.create_index(
+        op.f("ix_availability_alerts_event_id"), "availability_alerts", ["event_id"], unique=False
+    )
+    op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),
@@ -207,6 +241,34 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "booking_cancellations",
+        sa.Column("booking_id", sa.Text(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("delivered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_booking_cancellations_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("booking_id", "event_id", name=op.f("pk_booking_cancellations")),
+    )
+    op.create_table(
+        "booking_imports",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_booking_imports_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("pk_booking_imports")),
+    )
     op.create_table(
         "check_ins",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -470,7 +532,9 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("registered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["event_id"], ["events.id"], name=op.f("fk_registrations_event_id"), ondelete="CASCADE"
         ),
@@ -482,11 +546,23 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_registrations")),
         sa.UniqueConstraint(
-            "event_id", "member_id", name=op.f("uq_registrations_event_id_member_id")
+            "member_id", "event_id", name=op.f("uq_registrations_member_id_event_id")
         ),
     )
     op.create_index(
-        op.f("ix_registrations_member_id"), "registrations", ["member_id"], unique=False
+        op.f("ix_registrations_event_id_state_registered_at_member_id"),
+        "registrations",
+        ["event_id", "state", "registered_at", "member_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_registrations_external_guest_id"),
+        "registrations",
+        ["external_guest_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_registrations_next_attempt_at"), "registrations", ["next_attempt_at"], unique=False
     )
     op.create_table(
         "reports",
@@ -581,6 +657,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_saved_people_saved_id"), "saved_people", ["saved_id"], unique=False)
+    op.create_table(
+        "speakers",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_speakers_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_speakers_member_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("event_id", "position", name=op.f("pk_speakers")),
+    )
+    op.create_index(op.f("ix_speakers_member_id"), "speakers", ["member_id"], unique=False)
     op.create_table(
         "device_tokens",
         sa.Column("token", sa.Text(), nullable=False),
