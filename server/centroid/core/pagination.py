@@ -1,7 +1,7 @@
 """Keyset pagination: a cursor holds the sort key of the last row of the previous page."""
 
 import base64
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Mapping, Sequence
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Query
@@ -14,6 +14,8 @@ from centroid.core.schemas import ApiSchema
 from centroid.core.text import reject_unstorable_text
 
 ItemT = TypeVar("ItemT")
+AnyRow = Row[*tuple[Any, ...]]
+AnySelect = Select[*tuple[Any, ...]]
 
 Cursor = Annotated[str | None, Query(max_length=2000)]
 
@@ -42,24 +44,34 @@ class Paginator:
     async def fetch_page(
         self,
         session: AsyncSession,
-        statement: Select[*tuple[Any, ...]],
+        statement: AnySelect,
         cursor: str | None,
-        build_item: Callable[[Row[*tuple[Any, ...]]], ItemT],
+        build_item: Callable[[AnyRow], ItemT],
         parameters: Mapping[str, object] | None = None,
     ) -> Page[ItemT]:
         """Return the page after `cursor`. `build_item` reads a row's columns by name."""
+        result = await session.execute(self.limit_statement(statement, cursor), parameters)
+        return self.build_page(result.all(), build_item)
+
+    def limit_statement(self, statement: AnySelect, cursor: str | None) -> AnySelect:
+        """Select one row more than a page, which tells `build_page` that another page follows."""
         if cursor:
             last_key = self._decode_cursor(cursor)
             statement = statement.where(
                 self._sort_key < last_key if self._descending else self._sort_key > last_key
             )
-        statement = statement.add_columns(*self._labels).order_by(*self._order)
-        rows = (await session.execute(statement.limit(self._page_size + 1), parameters)).all()
+        return (
+            statement.add_columns(*self._labels).order_by(*self._order).limit(self._page_size + 1)
+        )
+
+    def build_page(
+        self, rows: Sequence[AnyRow], build_item: Callable[[AnyRow], ItemT]
+    ) -> Page[ItemT]:
         page_rows = rows[: self._page_size]
         next_cursor = self._encode_cursor(page_rows[-1]) if len(rows) > self._page_size else None
         return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
 
-    def _encode_cursor(self, row: Row[*tuple[Any, ...]]) -> str:
+    def _encode_cursor(self, row: AnyRow) -> str:
         key_json = self._cursor_adapter.dump_json(tuple(row[-len(self._labels) :]))
         return base64.urlsafe_b64encode(key_json).decode()
 

@@ -6,7 +6,17 @@ executed with `{"viewer_id": ...}`.
 
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, Uuid, and_, bindparam, or_, select, union_all
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    CompoundSelect,
+    Uuid,
+    and_,
+    bindparam,
+    or_,
+    select,
+    union_all,
+)
 
 from centroid.models.members import Block, Member, MemberStatus
 
@@ -15,17 +25,27 @@ ViewerId = UUID | BindParameter[UUID]
 VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid)
 
 
-def is_visible_to(viewer_id: ViewerId) -> ColumnElement[bool]:
-    """The member is active, has a profile, and no block stands between them and the viewer."""
-    blocked_or_blocking_ids = union_all(
+def select_block_partner_ids(viewer_id: ViewerId) -> CompoundSelect[UUID]:
+    """The members whom the viewer blocked, and those who blocked the viewer."""
+    return union_all(
         select(Block.blocked_id).where(Block.blocker_id == viewer_id).correlate(None),
         select(Block.blocker_id).where(Block.blocked_id == viewer_id).correlate(None),
     )
+
+
+def is_visible_to(viewer_id: ViewerId) -> ColumnElement[bool]:
+    """The member is active, has a profile, and no block stands between them and the viewer."""
     return and_(
         Member.status == MemberStatus.ACTIVE,
         Member.profile_completed_at.is_not(None),
-        Member.id.not_in(blocked_or_blocking_ids),
+        Member.id.not_in(select_block_partner_ids(viewer_id)),
     )
+
+
+def select_invisible_member_ids(viewer_id: ViewerId) -> CompoundSelect[UUID]:
+    """The few members with a profile who fail `is_visible_to`, for counts that skip the join."""
+    suspended_ids = select(Member.id).where(Member.status == MemberStatus.SUSPENDED).correlate(None)
+    return union_all(select_block_partner_ids(viewer_id), suspended_ids)
 
 
 def is_listed_for(viewer_id: ViewerId) -> ColumnElement[bool]:
