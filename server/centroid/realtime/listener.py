@@ -1,0 +1,55 @@
+"""Feeds the hub with what any server process publishes."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import psycopg
+import structlog
+from fastapi import FastAPI
+
+from centroid.core.database import CONNECT_TIMEOUT_SECONDS
+from centroid.realtime.hub import Hub
+from centroid.realtime.messages import Envelope
+from centroid.realtime.publishing import CHANNEL
+
+RECONNECT_DELAY_SECONDS = 1
+# The connection only reads, so only keepalives reveal that the database host is gone.
+KEEPALIVE_IDLE_SECONDS = 30
+
+logger = structlog.get_logger()
+
+
+async def forward_notifications(database_url: str, hub: Hub) -> None:
+    async with await psycopg.AsyncConnection.connect(
+        database_url,
+        autocommit=True,
+        connect_timeout=CONNECT_TIMEOUT_SECONDS,
+        keepalives_idle=KEEPALIVE_IDLE_SECONDS,
+    ) as connection:
+        await connection.execute(f"LISTEN {CHANNEL}")
+        hub.is_listening.set()
+        async for notification in connection.notifies():
+            hub.dispatch_envelope(Envelope.model_validate_json(notification.payload))
+
+
+async def listen_forever(database_url: str, hub: Hub) -> None:
+    while True:
+        try:
+            await forward_notifications(database_url, hub)
+        except Exception:
+            logger.exception("realtime_listener_failed")
+        # Messages are lost while disconnected. An app catches up when it reconnects its socket.
+        hub.is_listening.clear()
+        hub.close_all_sockets()
+        await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+
+@asynccontextmanager
+async def run_listener(app: FastAPI) -> AsyncIterator[None]:
+    app.state.hub = Hub()
+    database_url = app.state.context.settings.database_url
+    async with asyncio.TaskGroup() as tasks:
+        listener = tasks.create_task(listen_forever(database_url, app.state.hub))
+        yield
+        listener.cancel()
