@@ -1,6 +1,7 @@
 from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
+from starlette.types import Lifespan
 
 from centroid.accounts.router import router as accounts_router
 from centroid.auth.router import router as auth_router
@@ -43,9 +44,10 @@ def get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
 
-def create_api() -> FastAPI:
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     app = FastAPI(
         title="Centroid",
+        lifespan=lifespan,
         generate_unique_id_function=get_operation_id,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         # The contract is the committed openapi.json; the interactive pages load scripts from a CDN.
@@ -60,7 +62,7 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(context: AppContext) -> FastAPI:
-    app = create_api()
+def create_app(context: AppContext, lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    app = create_api(lifespan)
     app.state.context = context
     return app

@@ -1,0 +1,46 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import UTC, datetime
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from centroid.auth.sessions import delete_expired_sessions
+from centroid.context import AppContext
+from centroid.notifications.delivery import deliver_emails, deliver_pushes
+from centroid.notifications.inbox import delete_old_notifications
+from centroid.notifications.reminders import enqueue_due_reminders
+from centroid.operations.job_runner import Job, run_job
+
+# Each job precedes those that act on its results.
+JOB_INTERVALS_SECONDS: dict[Job, int] = {
+    enqueue_due_reminders: 30,
+    deliver_pushes: 3,
+    deliver_emails: 10,
+    delete_expired_sessions: 3600,
+    delete_old_notifications: 3600,
+}
+SHUTDOWN_TIMEOUT_SECONDS = 15
+
+
+@asynccontextmanager
+async def schedule_jobs(context: AppContext) -> AsyncIterator[None]:
+    """Run every job at once and then at its interval. On exit, let running jobs finish."""
+    running_tasks: dict[Job, asyncio.Task[str | None]] = {}
+
+    async def start_job(job: Job) -> None:
+        if job not in running_tasks or running_tasks[job].done():
+            running_tasks[job] = asyncio.create_task(run_job(context, job))
+
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, seconds in JOB_INTERVALS_SECONDS.items():
+        scheduler.add_job(
+            start_job, "interval", [job], seconds=seconds, next_run_time=datetime.now(UTC)
+        )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()
+        if running_tasks:
+            await asyncio.wait(running_tasks.values(), timeout=SHUTDOWN_TIMEOUT_SECONDS)
