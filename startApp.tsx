@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { App } from './App';
 import { setApiUrl } from './src/api/client';
 import { trackConnectivity } from './src/api/connectivity';
+import { syncNotificationsInBackground } from './src/api/notificationSync';
 import type { Services } from './src/services/types';
 
 interface StartOptions {
@@ -18,5 +19,6 @@ export function startApp({ apiUrl, services, overlay }: StartOptions): void {
   void preventAutoHideAsync();
   setApiUrl(apiUrl);
   trackConnectivity();
+  services.backgroundRefresh.defineTask(() => syncNotificationsInBackground(services));
   registerRootComponent(() => <App services={services}>{overlay}</App>);
 }

@@ -1,4 +1,8 @@
-import { convertToJpeg, expoImagePicker, type ImagePicker } from '../../../src/services/imagePicker';
+import {
+  convertToJpeg,
+  expoImagePicker,
+  type ImagePicker,
+} from '../../../src/services/imagePicker';
 import type { Links } from '../../../src/services/links';
 import type { TokenStore } from '../../../src/services/tokenStore';
 import type { Services } from '../../../src/services/types';
