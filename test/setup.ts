@@ -4,7 +4,9 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { httpClient, setApiUrl, setSessionToken } from '../src/api/client';
+import { clearNoteQueue } from '../src/api/noteQueue';
 import { clearPersistedQueries } from '../src/api/queryPersistence';
+import { buildMe } from './fixtures/me';
 import { server } from './server';
 
 configure({ asyncUtilTimeout: 10_000 });
@@ -38,6 +40,7 @@ afterEach(async () => {
   server.reset();
   setSessionToken(null);
   onlineManager.setOnline(true);
+  await clearNoteQueue(buildMe().id);
   await clearPersistedQueries();
   await AsyncStorage.clear();
 });

@@ -20,6 +20,7 @@ interface ButtonProps {
   /** `light` and `overlay` are for covers and the camera. */
   variant?: keyof typeof labelColors;
   icon?: IconName;
+  iconColor?: ColorName;
   isLoading?: boolean;
   isDisabled?: boolean;
   isCompact?: boolean;
@@ -32,6 +33,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  iconColor,
   isLoading = false,
   isDisabled = false,
   isCompact = false,
@@ -56,7 +58,7 @@ export function Button({
       ]}
     >
       <View style={[styles.content, isLoading && styles.hidden]}>
-        {icon && <Icon name={icon} size={isCompact ? 16 : 19} color={labelColor} />}
+        {icon && <Icon name={icon} size={isCompact ? 16 : 19} color={iconColor ?? labelColor} />}
         <AppText
           variant={isCompact ? 'label' : 'rowTitle'}
           color={labelColor}

@@ -1,1 +1,93 @@
-export const SavedScreen = () => null;
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { SavedPerson } from '../../api/generated';
+import { useSavedPeople } from '../../api/savedPeople';
+import { EmptyState } from '../../components/EmptyState';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryList } from '../../components/QueryList';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { TabHeader } from '../../components/TabHeader';
+import type { TabScreenProps } from '../../constants/routes';
+import { useNoteQueueState } from '../../hooks/useNoteQueue';
+import { useNow } from '../../hooks/useNow';
+import { useUnsaveWithUndo } from '../../hooks/useUnsaveWithUndo';
+import { strings } from '../../i18n/en';
+import { filterByQuery } from '../../utils/search';
+import { DetachedDrafts } from './DetachedDrafts';
+import { SavedPersonRow } from './SavedPersonRow';
+import { useStyles } from './styles';
+
+/** Notes are never part of search. */
+function getSearchFields({ member }: SavedPerson) {
+  return [member.name, member.role, member.company, ...member.interests];
+}
+
+export function SavedScreen({ navigation }: TabScreenProps<'Saved'>) {
+  const styles = useStyles();
+  const now = useNow();
+  // Unsubscribed behind a profile, so that typing a note does not re-render the list.
+  const isFocused = useIsFocused();
+  const savedPeopleQuery = useSavedPeople(isFocused);
+  const { drafts } = useNoteQueueState(isFocused);
+  const unsaveWithUndo = useUnsaveWithUndo();
+  const [searchText, setSearchText] = useState('');
+
+  const people = savedPeopleQuery.data ?? [];
+  const detachedDrafts = drafts.filter(
+    (draft) => !people.some(({ member }) => member.id === draft.memberId),
+  );
+
+  return (
+    <Screen>
+      <TabHeader title={strings.saved.title} />
+      <OfflineBanner message={strings.saved.offlineMessage} />
+      {people.length > 0 && (
+        <View style={styles.search}>
+          <SearchField
+            placeholder={strings.saved.searchPlaceholder}
+            query={searchText}
+            onSearch={setSearchText}
+          />
+        </View>
+      )}
+      <QueryList
+        key={searchText}
+        query={savedPeopleQuery}
+        items={filterByQuery(people, searchText, getSearchFields)}
+        keyExtractor={({ member }) => member.id}
+        isGrouped
+        ListHeaderComponent={<DetachedDrafts drafts={detachedDrafts} />}
+        renderItem={({ item: person }) => (
+          <SavedPersonRow
+            person={person}
+            draft={drafts.find((draft) => draft.memberId === person.member.id)}
+            now={now}
+            onUnsave={() => unsaveWithUndo(person.member, person)}
+          />
+        )}
+        empty={
+          people.length > 0 ? (
+            <EmptyState
+              icon="search-outline"
+              title={strings.saved.noMatches}
+              message={strings.saved.noMatchesMessage}
+            />
+          ) : (
+            <EmptyState
+              icon="bookmark-outline"
+              title={strings.saved.emptyTitle}
+              message={strings.saved.emptyMessage}
+              action={{
+                label: strings.saved.findPeople,
+                onPress: () => navigation.navigate('People'),
+              }}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

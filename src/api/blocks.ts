@@ -1,0 +1,56 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import { blockMember, unblockMember } from './generated';
+import { listBlockedMembersInfiniteOptions } from './generated/@tanstack/react-query.gen';
+import { hasAnyTag, invalidateTags, type ApiTag } from './invalidateTags';
+import type { NoteQueue } from './noteQueue';
+import { evictSavedPerson } from './savedPeopleCache';
+
+const VISIBILITY_TAGS: ApiTag[] = ['attendees', 'members', 'photos', 'points', 'suggestions'];
+
+function refreshVisibleMembers(queryClient: QueryClient): void {
+  // A closed screen would show its cached list, blocked member included, while it refetches.
+  queryClient.removeQueries({
+    type: 'inactive',
+    predicate: ({ queryKey }) => hasAnyTag(queryKey, VISIBILITY_TAGS),
+  });
+  void invalidateTags(queryClient, [...VISIBILITY_TAGS, 'events', 'saved']);
+}
+
+export function useBlockedMembers() {
+  return useInfiniteQuery({
+    ...listBlockedMembersInfiniteOptions(),
+    initialPageParam: {},
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+export function useBlockMember() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (memberId: string) => blockMember({ path: { member_id: memberId } }),
+    onSuccess: async (_response, memberId) => {
+      await evictSavedPerson(queryClient, memberId);
+      refreshVisibleMembers(queryClient);
+      void invalidateTags(queryClient, ['blocks']);
+    },
+  });
+}
+
+export function useUnblockMember(queue: NoteQueue) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (memberId: string) => unblockMember({ path: { member_id: memberId } }),
+    onSuccess: (_response, memberId) => {
+      queue.updateDraft(memberId, { status: 'pending' });
+      refreshVisibleMembers(queryClient);
+      return invalidateTags(queryClient, ['blocks']);
+    },
+  });
+}

@@ -1,0 +1,12 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { createReport, type ReportRequest } from './generated';
+import { invalidateTags } from './invalidateTags';
+
+export function useCreateReport() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (report: ReportRequest) => createReport({ body: report }),
+    onSuccess: () => void invalidateTags(queryClient, ['organizer']),
+  });
+}

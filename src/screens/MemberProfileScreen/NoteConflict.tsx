@@ -1,0 +1,64 @@
+import { View } from 'react-native';
+
+import type { SavedEntry } from '../../api/generated';
+import type { NoteDraft } from '../../api/noteStorage';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { useNoteQueue } from '../../hooks/useNoteQueue';
+import { strings } from '../../i18n/en';
+import { useStyles } from './styles';
+
+interface NoteConflictProps {
+  draft: NoteDraft;
+  entry: SavedEntry;
+}
+
+/** Shows the server's text under the editor, which still holds the member's own. */
+export function NoteConflict({ draft, entry }: NoteConflictProps) {
+  const styles = useStyles();
+  const queue = useNoteQueue();
+  const { note } = strings.memberProfile;
+
+  function replaceServerText(text: string) {
+    queue.updateDraft(draft.memberId, { text, baseVersion: entry.version, status: 'pending' });
+  }
+
+  return (
+    <Card style={styles.conflict}>
+      <View style={styles.conflictHeader}>
+        <Icon name="git-compare-outline" size={19} color="warning" />
+        <AppText role="alert" variant="rowTitle" color="warning" style={styles.shrinkable}>
+          {note.conflictTitle}
+        </AppText>
+      </View>
+      <AppText selectable color={entry.note ? 'text' : 'textSecondary'}>
+        {entry.note || note.conflictEmpty}
+      </AppText>
+      <View style={styles.conflictActions}>
+        <Button
+          label={note.keepMine}
+          variant="secondary"
+          isCompact
+          style={styles.conflictAction}
+          onPress={() => replaceServerText(draft.text)}
+        />
+        <Button
+          label={note.keepOther}
+          variant="secondary"
+          isCompact
+          style={styles.conflictAction}
+          onPress={() => queue.discardDraft(draft.memberId)}
+        />
+      </View>
+      {entry.note && draft.text ? (
+        <Button
+          label={note.keepBoth}
+          isCompact
+          onPress={() => replaceServerText(`${draft.text}\n\n${entry.note}`)}
+        />
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import type { NoteDraft } from '../../api/noteStorage';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { strings } from '../../i18n/en';
+import { useStyles } from './styles';
+
+/** Keeps reachable the drafts whose person is no longer in the list. */
+export function DetachedDrafts({ drafts }: { drafts: NoteDraft[] }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  if (drafts.length === 0) return null;
+  return (
+    <View style={styles.detachedDrafts}>
+      <RowGroup>
+        {drafts.map(({ memberId, text }) => (
+          <ListRow
+            key={memberId}
+            title={strings.saved.detachedNote}
+            subtitle={text}
+            numberOfLines={1}
+            leading={<Icon name="alert-circle" color="warning" />}
+            onPress={() => navigation.navigate('MemberProfile', { memberId })}
+          />
+        ))}
+      </RowGroup>
+    </View>
+  );
+}
