@@ -13,8 +13,10 @@ from centroid.core.database import Database
 from centroid.core.errors import NotFoundError
 from centroid.core.logs import configure_logging
 from centroid.core.settings import DatabaseSettings, Settings
+from centroid.events.sync import sync_events
 from centroid.migrations import migrate_database
 from centroid.operations.checks import CHECKS
+from centroid.operations.job_runner import run_job
 from centroid.operations.organizers import set_organizer_flag
 from centroid.production import create_production_context
 
@@ -76,6 +78,16 @@ def migrate() -> None:
     except OperationalError as error:
         exit_with_error(f"Cannot migrate the database at DATABASE_URL: {error.orig}")
     typer.echo("The schema is up to date.")
+
+
+@cli.command("sync-events")
+def sync_events_now() -> None:
+    """Import the events from pretix once."""
+    context = create_production_context(load_settings(Settings))
+    configure_logging()
+    if error_text := asyncio.run(run_job(context, sync_events)):
+        exit_with_error(f"The sync failed: {error_text}")
+    typer.echo("The events are up to date.")
 
 
 @cli.command()

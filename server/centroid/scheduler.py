@@ -5,18 +5,30 @@ from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from centroid.auth.codes import delete_old_codes
 from centroid.auth.sessions import delete_expired_sessions
 from centroid.context import AppContext
+from centroid.events.sync import sync_events
 from centroid.notifications.delivery import deliver_emails, deliver_pushes
 from centroid.notifications.inbox import delete_old_notifications
 from centroid.notifications.reminders import enqueue_due_reminders
 from centroid.operations.job_runner import Job, run_job
+from centroid.registrations.alerts import send_availability_alerts
+from centroid.registrations.cancellations import deliver_cancellations
+from centroid.registrations.mirroring import mirror_bookings
+from centroid.registrations.settlement import settle_pending_registrations
 
 # Each job precedes those that act on its results.
 JOB_INTERVALS_SECONDS: dict[Job, int] = {
+    sync_events: 60,
+    settle_pending_registrations: 5,
+    deliver_cancellations: 5,
+    mirror_bookings: 30,
+    send_availability_alerts: 60,
     enqueue_due_reminders: 30,
     deliver_pushes: 3,
     deliver_emails: 10,
+    delete_old_codes: 3600,
     delete_expired_sessions: 3600,
     delete_old_notifications: 3600,
 }

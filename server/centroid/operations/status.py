@@ -3,6 +3,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from centroid.events.sync import sync_events
 from centroid.models.jobs import JobRun
 from centroid.models.notifications import Delivery
 from centroid.models.registrations import Registration, RegistrationState
@@ -12,7 +13,7 @@ STUCK_AFTER = timedelta(minutes=5)
 
 
 async def get_server_status(session: AsyncSession, now: datetime) -> ServerStatus:
-    sync_run = await session.get(JobRun, "sync_events")
+    sync_run = await session.get(JobRun, sync_events.__name__)
     stuck_bookings = select(func.count()).where(
         Registration.state == RegistrationState.PENDING, Registration.created_at < now - STUCK_AFTER
     )
