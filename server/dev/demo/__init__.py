@@ -1,0 +1,1 @@
+"""An invented community. Its people, companies and venues do not exist."""
