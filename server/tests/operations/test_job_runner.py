@@ -1,0 +1,55 @@
+import asyncio
+
+from sqlalchemy import text
+
+from centroid.operations.job_runner import lock_job, run_job
+from centroid.scheduler import schedule_jobs
+from tests.servers import wait_until
+
+COUNT_WAITING_LOCKS = text(
+    "SELECT count(*) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND wait_event = 'advisory'"
+)
+
+
+async def fail_with_private_text(context):
+    raise ValueError("mina@example.org")
+
+
+async def test_job_waits_while_another_process_runs_it(context, factory, database):
+    steps = []
+
+    async def record_run(context):
+        steps.append("second run")
+
+    async def is_waiting_or_done():
+        return task.done() or await factory.fetch_all(COUNT_WAITING_LOCKS) == [1]
+
+    async with lock_job(database, record_run):
+        task = asyncio.create_task(run_job(context, record_run))
+        await wait_until(is_waiting_or_done)
+        steps.append("first run")
+    await task
+
+    assert steps == ["first run", "second run"]
+
+
+async def test_unexpected_failure_is_reported_without_its_message(context):
+    assert await run_job(context, fail_with_private_text) == "ValueError"
+
+
+async def test_shutdown_lets_a_running_job_finish(context, monkeypatch):
+    has_started, may_finish, has_finished = asyncio.Event(), asyncio.Event(), asyncio.Event()
+
+    async def wait_for_signal(context):
+        has_started.set()
+        await may_finish.wait()
+        has_finished.set()
+
+    monkeypatch.setattr("centroid.scheduler.JOB_INTERVALS_SECONDS", {wait_for_signal: 60})
+
+    async with schedule_jobs(context):
+        await has_started.wait()
+        may_finish.set()
+
+    assert has_finished.is_set()
