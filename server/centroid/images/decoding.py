@@ -65,7 +65,7 @@ def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:
 
 
 def _flatten_alpha(image: Image.Image) -> Image.Image:
-    if not image.has_transparency_data:
+    if "A" not in image.getbands():
         return image
     background = Image.new("RGB", image.size, "white")
     background.paste(image, mask=image.getchannel("A"))

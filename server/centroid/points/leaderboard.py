@@ -1,0 +1,69 @@
+"""Ranks by points, then the earlier time of reaching them, then id, among visible members."""
+
+from sqlalchemy import Select, Text, and_, any_, bindparam, func, or_, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, build_member_summary
+from centroid.members.visibility import VIEWER_ID, is_visible_to, select_invisible_member_ids
+from centroid.models.members import Member
+from centroid.models.points import PointTotal
+from centroid.points.schemas import Leaderboard, LeaderboardEntry
+
+LEADERBOARD_SIZE = 50
+
+IS_RANKED = and_(PointTotal.period == bindparam("period", type_=Text), PointTotal.points > 0)
+
+TOP_MEMBERS = (
+    select(*MEMBER_SUMMARY_COLUMNS, PointTotal.points)
+    .join_from(PointTotal, Member)
+    .where(IS_RANKED, is_visible_to(VIEWER_ID))
+    .order_by(PointTotal.points.desc(), PointTotal.reached_at, PointTotal.member_id)
+    .limit(LEADERBOARD_SIZE)
+)
+
+
+def _build_viewer_rank_query() -> Select[int, int]:
+    other = aliased(PointTotal)
+    count_ahead = select(func.count()).where(
+        other.period == PointTotal.period,
+        other.points >= PointTotal.points,
+        or_(
+            other.points > PointTotal.points,
+            tuple_(other.reached_at, other.member_id)
+            < tuple_(PointTotal.reached_at, PointTotal.member_id),
+        ),
+    )
+    # Subtracting the few invisible members leaves the large count an index-only scan, without a
+    # join to each member ahead.
+    invisible_ids = func.array(select_invisible_member_ids(VIEWER_ID).scalar_subquery())
+    count_invisible_ahead = count_ahead.where(other.member_id == any_(invisible_ids))
+    rank = count_ahead.scalar_subquery() - count_invisible_ahead.scalar_subquery() + 1
+    return select(PointTotal.points, rank.label("rank")).where(
+        IS_RANKED, PointTotal.member_id == VIEWER_ID
+    )
+
+
+VIEWER_RANK = _build_viewer_rank_query()
+
+
+async def get_leaderboard(session: AsyncSession, viewer: Member, period: str) -> Leaderboard:
+    """`period` is a season or ALL_TIME_PERIOD."""
+    rows = await session.execute(TOP_MEMBERS, {"viewer_id": viewer.id, "period": period})
+    items = [
+        LeaderboardEntry(rank=rank, member=build_member_summary(row), points=row.points)
+        for rank, row in enumerate(rows, start=1)
+    ]
+    viewer_entry = next((item for item in items if item.member.id == viewer.id), None)
+    return Leaderboard(
+        items=items, viewer_entry=viewer_entry or await get_viewer_entry(session, viewer, period)
+    )
+
+
+async def get_viewer_entry(
+    session: AsyncSession, viewer: Member, period: str
+) -> LeaderboardEntry | None:
+    row = (await session.execute(VIEWER_RANK, {"viewer_id": viewer.id, "period": period})).first()
+    if row is None:
+        return None
+    return LeaderboardEntry(rank=row.rank, member=build_member_summary(viewer), points=row.points)
