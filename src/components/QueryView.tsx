@@ -1,18 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useContentPadding } from '../hooks/useContentPadding';
-import { strings } from '../i18n/en';
-import { ErrorState } from './ErrorState';
-import { RowListSkeleton } from './RowListSkeleton';
+import { QueryPlaceholder, type QueryStatus } from './QueryPlaceholder';
 
-/** The part of a TanStack Query result that determines what is rendered. */
-export interface QueryState<Data> {
+export interface QueryState<Data> extends QueryStatus {
   data: Data | undefined;
-  error: unknown;
-  isFetching: boolean;
-  isPaused: boolean;
-  refetch: () => Promise<unknown>;
 }
 
 interface QueryViewProps<Data> {
@@ -22,35 +13,8 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders cached data whenever there is any; otherwise the loading, offline or error state. */
-export function QueryView<Data>({
-  query,
-  skeleton = <RowListSkeleton />,
-  children,
-}: QueryViewProps<Data>) {
-  const padding = useContentPadding();
-
-  if (query.data !== undefined) return children(query.data);
-  if (query.isPaused || (query.error !== null && !query.isFetching)) {
-    return (
-      <ScrollView contentContainerStyle={[styles.error, padding]}>
-        <ErrorState error={query.error} onRetry={() => void query.refetch()} />
-      </ScrollView>
-    );
-  }
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={strings.common.loading}
-      style={[styles.skeleton, padding]}
-    >
-      {skeleton}
-    </View>
-  );
+/** Renders cached data whenever there is any, even after a failed refetch. */
+export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
+  if (query.data === undefined) return <QueryPlaceholder query={query} skeleton={skeleton} />;
+  return children(query.data);
 }
-
-const styles = StyleSheet.create({
-  error: { flexGrow: 1 },
-  skeleton: { flex: 1, overflow: 'hidden' },
-});

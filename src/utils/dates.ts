@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
 import { format } from 'date-fns/format';
 
 import { strings } from '../i18n/en';
@@ -75,6 +76,14 @@ export function formatDayMonth(instant: Instant, timeZone?: string): string {
 /** Negative when `end` is on an earlier day than `start`. */
 export function countCalendarDays(start: Instant, end: Instant, timeZone?: string): number {
   return differenceInCalendarDays(
+    getLocalDateTime(end, timeZone).day,
+    getLocalDateTime(start, timeZone).day,
+  );
+}
+
+/** Weeks start on Monday. */
+export function countCalendarWeeks(start: Instant, end: Instant, timeZone?: string): number {
+  return differenceInCalendarISOWeeks(
     getLocalDateTime(end, timeZone).day,
     getLocalDateTime(start, timeZone).day,
   );

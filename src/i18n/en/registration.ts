@@ -20,10 +20,15 @@ export const registration = {
   withdrawAlert: 'Turn off',
   closedTitle: 'Registration is closed',
   closedMessage: "The organizers aren't taking bookings right now",
+  notOpenTitle: "Registration isn't open yet",
+  opensOn: (date: string, time: string) => `Opens ${date} at ${time}`,
   endedTitle: 'This event has ended',
+  endedMessage: 'Its attendees and photos stay here',
   errors: {
     event_full: 'Event is full.',
     booking_failed: "Couldn't book your spot, try again.",
+    event_cancelled: 'This event was cancelled.',
+    event_ended: 'This event has ended.',
+    registration_closed: "Registration isn't open.",
   },
-  unavailable: 'Registration is closed for this event.',
 };

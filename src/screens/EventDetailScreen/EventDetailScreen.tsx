@@ -1,1 +1,37 @@
-export const EventDetailScreen = () => null;
+import { useEvent } from '../../api/events';
+import { BackHeader } from '../../components/BackHeader';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { Screen } from '../../components/Screen';
+import type { RootStackScreenProps } from '../../constants/routes';
+import { strings } from '../../i18n/en';
+import { EventContent } from './EventContent';
+import { EventDetailSkeleton } from './EventDetailSkeleton';
+
+export function EventDetailScreen({ navigation, route }: RootStackScreenProps<'EventDetail'>) {
+  const eventQuery = useEvent(route.params.eventId);
+
+  if (eventQuery.isMissing) {
+    return (
+      <Screen>
+        <BackHeader />
+        <EmptyState
+          icon="calendar-clear-outline"
+          title={strings.eventDetail.missingTitle}
+          message={strings.eventDetail.missingMessage}
+          action={{
+            label: strings.eventDetail.backToEvents,
+            onPress: () => navigation.popTo('Tabs', { screen: 'Events' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  if (eventQuery.data) return <EventContent event={eventQuery.data} query={eventQuery} />;
+  return (
+    <Screen>
+      <BackHeader />
+      <QueryPlaceholder query={eventQuery} skeleton={<EventDetailSkeleton />} />
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+import { createThemedStyles } from '../../styles/theme';
+
+export const useStyles = createThemedStyles(({ spacing }) => ({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  listHeader: { gap: spacing.md },
+}));

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { EventSummary } from '../../api/generated';
+import { AppText } from '../../components/AppText';
+import { Cover } from '../../components/Cover';
+import { IconButton } from '../../components/IconButton';
+import { LightStatusBar } from '../../components/LightStatusBar';
+import { useRefresh } from '../../hooks/useRefresh';
+import { strings } from '../../i18n/en';
+import { coverGradients } from '../../styles/colors';
+import { useTheme } from '../../styles/theme';
+import { hasEventEnded } from '../../utils/eventTiming';
+import { TOOLBAR_HEIGHT, useStyles } from './styles';
+import { useAddToCalendar } from './useAddToCalendar';
+
+const COVER_HEIGHT = 168;
+/** Extends the cover behind the content, where pulling down reveals it. */
+const COVER_OVERSCROLL = 160;
+const TOOLBAR_FADE_DISTANCE = 40;
+const TOOLBAR_OPAQUE_OFFSET = COVER_HEIGHT - TOOLBAR_HEIGHT;
+
+interface CoverScrollViewProps extends PropsWithChildren {
+  event: EventSummary;
+  now: Date;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** Scrolls `children` over the event's cover, under a toolbar that turns opaque as they reach it. */
+export function CoverScrollView({ event, now, onRefresh, children }: CoverScrollViewProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const refreshProps = useRefresh(onRefresh);
+  const addToCalendar = useAddToCalendar(event);
+
+  const scrollOffset = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollOffset.set(contentOffset.y),
+  );
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.get(),
+      [TOOLBAR_OPAQUE_OFFSET - TOOLBAR_FADE_DISTANCE, TOOLBAR_OPAQUE_OFFSET],
+      [0, 1],
+      'clamp',
+    ),
+  }));
+
+  const contentTop = insets.top + COVER_HEIGHT;
+  const coverHeight = contentTop + COVER_OVERSCROLL;
+  const coverFocus = { x: 0.56, y: (insets.top + COVER_HEIGHT * 0.58) / coverHeight };
+  const isUpcoming = event.status !== 'cancelled' && !hasEventEnded(event, now);
+
+  return (
+    <View style={styles.screen}>
+      <LightStatusBar />
+      <Cover
+        type={event.type}
+        seed={event.id}
+        focus={coverFocus}
+        spread={0.29}
+        style={[styles.cover, { height: coverHeight }]}
+      />
+      <View style={[styles.toolbar, { paddingTop: insets.top }]}>
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: coverGradients[event.type][0] },
+            fadeStyle,
+          ]}
+        />
+        <IconButton
+          icon="chevron-back"
+          label={strings.common.back}
+          variant="overlay"
+          onPress={() => navigation.goBack()}
+        />
+        <Animated.View aria-hidden style={[styles.toolbarTitle, fadeStyle]}>
+          <AppText variant="section" color="white" numberOfLines={1}>
+            {event.title}
+          </AppText>
+        </Animated.View>
+        {isUpcoming && (
+          <IconButton
+            icon="calendar-outline"
+            label={strings.eventDetail.addToCalendar}
+            variant="overlay"
+            onPress={addToCalendar}
+          />
+        )}
+      </View>
+      <Animated.ScrollView
+        onScroll={trackScroll}
+        contentContainerStyle={[styles.scrollContent, { paddingTop: contentTop }]}
+        refreshControl={
+          <RefreshControl
+            {...refreshProps}
+            tintColor={colors.white}
+            progressViewOffset={insets.top}
+          />
+        }
+      >
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>{children}</View>
+      </Animated.ScrollView>
+    </View>
+  );
+}

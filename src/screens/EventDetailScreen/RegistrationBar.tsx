@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { EventSummary } from '../../api/generated';
+import { strings } from '../../i18n/en';
+import { useTheme } from '../../styles/theme';
+import { formatShortDate, formatTime } from '../../utils/dates';
+import { hasEventEnded } from '../../utils/eventTiming';
+import { AvailabilityAlertControl } from './AvailabilityAlertControl';
+import { BookingStatus } from './BookingStatus';
+import { CancellationSheet } from './CancellationSheet';
+import { RegisterControl } from './RegisterControl';
+import { StatusLine } from './StatusLine';
+import { useStyles } from './styles';
+import { useRegistrationFeedback } from './useRegistrationFeedback';
+
+interface RegistrationBarProps {
+  event: EventSummary;
+  now: Date;
+}
+
+export function RegistrationBar({ event, now }: RegistrationBarProps) {
+  const text = strings.registration;
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [isCancelling, setIsCancelling] = useState(false);
+  useRegistrationFeedback(event);
+
+  function renderControl() {
+    if (hasEventEnded(event, now))
+      return <StatusLine title={text.endedTitle} message={text.endedMessage} />;
+    if (event.registrationState === 'registered' || event.registrationState === 'pending') {
+      return <BookingStatus event={event} now={now} onCancel={() => setIsCancelling(true)} />;
+    }
+    if (!event.isRegistrationOpen) return <ClosedStatus event={event} now={now} />;
+    if (event.spotsLeft === 0) return <AvailabilityAlertControl event={event} />;
+    return <RegisterControl event={event} />;
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+      {renderControl()}
+      <CancellationSheet
+        eventId={event.id}
+        isVisible={isCancelling}
+        onClose={() => setIsCancelling(false)}
+      />
+    </View>
+  );
+}
+
+function ClosedStatus({ event: { registrationOpensAt, timeZone }, now }: RegistrationBarProps) {
+  const text = strings.registration;
+  if (!registrationOpensAt || new Date(registrationOpensAt) <= now) {
+    return <StatusLine title={text.closedTitle} message={text.closedMessage} />;
+  }
+  const date = formatShortDate(registrationOpensAt, timeZone);
+  const time = formatTime(registrationOpensAt, timeZone);
+  return <StatusLine title={text.notOpenTitle} message={text.opensOn(date, time)} />;
+}
