@@ -4,7 +4,7 @@ import type { InboxNotification, Reminder } from './generated';
 import { updateLedger, type NotificationLedger } from './notificationLedger';
 
 const HOUR_MS = 3_600_000;
-/** A reminder's text states the time left, which is wrong soon after. */
+/** The last reminder is due two hours before the start, and none may appear after the start. */
 const MAX_MISSED_REMINDER_AGE_MS = HOUR_MS;
 const MAX_MISSED_AGE_MS = 72 * HOUR_MS;
 /** iOS keeps 64 scheduled notifications. */

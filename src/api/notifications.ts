@@ -3,13 +3,13 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import { listReminders, markNotificationsRead } from './generated';
 import { listNotificationsInfiniteOptions } from './generated/@tanstack/react-query.gen';
 import { invalidateTags } from './invalidateTags';
+import { cursorPagination, selectItems } from './pagination';
 
 export function useInbox() {
   return useInfiniteQuery({
     ...listNotificationsInfiniteOptions(),
-    initialPageParam: {},
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...cursorPagination,
+    select: selectItems,
   });
 }
 

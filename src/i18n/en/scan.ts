@@ -1,1 +1,39 @@
-export const scan = {};
+export const scan = {
+  title: 'Scan',
+  myQr: 'My QR',
+  hint: "Point at a member's QR code",
+  offline: 'Scanning needs a connection',
+  pending: 'Checking the code…',
+  permission: {
+    title: 'Scan to meet and check in',
+    message:
+      "Scan a member's code to save them and check you both in. The camera only reads codes and keeps no pictures.",
+    request: 'Open camera',
+    deniedTitle: 'Camera access is off',
+    deniedMessage:
+      "Centroid needs the camera to read members' codes. Turn it on in Settings, or let them scan your code.",
+    openSettings: 'Open Settings',
+  },
+  cameraFailedTitle: "The camera didn't start",
+  cameraFailedMessage: 'Close other apps that use it and try again, or let them scan your code.',
+  checkedIn: 'Saved & checked in',
+  alreadyCheckedIn: "You're both already checked in",
+  savedOnly: 'Saved — no live event to check in.',
+  scannerNotRegistered: (eventTitle: string) => `You're not registered for ${eventTitle}.`,
+  scannedNotRegistered: (name: string, eventTitle: string) =>
+    `${name} isn't registered for ${eventTitle}.`,
+  neitherRegistered: (eventTitle: string) => `Neither of you is registered for ${eventTitle}.`,
+  register: 'Register',
+  registrationPending: "We're still confirming your spot. Scan again in a moment.",
+  points: (points: number) => `+${points}`,
+  pointsLabel: (points: number) => `${points} points earned`,
+  addNote: 'Add note',
+  scanNext: 'Scan next',
+  scanAgain: 'Scan again',
+  discard: 'Discard',
+  notRecognised: 'Code not recognised.',
+  notRecognisedMessage: 'Ask them to open My QR in Centroid for their current code.',
+  ownCode: "That's your own code.",
+  ownCodeMessage: "Scan another member's code, or let them scan yours.",
+  codeKeptMessage: "We've kept the code, so you don't have to scan it again.",
+};

@@ -1,1 +1,46 @@
-export const InboxScreen = () => null;
+import { useNavigation } from '@react-navigation/native';
+
+import { useInbox } from '../../api/notifications';
+import { BackHeader } from '../../components/BackHeader';
+import { EmptyState } from '../../components/EmptyState';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QueryList } from '../../components/QueryList';
+import { Screen } from '../../components/Screen';
+import { useNow } from '../../hooks/useNow';
+import { strings } from '../../i18n/en';
+import { InboxRow } from './InboxRow';
+import { useNewItemIds } from './useNewItemIds';
+
+export function InboxScreen() {
+  const navigation = useNavigation();
+  const inboxQuery = useInbox();
+  const newItemIds = useNewItemIds(inboxQuery.data);
+  const now = useNow();
+
+  return (
+    <Screen>
+      <BackHeader title={strings.inbox.title} />
+      <OfflineBanner />
+      <QueryList
+        query={inboxQuery}
+        items={inboxQuery.data}
+        isGrouped
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => (
+          <InboxRow item={item} isNew={newItemIds.includes(item.id)} now={now} />
+        )}
+        empty={
+          <EmptyState
+            icon="notifications-outline"
+            title={strings.inbox.emptyTitle}
+            message={strings.inbox.emptyMessage}
+            action={{
+              label: strings.inbox.emptyAction,
+              onPress: () => navigation.navigate('Tabs', { screen: 'Events' }, { pop: true }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

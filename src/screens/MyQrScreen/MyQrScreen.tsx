@@ -1,1 +1,44 @@
-export const MyQrScreen = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Cover } from '../../components/Cover';
+import { IconButton } from '../../components/IconButton';
+import { LightStatusBar } from '../../components/LightStatusBar';
+import { useCurrentMember } from '../../context/AuthContext';
+import { strings } from '../../i18n/en';
+import { NewCodeButton } from './NewCodeButton';
+import { QrCard } from './QrCard';
+import { useStyles } from './styles';
+import { useRaisedBrightness } from './useRaisedBrightness';
+
+export function MyQrScreen() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const member = useCurrentMember();
+  useRaisedBrightness();
+
+  return (
+    <Cover type="talk" seed={member.id} spread={0.62} style={styles.screen}>
+      <LightStatusBar />
+      <ScrollView
+        style={{ marginTop: insets.top }}
+        contentContainerStyle={[styles.content, { marginBottom: insets.bottom }]}
+      >
+        <View style={styles.cardArea}>
+          <QrCard member={member} />
+        </View>
+        <NewCodeButton />
+      </ScrollView>
+      <View style={[styles.close, { top: insets.top }]}>
+        <IconButton
+          icon="close"
+          variant="overlay"
+          label={strings.common.close}
+          onPress={() => navigation.goBack()}
+        />
+      </View>
+    </Cover>
+  );
+}

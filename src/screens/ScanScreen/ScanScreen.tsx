@@ -1,1 +1,70 @@
-export const ScanScreen = () => null;
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '../../context/ServicesContext';
+import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { usePermission } from '../../hooks/usePermission';
+import { strings } from '../../i18n/en';
+import { CameraPrompt } from './CameraPrompt';
+import { ScanCard } from './ScanCard';
+import { useStyles } from './styles';
+import { useScanSession } from './useScanSession';
+import { ViewfinderOverlay } from './ViewfinderOverlay';
+
+export function ScanScreen() {
+  const styles = useStyles();
+  const { qrScanner, links } = useServices();
+  const permission = usePermission(qrScanner);
+  const session = useScanSession();
+  const isFocused = useIsFocused();
+  const isAppActive = useIsAppActive();
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const text = strings.scan.permission;
+
+  if (permission.status === 'requestable') {
+    return (
+      <CameraPrompt
+        icon="scan-outline"
+        title={text.title}
+        message={text.message}
+        action={{ label: text.request, onPress: permission.request }}
+      />
+    );
+  }
+  if (permission.status === 'denied') {
+    return (
+      <CameraPrompt
+        icon="camera-outline"
+        tone="warning"
+        title={text.deniedTitle}
+        message={text.deniedMessage}
+        action={{ label: text.openSettings, onPress: links.openSystemSettings }}
+      />
+    );
+  }
+  if (hasCameraFailed) {
+    return (
+      <CameraPrompt
+        icon="camera-outline"
+        tone="danger"
+        title={strings.scan.cameraFailedTitle}
+        message={strings.scan.cameraFailedMessage}
+        action={{ label: strings.common.retry, onPress: () => setHasCameraFailed(false) }}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.screen}>
+      {permission.status === 'granted' && isFocused && isAppActive && (
+        <qrScanner.Viewfinder
+          onScan={session.handleScan}
+          onError={() => setHasCameraFailed(true)}
+        />
+      )}
+      <ViewfinderOverlay status={session.state.status} />
+      <ScanCard state={session.state} onRetry={session.retry} onDismiss={session.dismiss} />
+    </View>
+  );
+}

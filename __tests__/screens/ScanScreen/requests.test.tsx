@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildScanResult } from '../../../test/fixtures/scans';
+import { NETWORK_FAILURE, server } from '../../../test/server';
+import { OTHER_TOKEN, renderViewfinder, TOKEN } from './helpers';
+
+const findCard = () => screen.findByText('Saved & checked in');
+const findButton = (name: string) => screen.findByRole('button', { name });
+
+function setClock(time: number) {
+  jest.spyOn(Date, 'now').mockReturnValue(time);
+}
+
+beforeEach(() => server.on('POST /scan', buildScanResult()));
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
+
+test('30 frames of one code make one request and one card', async () => {
+  const { showCode } = await renderViewfinder();
+
+  showCode(TOKEN, 30);
+
+  expect(await findCard()).toBeOnTheScreen();
+  expect(server.getBodies('POST /scan')).toEqual([{ qrToken: TOKEN }]);
+});
+
+test('another code is ignored while a card is open', async () => {
+  const { showCode } = await renderViewfinder();
+  showCode();
+  await findCard();
+
+  showCode(OTHER_TOKEN);
+
+  expect(screen.getByText('Saved & checked in')).toBeOnTheScreen();
+});
+
+test('Scan next accepts another code', async () => {
+  const { user, showCode } = await renderViewfinder();
+  showCode();
+
+  await user.press(await findButton('Scan next'));
+  showCode(OTHER_TOKEN);
+
+  await findCard();
+  expect(server.getBodies('POST /scan')).toEqual([{ qrToken: TOKEN }, { qrToken: OTHER_TOKEN }]);
+});
+
+test('a code that stays in view after Scan next is not scanned again', async () => {
+  const { user, showCode } = await renderViewfinder();
+  setClock(0);
+  showCode();
+  await user.press(await findButton('Scan next'));
+
+  for (const time of [1_500, 3_000, 4_500]) {
+    setClock(time);
+    showCode();
+  }
+
+  expect(screen.getByText("Point at a member's QR code")).toBeOnTheScreen();
+});
+
+test('a code that returns after two seconds out of view is scanned again', async () => {
+  const { user, showCode } = await renderViewfinder();
+  setClock(0);
+  showCode();
+  await user.press(await findButton('Scan next'));
+
+  setClock(2_000);
+  showCode();
+
+  await findCard();
+  expect(server.getRequests('POST /scan')).toHaveLength(2);
+});
+
+test('the scanner works again after a visit to Events', async () => {
+  const { user, showCode } = await renderViewfinder();
+  showCode();
+  await findCard();
+
+  await user.press(screen.getByRole('tab', { name: 'Events' }));
+  await user.press(screen.getByRole('tab', { name: 'Scan' }));
+  showCode(OTHER_TOKEN);
+
+  await findCard();
+  expect(server.getBodies('POST /scan')).toEqual([{ qrToken: TOKEN }, { qrToken: OTHER_TOKEN }]);
+});
+
+test('Retry sends the kept code after a network failure', async () => {
+  server.on('POST /scan', NETWORK_FAILURE);
+  const { user, showCode } = await renderViewfinder();
+  showCode();
+  await screen.findByText('Needs a connection');
+  server.on('POST /scan', buildScanResult());
+
+  await user.press(await findButton('Retry'));
+
+  await findCard();
+  expect(server.getBodies('POST /scan')).toEqual([{ qrToken: TOKEN }, { qrToken: TOKEN }]);
+});
+
+test('a code that failed to send survives a visit to another tab', async () => {
+  server.on('POST /scan', NETWORK_FAILURE);
+  const { user, showCode } = await renderViewfinder();
+  showCode();
+  await findButton('Retry');
+
+  await user.press(screen.getByRole('tab', { name: 'Events' }));
+  await user.press(screen.getByRole('tab', { name: 'Scan' }));
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});

@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+
+import { createThemedStyles, darkTheme } from '../../styles/theme';
+import { fontFamilies } from '../../styles/typography';
+
+export const EMBLEM_SIZE = 88;
+
+export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  screen: { flex: 1, justifyContent: 'flex-end', backgroundColor: darkTheme.colors.background },
+  pill: { borderRadius: radii.pill },
+
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  headerScrim: { ...StyleSheet.absoluteFill, bottom: '70%', pointerEvents: 'none' },
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  aboveFrame: { flex: 1, pointerEvents: 'none' },
+  frame: { alignSelf: 'center', pointerEvents: 'none' },
+  belowFrame: { flex: 3, alignItems: 'center', pointerEvents: 'none' },
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    margin: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.scrim,
+  },
+  hintText: { flexShrink: 1 },
+
+  cardContainer: { maxHeight: '86%', paddingTop: EMBLEM_SIZE / 2 },
+  card: {
+    flexShrink: 1,
+    paddingTop: EMBLEM_SIZE / 2,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  cardContent: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  cardHeading: { gap: 2, paddingBottom: spacing.xs },
+  emblem: { position: 'absolute', top: 0, alignSelf: 'center' },
+  problemIcon: {
+    width: EMBLEM_SIZE,
+    height: EMBLEM_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 4,
+    borderColor: colors.surface,
+  },
+  points: { minWidth: 48, fontFamily: fontFamilies.extraBold },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  // Two buttons share a row equally, and wrap when large text makes one wider than half.
+  action: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
+}));
