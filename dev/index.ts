@@ -1,8 +1,10 @@
 import Constants from 'expo-constants';
+import { createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { startApp } from '../startApp';
 import { createDevServices } from './services/createDevServices';
+import { TestLogins } from './TestLogins';
 
 declare global {
   interface Window {
@@ -22,4 +24,4 @@ function getApiUrl(): string {
 
 const apiUrl = getApiUrl();
 
-startApp({ apiUrl, services: createDevServices(apiUrl) });
+startApp({ apiUrl, services: createDevServices(apiUrl), overlay: createElement(TestLogins) });

@@ -1,1 +1,41 @@
-export const SuspendedScreen = () => null;
+import { useEffect } from 'react';
+
+import { useConfig } from '../../api/config';
+import { stopNotifications } from '../../api/notificationSync';
+import { AccountActions } from '../../components/AccountActions';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useAuth } from '../../context/AuthContext';
+import { useServices } from '../../context/ServicesContext';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { strings } from '../../i18n/en';
+
+export function SuspendedScreen() {
+  const services = useServices();
+  const openUrl = useOpenUrl();
+  const { member, endSession } = useAuth();
+  const { data: config } = useConfig();
+
+  // Suspension released the bookings whose reminders the device has scheduled.
+  useEffect(() => {
+    void stopNotifications(services);
+  }, [services]);
+
+  return (
+    <Screen>
+      <ScreenScrollView>
+        <EmptyState icon="pause-circle-outline" tone="warning" title={strings.auth.suspended.title} message={strings.auth.suspended.message} />
+        {config && (
+          <RowGroup>
+            <ListRow icon="mail-outline" title={strings.auth.suspended.contact} subtitle={config.contactEmail} onPress={() => openUrl(`mailto:${config.contactEmail}`)} />
+          </RowGroup>
+        )}
+        {member ? <AccountActions /> : <Button label={strings.auth.suspended.backToSignIn} variant="secondary" onPress={endSession} />}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

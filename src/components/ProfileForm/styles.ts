@@ -1,0 +1,21 @@
+import { createThemedStyles } from '../../styles/theme';
+
+export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  photoButton: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
+  avatarOverlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  cameraBadge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -2,
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: colors.background,
+    backgroundColor: colors.brandTint,
+  },
+  saveBar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
+}));

@@ -1,0 +1,20 @@
+import { useSignInWithGoogle } from '../../api/auth';
+import { getErrorMessage } from '../../api/errors';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useAuth } from '../../context/AuthContext';
+import { useServices } from '../../context/ServicesContext';
+import { strings } from '../../i18n/en';
+
+export function GoogleButton() {
+  const { googleSignIn } = useServices();
+  const { startSession } = useAuth();
+  const signIn = useSignInWithGoogle(googleSignIn, startSession);
+
+  return (
+    <>
+      <Button label={strings.auth.continueWithGoogle} variant="secondary" icon="logo-google" isLoading={signIn.isPending} onPress={signIn.mutate} />
+      {signIn.error && <Notice tone="danger" icon="alert-circle" title={getErrorMessage(signIn.error, strings.auth.errorsByCode)} />}
+    </>
+  );
+}

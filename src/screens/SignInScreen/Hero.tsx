@@ -1,0 +1,26 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { Constellation } from '../../components/Constellation';
+import { strings } from '../../i18n/en';
+import { coverGradients } from '../../styles/colors';
+import { useStyles } from './styles';
+
+export function Hero() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <LinearGradient colors={coverGradients.talk} start={{ x: 0, y: 1 }} end={{ x: 1, y: 0 }} style={[styles.hero, { paddingTop: insets.top }]}>
+      <View style={styles.artwork}>
+        <Constellation seed={strings.auth.appName} spread={0.46} />
+      </View>
+      <View style={styles.heroText}>
+        <AppText role="heading" variant="display" color="white" style={styles.appName}>{strings.auth.appName}</AppText>
+        <AppText color="white" style={styles.tagline}>{strings.auth.tagline}</AppText>
+      </View>
+    </LinearGradient>
+  );
+}
