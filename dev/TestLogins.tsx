@@ -29,7 +29,13 @@ export function TestLogins() {
 
   return (
     <View testID="test-logins" style={[styles.corner, { marginTop: insets.top }]}>
-      <Button label="Test logins" icon="flask-outline" variant="overlay" isCompact onPress={() => setIsSheetVisible(true)} />
+      <Button
+        label="Test logins"
+        icon="flask-outline"
+        variant="overlay"
+        isCompact
+        onPress={() => setIsSheetVisible(true)}
+      />
       <ActionSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}

@@ -2,7 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { GoogleSignIn } from '../services/googleSignIn';
 import { getAuthHeaders } from './client';
-import { deleteAccount, requestSignInCode, signInWithIdToken, signOut, verifySignInCode, type CodeSignIn, type SignInResult } from './generated';
+import {
+  deleteAccount,
+  requestSignInCode,
+  signInWithIdToken,
+  signOut,
+  verifySignInCode,
+  type CodeSignIn,
+  type SignInResult,
+} from './generated';
 
 type StartSession = (result: SignInResult) => Promise<void>;
 

@@ -25,7 +25,11 @@ function SignOutSheet(sheetProps: SheetProps) {
     <ConfirmationSheet
       {...sheetProps}
       title={strings.settings.signOutTitle}
-      message={hasUnsyncedNotes ? strings.settings.unsyncedNotesMessage(unsyncedNoteCount) : strings.settings.signOutMessage}
+      message={
+        hasUnsyncedNotes
+          ? strings.settings.unsyncedNotesMessage(unsyncedNoteCount)
+          : strings.settings.signOutMessage
+      }
       confirmLabel={strings.settings.confirmSignOut}
       isDestructive={hasUnsyncedNotes}
       onConfirm={signOut}
@@ -68,8 +72,20 @@ export function AccountActions() {
   return (
     <>
       <RowGroup>
-        <ListRow icon="log-out-outline" title={strings.settings.signOut} subtitle={email} trailing={null} onPress={() => setOpenSheet('signOut')} />
-        <ListRow icon="trash-outline" title={strings.settings.deleteAccount} isDestructive trailing={null} onPress={() => setOpenSheet('delete')} />
+        <ListRow
+          icon="log-out-outline"
+          title={strings.settings.signOut}
+          subtitle={email}
+          trailing={null}
+          onPress={() => setOpenSheet('signOut')}
+        />
+        <ListRow
+          icon="trash-outline"
+          title={strings.settings.deleteAccount}
+          isDestructive
+          trailing={null}
+          onPress={() => setOpenSheet('delete')}
+        />
       </RowGroup>
       <SignOutSheet isVisible={openSheet === 'signOut'} onClose={closeSheet} />
       <DeleteAccountSheet isVisible={openSheet === 'delete'} onClose={closeSheet} />

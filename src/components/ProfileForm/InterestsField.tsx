@@ -4,9 +4,13 @@ import { View } from 'react-native';
 import { useMemberDiscovery } from '../../api/members';
 import { strings } from '../../i18n/en';
 import { Chip } from '../Chip';
-import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
-import { appendInterest, includesInterest, MAX_INTEREST_COUNT, type ProfileValues } from './profileSchema';
+import {
+  appendInterest,
+  includesInterest,
+  MAX_INTEREST_COUNT,
+  type ProfileValues,
+} from './profileSchema';
 import { useStyles } from './styles';
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -26,8 +30,13 @@ function useSuggestedInterests(interests: string[]): string[] {
 export function InterestsField() {
   const styles = useStyles();
   const { trigger, clearErrors } = useFormContext<ProfileValues>();
-  const { field: { value: interests, onChange: setInterests } } = useController<ProfileValues, 'interests'>({ name: 'interests' });
-  const { field: { ref, value: typedInterest, onChange: setTypedInterest }, fieldState } = useController<ProfileValues, 'typedInterest'>({ name: 'typedInterest' });
+  const {
+    field: { value: interests, onChange: setInterests },
+  } = useController<ProfileValues, 'interests'>({ name: 'interests' });
+  const {
+    field: { ref, value: typedInterest, onChange: setTypedInterest },
+    fieldState,
+  } = useController<ProfileValues, 'typedInterest'>({ name: 'typedInterest' });
   const suggestions = useSuggestedInterests(interests);
 
   async function addTypedInterest() {
@@ -54,14 +63,37 @@ export function InterestsField() {
         enterKeyHint="done"
         submitBehavior="submit"
         onSubmitEditing={addTypedInterest}
-        trailing={typedInterest.trim() !== '' && <IconButton icon="add-circle" label={text.addTypedInterest} onPress={addTypedInterest} />}
       />
       <View style={styles.chips}>
+        {typedInterest.trim() !== '' && (
+          <Chip
+            label={text.addInterest(typedInterest.trim())}
+            size="large"
+            tone="accent"
+            icon="add"
+            onPress={addTypedInterest}
+          />
+        )}
         {interests.map((interest) => (
-          <Chip key={interest} label={interest} size="large" tone="brand" icon="checkmark" accessibilityLabel={text.removeInterest(interest)} onPress={() => removeInterest(interest)} />
+          <Chip
+            key={interest}
+            label={interest}
+            size="large"
+            tone="brand"
+            icon="checkmark"
+            accessibilityLabel={text.removeInterest(interest)}
+            onPress={() => removeInterest(interest)}
+          />
         ))}
         {suggestions.map((interest) => (
-          <Chip key={interest} label={interest} size="large" icon="add" accessibilityLabel={text.addInterest(interest)} onPress={() => setInterests([...interests, interest])} />
+          <Chip
+            key={interest}
+            label={interest}
+            size="large"
+            icon="add"
+            accessibilityLabel={text.addInterest(interest)}
+            onPress={() => setInterests([...interests, interest])}
+          />
         ))}
       </View>
     </View>

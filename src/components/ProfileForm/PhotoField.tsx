@@ -48,7 +48,13 @@ export function PhotoField() {
 
   return (
     <>
-      <Touchable aria-label={label} aria-busy={isBusy} disabled={isBusy} onPress={member.photoUrl ? () => setIsSheetVisible(true) : pickPhoto} style={styles.photoButton}>
+      <Touchable
+        aria-label={label}
+        aria-busy={isBusy}
+        disabled={isBusy}
+        onPress={member.photoUrl ? () => setIsSheetVisible(true) : pickPhoto}
+        style={styles.photoButton}
+      >
         <View>
           <Avatar member={{ ...member, name }} size={AVATAR_SIZE} />
           {!member.photoUrl && name.trim() === '' && (
@@ -57,10 +63,16 @@ export function PhotoField() {
             </View>
           )}
           <View style={styles.cameraBadge}>
-            {isBusy ? <ActivityIndicator aria-hidden color={colors.brand} /> : <Icon name="camera" size={17} color="brand" />}
+            {isBusy ? (
+              <ActivityIndicator aria-hidden color={colors.brand} />
+            ) : (
+              <Icon name="camera" size={17} color="brand" />
+            )}
           </View>
         </View>
-        <AppText variant="label" color="accent">{label}</AppText>
+        <AppText variant="label" color="accent">
+          {label}
+        </AppText>
       </Touchable>
       <ActionSheet
         isVisible={isSheetVisible}
@@ -68,7 +80,12 @@ export function PhotoField() {
         title={text.photoTitle}
         actions={[
           { label: text.choosePhoto, icon: 'image-outline', onPress: pickPhoto },
-          { label: text.removePhoto, icon: 'trash-outline', onPress: removePhoto, isDestructive: true },
+          {
+            label: text.removePhoto,
+            icon: 'trash-outline',
+            onPress: removePhoto,
+            isDestructive: true,
+          },
         ]}
       />
     </>

@@ -9,11 +9,24 @@ import { MAX_TEXT_LENGTH, type ProfileValues } from './profileSchema';
 
 const text = strings.profileForm;
 
-type ProfileTextFieldProps = ComponentProps<typeof TextField> & { name: 'name' | 'role' | 'company' | 'linkUrl' };
+type ProfileTextFieldProps = ComponentProps<typeof TextField> & {
+  name: 'name' | 'role' | 'company' | 'linkUrl';
+};
 
 function ProfileTextField({ name, ...textFieldProps }: ProfileTextFieldProps) {
-  const { field: { ref, value, onChange }, fieldState } = useController<ProfileValues, typeof name>({ name });
-  return <TextField ref={ref} value={value} onChangeText={onChange} error={fieldState.error?.message} {...textFieldProps} />;
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<ProfileValues, typeof name>({ name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      error={fieldState.error?.message}
+      {...textFieldProps}
+    />
+  );
 }
 
 /** Requires a `FormProvider` that holds the form of `useProfileForm`. */

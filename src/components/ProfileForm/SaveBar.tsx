@@ -11,7 +11,12 @@ export function SaveBar({ isSaving, onSave }: { isSaving: boolean; onSave: () =>
 
   return (
     <View style={styles.saveBar}>
-      <Button label={strings.common.save} isLoading={isSaving} onPress={onSave} style={{ marginBottom: insets.bottom }} />
+      <Button
+        label={strings.common.save}
+        isLoading={isSaving}
+        onPress={onSave}
+        style={{ marginBottom: insets.bottom }}
+      />
     </View>
   );
 }

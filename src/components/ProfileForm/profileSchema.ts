@@ -29,13 +29,19 @@ export function includesInterest(interests: string[], interest: string): boolean
 /** Returns `interests` unchanged when `typedText` is blank or already present in any case. */
 export function appendInterest(interests: string[], typedText: string): string[] {
   const interest = collapseWhitespace(typedText);
-  return interest === '' || includesInterest(interests, interest) ? interests : [...interests, interest];
+  return interest === '' || includesInterest(interests, interest)
+    ? interests
+    : [...interests, interest];
 }
 
 export const profileSchema = object({
   name: createTextSchema(MAX_TEXT_LENGTH)
     .required(text.nameRequired)
-    .test('minLength', text.tooShort(MIN_NAME_LENGTH), (name) => name === '' || countCharacters(name) >= MIN_NAME_LENGTH),
+    .test(
+      'minLength',
+      text.tooShort(MIN_NAME_LENGTH),
+      (name) => name === '' || countCharacters(name) >= MIN_NAME_LENGTH,
+    ),
   role: createTextSchema(MAX_TEXT_LENGTH),
   company: createTextSchema(MAX_TEXT_LENGTH),
   interests: array(string().defined()).defined(),
@@ -43,9 +49,13 @@ export const profileSchema = object({
   typedInterest: createTextSchema(MAX_INTEREST_LENGTH).test(
     'maxCount',
     text.tooManyInterests(MAX_INTEREST_COUNT),
-    (typedInterest, { parent }) => appendInterest(parent.interests, typedInterest).length <= MAX_INTEREST_COUNT,
+    (typedInterest, { parent }) =>
+      appendInterest(parent.interests, typedInterest).length <= MAX_INTEREST_COUNT,
   ),
-  linkUrl: createTextSchema(MAX_LINK_LENGTH).matches(LINK_PATTERN, { message: text.linkInvalid, excludeEmptyString: true }),
+  linkUrl: createTextSchema(MAX_LINK_LENGTH).matches(LINK_PATTERN, {
+    message: text.linkInvalid,
+    excludeEmptyString: true,
+  }),
   hiddenFromLists: boolean().defined(),
 });
 

@@ -1,7 +1,12 @@
 import { createThemedStyles } from '../../styles/theme';
 
 export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  photoButton: { alignSelf: 'center', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
+  photoButton: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+  },
   avatarOverlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   cameraBadge: {
     position: 'absolute',
@@ -16,6 +21,12 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderColor: colors.background,
     backgroundColor: colors.brandTint,
   },
-  saveBar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  saveBar: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
 }));

@@ -48,7 +48,10 @@ export function useProfileForm() {
   }
 
   const saveProfile = form.handleSubmit(({ typedInterest, interests, ...values }) => {
-    update.mutate({ ...values, interests: appendInterest(interests, typedInterest) }, { onError: showError });
+    update.mutate(
+      { ...values, interests: appendInterest(interests, typedInterest) },
+      { onError: showError },
+    );
   });
 
   return { form, saveProfile, isSaving: update.isPending, isSaved: update.isSuccess };

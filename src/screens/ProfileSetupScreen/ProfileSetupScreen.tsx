@@ -24,7 +24,9 @@ export function ProfileSetupScreen() {
     <Screen>
       <ScreenScrollView>
         <View style={styles.introduction}>
-          <AppText role="heading" variant="display">{strings.profileForm.setupTitle}</AppText>
+          <AppText role="heading" variant="display">
+            {strings.profileForm.setupTitle}
+          </AppText>
           <AppText color="textSecondary">{strings.profileForm.setupMessage}</AppText>
         </View>
         <FormProvider {...form}>
@@ -36,7 +38,12 @@ export function ProfileSetupScreen() {
             control={form.control}
             name="hiddenFromLists"
             render={({ field }) => (
-              <SwitchRow title={strings.settings.hide} subtitle={strings.settings.hideCaption} value={field.value} onValueChange={field.onChange} />
+              <SwitchRow
+                title={strings.settings.hide}
+                subtitle={strings.settings.hideCaption}
+                value={field.value}
+                onValueChange={field.onChange}
+              />
             )}
           />
         </RowGroup>

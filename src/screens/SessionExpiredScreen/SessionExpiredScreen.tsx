@@ -20,10 +20,28 @@ export function SessionExpiredScreen({ navigation }: RootStackScreenProps<'Sessi
   return (
     <Screen>
       <ScreenScrollView>
-        <EmptyState icon="time-outline" title={strings.auth.expired.title} message={strings.auth.expired.message(email)} />
-        {codeRequest.error && <Notice tone="danger" icon="alert-circle" title={getErrorMessage(codeRequest.error, strings.auth.errorsByCode)} />}
-        <Button label={strings.auth.sendCode} isLoading={codeRequest.isPending} onPress={requestCode} />
-        <Button label={strings.auth.useAnotherAccount} variant="secondary" onPress={() => navigation.navigate('SignIn')} />
+        <EmptyState
+          icon="time-outline"
+          title={strings.auth.expired.title}
+          message={strings.auth.expired.message(email)}
+        />
+        {codeRequest.error && (
+          <Notice
+            tone="danger"
+            icon="alert-circle"
+            title={getErrorMessage(codeRequest.error, strings.auth.errorsByCode)}
+          />
+        )}
+        <Button
+          label={strings.auth.sendCode}
+          isLoading={codeRequest.isPending}
+          onPress={requestCode}
+        />
+        <Button
+          label={strings.auth.useAnotherAccount}
+          variant="secondary"
+          onPress={() => navigation.navigate('SignIn')}
+        />
       </ScreenScrollView>
     </Screen>
   );

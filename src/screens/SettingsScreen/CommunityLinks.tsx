@@ -19,9 +19,25 @@ export function CommunityLinks() {
     <View>
       <SectionTitle title={config.communityName} />
       <RowGroup>
-        <ListRow icon="mail-outline" title={strings.settings.contact} subtitle={config.contactEmail} trailing={externalIcon} onPress={() => openUrl(`mailto:${config.contactEmail}`)} />
-        <ListRow icon="heart-outline" title={strings.settings.conduct} trailing={externalIcon} onPress={() => openUrl(config.conductUrl)} />
-        <ListRow icon="shield-checkmark-outline" title={strings.settings.privacyPolicy} trailing={externalIcon} onPress={() => openUrl(config.privacyUrl)} />
+        <ListRow
+          icon="mail-outline"
+          title={strings.settings.contact}
+          subtitle={config.contactEmail}
+          trailing={externalIcon}
+          onPress={() => openUrl(`mailto:${config.contactEmail}`)}
+        />
+        <ListRow
+          icon="heart-outline"
+          title={strings.settings.conduct}
+          trailing={externalIcon}
+          onPress={() => openUrl(config.conductUrl)}
+        />
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={strings.settings.privacyPolicy}
+          trailing={externalIcon}
+          onPress={() => openUrl(config.privacyUrl)}
+        />
       </RowGroup>
     </View>
   );

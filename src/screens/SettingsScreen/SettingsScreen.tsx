@@ -25,15 +25,26 @@ export function SettingsScreen({ navigation }: RootStackScreenProps<'Settings'>)
         <View>
           <SectionTitle title={text.privacySection} />
           <RowGroup>
-            <PreferenceRow preference="hiddenFromLists" title={text.hide} subtitle={text.hideCaption} />
-            <ListRow title={text.blockedMembers} onPress={() => navigation.navigate('BlockedMembers')} />
+            <PreferenceRow
+              preference="hiddenFromLists"
+              title={text.hide}
+              subtitle={text.hideCaption}
+            />
+            <ListRow
+              title={text.blockedMembers}
+              onPress={() => navigation.navigate('BlockedMembers')}
+            />
           </RowGroup>
         </View>
         <View>
           <SectionTitle title={text.notificationsSection} />
           <NotificationPermissionNotice />
           <RowGroup>
-            <PreferenceRow preference="remindersEnabled" title={text.reminders} subtitle={text.remindersCaption} />
+            <PreferenceRow
+              preference="remindersEnabled"
+              title={text.reminders}
+              subtitle={text.remindersCaption}
+            />
             <PreferenceRow preference="newsEnabled" title={text.news} subtitle={text.newsCaption} />
           </RowGroup>
         </View>

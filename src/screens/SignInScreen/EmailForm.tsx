@@ -13,7 +13,10 @@ const emailSchema = object({
   email: string()
     .trim()
     .required(strings.auth.emailRequired)
-    .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, { message: strings.auth.emailInvalid, excludeEmptyString: true }),
+    .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, {
+      message: strings.auth.emailInvalid,
+      excludeEmptyString: true,
+    }),
 });
 
 const messagesByCode = { ...strings.auth.errorsByCode, invalid_input: strings.auth.emailInvalid };
@@ -21,8 +24,14 @@ const messagesByCode = { ...strings.auth.errorsByCode, invalid_input: strings.au
 export function EmailForm() {
   const navigation = useNavigation();
   const codeRequest = useRequestSignInCode();
-  const { control, handleSubmit, setError } = useForm({ resolver: yupResolver(emailSchema), defaultValues: { email: '' } });
-  const { field: { value, onChange }, fieldState } = useController({ control, name: 'email' });
+  const { control, handleSubmit, setError } = useForm({
+    resolver: yupResolver(emailSchema),
+    defaultValues: { email: '' },
+  });
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'email' });
 
   const submitForm = handleSubmit(({ email }) => {
     if (codeRequest.isPending) return;
@@ -47,7 +56,11 @@ export function EmailForm() {
         enterKeyHint="send"
         onSubmitEditing={() => submitForm()}
       />
-      <Button label={strings.auth.sendCode} isLoading={codeRequest.isPending} onPress={submitForm} />
+      <Button
+        label={strings.auth.sendCode}
+        isLoading={codeRequest.isPending}
+        onPress={submitForm}
+      />
     </>
   );
 }

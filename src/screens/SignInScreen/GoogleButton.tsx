@@ -13,8 +13,20 @@ export function GoogleButton() {
 
   return (
     <>
-      <Button label={strings.auth.continueWithGoogle} variant="secondary" icon="logo-google" isLoading={signIn.isPending} onPress={signIn.mutate} />
-      {signIn.error && <Notice tone="danger" icon="alert-circle" title={getErrorMessage(signIn.error, strings.auth.errorsByCode)} />}
+      <Button
+        label={strings.auth.continueWithGoogle}
+        variant="secondary"
+        icon="logo-google"
+        isLoading={signIn.isPending}
+        onPress={signIn.mutate}
+      />
+      {signIn.error && (
+        <Notice
+          tone="danger"
+          icon="alert-circle"
+          title={getErrorMessage(signIn.error, strings.auth.errorsByCode)}
+        />
+      )}
     </>
   );
 }

@@ -13,13 +13,22 @@ export function Hero() {
   const insets = useSafeAreaInsets();
 
   return (
-    <LinearGradient colors={coverGradients.talk} start={{ x: 0, y: 1 }} end={{ x: 1, y: 0 }} style={[styles.hero, { paddingTop: insets.top }]}>
+    <LinearGradient
+      colors={coverGradients.talk}
+      start={{ x: 0, y: 1 }}
+      end={{ x: 1, y: 0 }}
+      style={[styles.hero, { paddingTop: insets.top }]}
+    >
       <View style={styles.artwork}>
         <Constellation seed={strings.auth.appName} spread={0.46} />
       </View>
       <View style={styles.heroText}>
-        <AppText role="heading" variant="display" color="white" style={styles.appName}>{strings.auth.appName}</AppText>
-        <AppText color="white" style={styles.tagline}>{strings.auth.tagline}</AppText>
+        <AppText role="heading" variant="display" color="white" style={styles.appName}>
+          {strings.auth.appName}
+        </AppText>
+        <AppText color="white" style={styles.tagline}>
+          {strings.auth.tagline}
+        </AppText>
       </View>
     </LinearGradient>
   );

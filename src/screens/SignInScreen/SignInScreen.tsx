@@ -38,10 +38,18 @@ export function SignInScreen() {
         <EmailForm />
         {googleSignIn.isConfigured && config?.isGoogleSignInEnabled && <GoogleButton />}
         <View style={styles.footer}>
-          <AppText variant="secondary" color="textSecondary">{strings.auth.noTracking}</AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {strings.auth.noTracking}
+          </AppText>
           {config && (
-            <Touchable role="link" onPress={() => openUrl(config.privacyUrl)} style={styles.privacyLink}>
-              <AppText variant="label" color="accent">{strings.auth.privacy}</AppText>
+            <Touchable
+              role="link"
+              onPress={() => openUrl(config.privacyUrl)}
+              style={styles.privacyLink}
+            >
+              <AppText variant="label" color="accent">
+                {strings.auth.privacy}
+              </AppText>
             </Touchable>
           )}
         </View>

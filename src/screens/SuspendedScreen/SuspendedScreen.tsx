@@ -28,13 +28,31 @@ export function SuspendedScreen() {
   return (
     <Screen>
       <ScreenScrollView>
-        <EmptyState icon="pause-circle-outline" tone="warning" title={strings.auth.suspended.title} message={strings.auth.suspended.message} />
+        <EmptyState
+          icon="pause-circle-outline"
+          tone="warning"
+          title={strings.auth.suspended.title}
+          message={strings.auth.suspended.message}
+        />
         {config && (
           <RowGroup>
-            <ListRow icon="mail-outline" title={strings.auth.suspended.contact} subtitle={config.contactEmail} onPress={() => openUrl(`mailto:${config.contactEmail}`)} />
+            <ListRow
+              icon="mail-outline"
+              title={strings.auth.suspended.contact}
+              subtitle={config.contactEmail}
+              onPress={() => openUrl(`mailto:${config.contactEmail}`)}
+            />
           </RowGroup>
         )}
-        {member ? <AccountActions /> : <Button label={strings.auth.suspended.backToSignIn} variant="secondary" onPress={endSession} />}
+        {member ? (
+          <AccountActions />
+        ) : (
+          <Button
+            label={strings.auth.suspended.backToSignIn}
+            variant="secondary"
+            onPress={endSession}
+          />
+        )}
       </ScreenScrollView>
     </Screen>
   );

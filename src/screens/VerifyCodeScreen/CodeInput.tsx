@@ -24,7 +24,14 @@ export function CodeInput({ code, onChange, error }: CodeInputProps) {
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
-            <View key={index} style={[styles.box, index === activeIndex && styles.activeBox, Boolean(error) && styles.invalidBox]}>
+            <View
+              key={index}
+              style={[
+                styles.box,
+                index === activeIndex && styles.activeBox,
+                Boolean(error) && styles.invalidBox,
+              ]}
+            >
               <AppText variant="title">{code[index]}</AppText>
             </View>
           ))}
@@ -44,7 +51,12 @@ export function CodeInput({ code, onChange, error }: CodeInputProps) {
           style={styles.hiddenInput}
         />
       </View>
-      <AppText role={error ? 'alert' : undefined} aria-live="polite" variant="secondary" color={error ? 'danger' : 'textSecondary'}>
+      <AppText
+        role={error ? 'alert' : undefined}
+        aria-live="polite"
+        variant="secondary"
+        color={error ? 'danger' : 'textSecondary'}
+      >
         {error ?? strings.auth.code.validity}
       </AppText>
     </View>

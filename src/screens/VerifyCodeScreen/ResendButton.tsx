@@ -42,7 +42,9 @@ export function ResendButton({ email, onSent, onError }: ResendButtonProps) {
 
   return (
     <Button
-      label={isCoolingDown ? strings.auth.code.resendIn(remainingSeconds) : strings.auth.code.resend}
+      label={
+        isCoolingDown ? strings.auth.code.resendIn(remainingSeconds) : strings.auth.code.resend
+      }
       variant="secondary"
       isDisabled={isCoolingDown}
       isLoading={codeRequest.isPending}

@@ -49,7 +49,9 @@ export function VerifyCodeScreen({ navigation, route }: RootStackScreenProps<'Ve
       <BackHeader />
       <ScreenScrollView>
         <View style={styles.introduction}>
-          <AppText role="heading" variant="display">{strings.auth.code.title}</AppText>
+          <AppText role="heading" variant="display">
+            {strings.auth.code.title}
+          </AppText>
           <View>
             <AppText color="textSecondary">{strings.auth.code.sentTo}</AppText>
             <AppText variant="rowTitle">{email}</AppText>
@@ -57,9 +59,17 @@ export function VerifyCodeScreen({ navigation, route }: RootStackScreenProps<'Ve
         </View>
         <CodeInput code={code} onChange={changeCode} error={errorMessage} />
         <View style={styles.actions}>
-          <Button label={strings.auth.code.submit} isLoading={verification.isPending} onPress={() => submitCode(code)} />
+          <Button
+            label={strings.auth.code.submit}
+            isLoading={verification.isPending}
+            onPress={() => submitCode(code)}
+          />
           <ResendButton email={email} onSent={() => changeCode('')} onError={showError} />
-          <Button label={strings.auth.code.changeAddress} variant="ghost" onPress={() => navigation.popTo('SignIn')} />
+          <Button
+            label={strings.auth.code.changeAddress}
+            variant="ghost"
+            onPress={() => navigation.popTo('SignIn')}
+          />
         </View>
       </ScreenScrollView>
     </Screen>
