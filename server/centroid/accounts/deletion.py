@@ -10,6 +10,7 @@ from centroid.models.auth import SuspendedAddress
 from centroid.models.members import Member, MemberStatus
 from centroid.models.photos import Photo
 from centroid.realtime.publishing import close_sockets, publish_points_change
+from centroid.registrations.membership import delete_registrations
 
 
 async def delete_account(session: AsyncSession, context: AppContext, member_id: UUID) -> None:
@@ -21,6 +22,7 @@ async def delete_account(session: AsyncSession, context: AppContext, member_id: 
     storage_keys = await _list_storage_keys(session, member)
     if member.status is MemberStatus.SUSPENDED:
         session.add(SuspendedAddress(email_hash=compute_keyed_hash(context.settings, member.email)))
+    await delete_registrations(session, member.id, context.clock.now())
     await session.delete(member)
     await close_sockets(session, member.id)
     await publish_points_change(session, [])

@@ -18,6 +18,7 @@ from centroid.gateways.id_token_verifier import (
 from centroid.members.me import fetch_me
 from centroid.models.auth import SuspendedAddress
 from centroid.models.members import Member, MemberStatus
+from centroid.registrations.membership import queue_booking_import
 
 logger = structlog.get_logger()
 
@@ -62,14 +63,18 @@ async def sign_in_with_id_token(
 
 
 async def find_or_create_member(session: AsyncSession, context: AppContext, email: str) -> Member:
+    now = context.clock.now()
     # Unlike DO NOTHING, the no-op update returns the existing row.
     statement = (
         insert(Member)
-        .values(email=email, created_at=context.clock.now())
+        .values(email=email, created_at=now)
         .on_conflict_do_update(index_elements=[Member.email], set_={"email": email})
         .returning(Member)
     )
-    return (await session.scalars(statement)).one()
+    member = (await session.scalars(statement)).one()
+    if member.profile_completed_at is None:
+        await queue_booking_import(session, member.id, now)
+    return member
 
 
 async def _verify_id_token(context: AppContext, id_token: str) -> SocialIdentity:
@@ -86,7 +91,8 @@ async def _verify_id_token(context: AppContext, id_token: str) -> SocialIdentity
 
 async def _admit_member(session: AsyncSession, context: AppContext, member: Member) -> SignInResult:
     email_hash = compute_keyed_hash(context.settings, member.email)
-    if member.status is MemberStatus.SUSPENDED or await session.get(SuspendedAddress, email_hash):
+    suspended_address = await session.get(SuspendedAddress, email_hash)
+    if member.status is MemberStatus.SUSPENDED or suspended_address:
         raise AccountSuspendedError
     token = await start_session(session, context, member.id)
     return SignInResult(token=token, member=await fetch_me(session, member))

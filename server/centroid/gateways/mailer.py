@@ -10,6 +10,9 @@ from typing import Literal, Protocol
 
 SmtpSecurity = Literal["starttls", "tls", "none"]
 
+# EmailMessage decodes RFC 2047 encoded words in header values, line breaks included.
+ENCODED_WORD_START = "=?"
+
 
 @dataclass(frozen=True)
 class Mail:
@@ -39,26 +42,28 @@ class SmtpMailer:
     timeout_seconds: float = 10
 
     async def send_mail(self, mail: Mail) -> None:
-        await asyncio.to_thread(self._send_message, mail)
+        await asyncio.to_thread(self._send_message, self._build_message(mail))
 
     async def check_connection(self) -> None:
         await asyncio.to_thread(self._send_noop)
 
     def _build_message(self, mail: Mail) -> EmailMessage:
+        if ENCODED_WORD_START in mail.recipient:
+            raise MailerError(f"recipient must not contain {ENCODED_WORD_START!r}")
         message = EmailMessage()
         message["From"] = self.sender
         message["To"] = mail.recipient
         # A subject may quote an event title, and a header cannot hold a line break.
-        message["Subject"] = " ".join(mail.subject.split())
+        message["Subject"] = " ".join(mail.subject.replace(ENCODED_WORD_START, "= ?").split())
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=parseaddr(self.sender)[1].rpartition("@")[2])
         message["Auto-Submitted"] = "auto-generated"
         message.set_content(mail.body, cte="quoted-printable")
         return message
 
-    def _send_message(self, mail: Mail) -> None:
+    def _send_message(self, message: EmailMessage) -> None:
         with self._open_connection() as connection:
-            connection.send_message(self._build_message(mail), to_addrs=[mail.recipient])
+            connection.send_message(message)
 
     def _send_noop(self) -> None:
         with self._open_connection() as connection:

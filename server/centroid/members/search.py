@@ -5,10 +5,11 @@ fills its page after a short scan of the order's index, and a rare word uses a t
 Ranking by relevance would have to read every match, so it applies within each page only.
 """
 
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Text, bindparam, false, literal, select
+from sqlalchemy import CompoundSelect, Select, Text, bindparam, false, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.core.pagination import Page, Paginator
@@ -32,10 +33,17 @@ PAGINATOR = Paginator(Member.profile_completed_at, Member.id, page_size=20, desc
 
 async def search_members(session: AsyncSession, viewer_id: UUID, query: str) -> MemberSearchResults:
     """Return the first page of each group."""
+    statement = _select_first_pages(_get_trigram_flags(query))
+    rows = (await session.execute(statement, _build_parameters(viewer_id, query))).all()
+
+    def build_group_page(group: SearchGroup) -> Page[MemberSummary]:
+        group_rows = [row for row in rows if row.search_group == group]
+        return _rank_page(PAGINATOR.build_page(group_rows, build_member_summary), query)
+
     return MemberSearchResults(
-        by_name=await search_group(session, viewer_id, SearchGroup.NAME, query, None),
-        by_company=await search_group(session, viewer_id, SearchGroup.COMPANY, query, None),
-        by_interest=await search_group(session, viewer_id, SearchGroup.INTEREST, query, None),
+        by_name=build_group_page(SearchGroup.NAME),
+        by_company=build_group_page(SearchGroup.COMPANY),
+        by_interest=build_group_page(SearchGroup.INTEREST),
     )
 
 
@@ -55,6 +63,17 @@ def _get_trigram_flags(query: str) -> tuple[bool, ...]:
 def _build_parameters(viewer_id: UUID, query: str) -> dict[str, object]:
     words = {f"word_{index}": word for index, word in enumerate(query.split())}
     return {"viewer_id": viewer_id, **words}
+
+
+# Building the statement takes longer than running it. The cache holds no words and no results.
+@lru_cache(maxsize=64)
+def _select_first_pages(trigram_flags: tuple[bool, ...]) -> CompoundSelect[*tuple[Any, ...]]:
+    return union_all(
+        *(
+            PAGINATOR.limit_statement(_select_matches(group, trigram_flags), None)
+            for group in SearchGroup
+        )
+    )
 
 
 def _select_matches(

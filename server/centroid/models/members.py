@@ -45,6 +45,7 @@ class Member(Base):
     __tablename__ = "members"
     __table_args__ = (
         Index(None, "profile_completed_at", "id"),
+        Index("ix_members_suspended", "id", postgresql_where=text("status = 'suspended'")),
         *build_search_indexes("search_name"),
         *build_search_indexes("search_company"),
         *build_search_indexes("search_interests"),
@@ -70,12 +71,14 @@ class Member(Base):
     reminders_enabled: Mapped[bool] = mapped_column(default=True)
     news_enabled: Mapped[bool] = mapped_column(default=True)
 
-    search_name: Mapped[str] = mapped_column(Computed("normalize_search_text(name)"), deferred=True)
+    search_name: Mapped[str] = mapped_column(
+        Computed("normalize_search_text(name)", persisted=True), deferred=True
+    )
     search_company: Mapped[str] = mapped_column(
-        Computed("normalize_search_text(coalesce(company, ''))"), deferred=True
+        Computed("normalize_search_text(coalesce(company, ''))", persisted=True), deferred=True
     )
     search_interests: Mapped[str] = mapped_column(
-        Computed("normalize_search_tags(interests)"), deferred=True
+        Computed("normalize_search_tags(interests)", persisted=True), deferred=True
     )
 
 

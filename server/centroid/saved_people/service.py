@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, delete, text
+from sqlalchemy import Row, delete, literal_column
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -126,7 +126,7 @@ async def _write_note(
     if not may_replace:
         raise NoteConflictError
     entry.note = note
-    entry.version = text("DEFAULT")
+    entry.version = literal_column("DEFAULT")
     entry.updated_at = now
 
 

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from centroid.auth.dependencies import CurrentMember
 from centroid.dependencies import Context, DatabaseSession
+from centroid.events.visibility import get_visible_event
 from centroid.suggestions import service
 from centroid.suggestions.schemas import NextEventSuggestions, Suggestions
 
@@ -14,7 +15,8 @@ router = APIRouter(tags=["suggestions"])
 async def list_suggestions(
     event_id: UUID, viewer: CurrentMember, session: DatabaseSession
 ) -> Suggestions:
-    return Suggestions(items=await service.list_suggestions(session, viewer, event_id))
+    event = await get_visible_event(session, viewer.id, event_id)
+    return Suggestions(items=await service.list_suggestions(session, viewer, event.id))
 
 
 @router.get("/suggestions")

@@ -75,25 +75,19 @@ def upgrade() -> None:
         sa.Column(
             "search_name",
             sa.Text(),
-            sa.Computed(
-                "normalize_search_text(name)",
-            ),
+            sa.Computed("normalize_search_text(name)", persisted=True),
             nullable=False,
         ),
         sa.Column(
             "search_company",
             sa.Text(),
-            sa.Computed(
-                "normalize_search_text(coalesce(company, ''))",
-            ),
+            sa.Computed("normalize_search_text(coalesce(company, ''))", persisted=True),
             nullable=False,
         ),
         sa.Column(
             "search_interests",
             sa.Text(),
-            sa.Computed(
-                "normalize_search_tags(interests)",
-            ),
+            sa.Computed("normalize_search_tags(interests)", persisted=True),
             nullable=False,
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
@@ -158,6 +152,13 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
         postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_members_suspended",
+        "members",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'suspended'"),
     )
     op.create_table(
         "sign_in_codes",
