@@ -1,0 +1,151 @@
+import { screen } from '@testing-library/react-native';
+
+import { setSystemTime } from '../../../test/clock';
+import { buildAttendee, buildEvent } from '../../../test/fixtures/events';
+import { renderScreen, setOnline } from '../../../test/render';
+import { createErrorReply, server } from '../../../test/server';
+import { renderEventDetail } from './helpers';
+
+async function renderListedEvent() {
+  server.on('GET /events', { items: [buildEvent()], nextCursor: null });
+  const { user } = await renderScreen('Tabs', { screen: 'Events' });
+  const card = await screen.findByRole('button', { name: /Evals/ });
+  return { openEvent: () => user.press(card) };
+}
+
+test("the screen opens from the list's data before the detail arrives", async () => {
+  server.hold('GET /events/:id');
+  const { openEvent } = await renderListedEvent();
+
+  await openEvent();
+
+  expect(screen.getByRole('button', { name: 'Register' })).toBeOnTheScreen();
+  expect(screen.getByText('1 Sample Street, London')).toBeOnTheScreen();
+});
+
+test('offline, an event opened for the first time lacks only its description', async () => {
+  const { openEvent } = await renderListedEvent();
+  setOnline(false);
+
+  await openEvent();
+
+  expect(screen.getByText('1 Sample Street, London')).toBeOnTheScreen();
+  expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+});
+
+test('a removed event is reported as no longer available', async () => {
+  server.on('GET /events/:id', createErrorReply(404, 'not_found'));
+
+  await renderScreen('EventDetail', { eventId: 'event-evals' });
+
+  expect(await screen.findByText('This event is no longer available')).toBeOnTheScreen();
+});
+
+test("the date and time are in the event's zone, which is named", async () => {
+  await renderEventDetail({ startsAt: '2027-03-24T22:30:00Z', timeZone: 'America/New_York' });
+
+  expect(screen.getByText('Wednesday 24 March')).toBeOnTheScreen();
+  expect(screen.getByText('18:30 – 21:30 · New York time')).toBeOnTheScreen();
+});
+
+test('an event that ends on a later day shows that day', async () => {
+  await renderEventDetail({ startsAt: '2027-03-24T22:00:00Z' });
+
+  expect(screen.getByText('22:00 – Thu 25 Mar, 01:00 · London time')).toBeOnTheScreen();
+});
+
+test('Map opens the venue in the maps app', async () => {
+  const { user, services } = await renderEventDetail();
+
+  await user.press(screen.getByRole('button', { name: 'Map' }));
+
+  expect(services.links.openMap).toHaveBeenCalledWith({
+    venueName: 'Foundry Hall',
+    venueAddress: '1 Sample Street, London',
+    lat: 51.52,
+    lng: -0.08,
+  });
+});
+
+test('an event without a location has no Map button', async () => {
+  await renderEventDetail({ venueName: '', venueAddress: '', lat: null, lng: null });
+
+  expect(screen.getByText('Venue to be announced')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Map' })).toBeNull();
+});
+
+test("Add to calendar passes the event's times, zone and venue", async () => {
+  const { user, services, event } = await renderEventDetail();
+
+  await user.press(screen.getByRole('button', { name: 'Add to calendar' }));
+
+  expect(services.calendar.openEventDialog).toHaveBeenCalledWith({
+    title: 'Evals that survive production',
+    startsAt: event.startsAt,
+    endsAt: event.endsAt,
+    timeZone: 'Europe/London',
+    location: 'Foundry Hall, 1 Sample Street, London',
+    notes: 'Open Centroid at the venue to check in.',
+  });
+});
+
+test('a calendar that fails to open is reported', async () => {
+  const { user, services } = await renderEventDetail();
+  services.calendar.openEventDialog.mockRejectedValue(new Error('permission denied'));
+
+  await user.press(screen.getByRole('button', { name: 'Add to calendar' }));
+
+  expect(await screen.findByText("Couldn't open your calendar.")).toBeOnTheScreen();
+});
+
+test('only a speaker who is a member links to a profile', async () => {
+  await renderEventDetail({
+    speakers: [
+      { name: 'Mei Lin', title: null, member: buildAttendee() },
+      { name: 'Ruth Calloway', title: 'Author', member: null },
+    ],
+  });
+
+  expect(screen.getByRole('button', { name: /Mei Lin/ })).toBeOnTheScreen();
+  expect(screen.getByText('Ruth Calloway')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Ruth Calloway/ })).toBeNull();
+});
+
+test('nine speakers are collapsed to four until Show all is pressed', async () => {
+  const speakers = Array.from({ length: 9 }, (_, index) => ({
+    name: `Speaker ${index + 1}`,
+    title: null,
+    member: null,
+  }));
+  const { user } = await renderEventDetail({ speakers });
+  expect(screen.getAllByText(/^Speaker \d/)).toHaveLength(4);
+
+  await user.press(screen.getByRole('button', { name: 'Show all 9 speakers' }));
+
+  expect(screen.getAllByText(/^Speaker \d/)).toHaveLength(9);
+});
+
+test.each([
+  ['2027-03-20T12:00:00Z', 'Opens 24 Mar'],
+  ['2027-03-24T12:00:00Z', 'Opens at 18:30'],
+  ['2027-03-25T12:00:00Z', 'See and add photos'],
+  ['2027-04-05T12:00:00Z', 'See photos'],
+])('at %s the Gallery tile reads "%s"', async (now, expectedText) => {
+  setSystemTime(now);
+
+  await renderEventDetail({ startsAt: '2027-03-24T18:30:00Z' });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the check-in hint is shown while the event is live', async () => {
+  await renderEventDetail({ startsAt: new Date().toISOString(), registrationState: 'registered' });
+
+  expect(screen.getByRole('button', { name: /Check in/ })).toBeOnTheScreen();
+});
+
+test('the check-in hint is absent before the event is live', async () => {
+  await renderEventDetail({ registrationState: 'registered' });
+
+  expect(screen.queryByText('Check in')).toBeNull();
+});

@@ -1,0 +1,129 @@
+import type { Page } from '@playwright/test';
+
+import { setPermission } from '../device';
+import { pressButton } from '../harness/navigation';
+import { captureScreen } from '../harness/screenshot';
+import { expect, test } from '../harness/test';
+
+const UNTIDY_EVENT = {
+  title:
+    '🚀 Everything we learned from running forty-one autonomous agents in production for a whole year (and what we would never do again)',
+  location: 'Upstairs at The Old Printing House and Bookbindery, entrance on Example Lane',
+  speakers: ['Ada', 'Bo', 'Cy', 'Di', 'Ed', 'Flo', 'Gus', 'Hal', 'Ivy']
+    .map((name) => `${name} Example | Engineer`)
+    .join('; '),
+  description: [
+    '## Agenda\n\n| Time | Topic |\n| --- | --- |\n| 18:30 | Doors & pizza |\n| 19:00 | **Talks** |',
+    'Slides: https://example.com/a/very/long/path/that/has/no/spaces/in/it/at/all?utm=none',
+    '> Bring questions.\n\n```\npip install agents\n```\n\n![Floor plan](https://example.com/plan.png)',
+  ].join('\n\n'),
+};
+
+async function captureAfterText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('events of the demo community', async ({ api, openApp }) => {
+  const { member } = await api.seedDemoData();
+  const page = await openApp(member);
+  await captureAfterText(page, 'Live now', 'events-upcoming');
+
+  await pressButton(page, /Evals that survive/);
+  await captureAfterText(page, 'Speakers', 'event-live');
+  await pressButton(page, /^Attendees/);
+  await captureAfterText(page, 'People to meet', 'attendees');
+  await page.getByRole('searchbox').fill('nobody');
+  await captureAfterText(page, 'No matches.', 'attendees-no-matches');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /Build a retrieval agent/);
+  await captureAfterText(page, 'Speakers', 'event-registered');
+  await pressButton(page, 'Cancel');
+  await captureAfterText(page, 'Keep my spot', 'event-cancel-sheet');
+  await pressButton(page, 'Keep my spot');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /Voice agents/);
+  await captureAfterText(page, 'Event is full.', 'event-full');
+  await setPermission(page, 'notifications', 'granted');
+  await pressButton(page, 'Tell me when a spot opens');
+  await captureAfterText(page, 'Turn off', 'event-alert-on');
+  await pressButton(page, 'Back');
+
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await captureAfterText(page, 'What broke', 'events-past');
+  await pressButton(page, /What broke/);
+  await captureAfterText(page, 'Speakers', 'event-past');
+});
+
+test('registration outcomes', async ({ api, openApp }) => {
+  const event = await api.createEvent({
+    type: 'social',
+    title: 'Demo night and drinks',
+    capacity: 4,
+    description: 'No slides.',
+  });
+  const page = await openApp(await api.createMember('Ana Cruz'));
+  await pressButton(page, /Demo night/);
+  await setPermission(page, 'notifications', 'granted');
+  await captureAfterText(page, 'No slides.', 'event-open');
+  await pressButton(page, /^Attendees/);
+  await captureAfterText(page, 'No one to show yet', 'attendees-empty');
+  await pressButton(page, 'Back');
+
+  await api.send('PUT', '/dev/pretix/behaviour', { data: { behaviour: 'failing' } });
+  await pressButton(page, 'Register');
+  await captureAfterText(page, "Couldn't book your spot", 'event-booking-failed');
+
+  await api.send('PUT', '/dev/pretix/behaviour', { data: { behaviour: 'busy' } });
+  await pressButton(page, 'Register');
+  await captureAfterText(page, 'Booking your spot', 'event-booking-pending');
+
+  await api.send('PUT', '/dev/pretix/behaviour', { data: { behaviour: 'normal' } });
+  await api.send('POST', '/dev/clock', { data: { advanceSeconds: 120 } });
+  await captureAfterText(page, "You're registered", 'event-booking-confirmed');
+
+  await api.send('PATCH', `/dev/events/${event.id}`, { data: { isCancelled: true } });
+  await page.reload();
+  await captureAfterText(page, 'Cancelled', 'events-cancelled');
+  await pressButton(page, /Demo night/);
+  await captureAfterText(page, 'This event was cancelled', 'event-cancelled');
+});
+
+test('an untidy event', async ({ api, openApp }) => {
+  await api.send('POST', '/dev/events', {
+    data: { ...UNTIDY_EVENT, type: 'social', startsAt: new Date() },
+  });
+  await api.createEvent({ ...UNTIDY_EVENT, type: 'workshop' });
+  const page = await openApp(await api.createMember('Ana Cruz'));
+  await captureAfterText(page, 'Live now', 'events-untidy');
+
+  await pressButton(page, 'Details');
+  await captureAfterText(page, 'Speakers', 'event-untidy');
+  await captureScreen(page, 'event-untidy-description', page.getByText('Floor plan'));
+});
+
+test('loading, empty, error and offline states', async ({ api, openApp }) => {
+  const page = await openApp(await api.createMember('Ana Cruz'));
+  await captureAfterText(page, 'No upcoming events yet.', 'events-empty');
+
+  await page.route(/scope=registered/, () => {});
+  await page.getByRole('tab', { name: 'Going' }).click();
+  await captureScreen(page, 'events-loading');
+
+  await page.route(/scope=past/, (route) => route.fulfill({ status: 500, json: {} }));
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await captureAfterText(page, "Couldn't load this", 'events-error');
+
+  await api.createEvent();
+  await page.reload();
+  await expect(page.getByText('Evals that survive')).toBeVisible();
+  await page.context().setOffline(true);
+  await captureAfterText(page, 'Offline', 'events-offline');
+  await pressButton(page, /Evals/);
+  await captureAfterText(page, 'Needs a connection', 'event-offline');
+  await pressButton(page, /^Attendees/);
+  await captureAfterText(page, 'Check your Wi-Fi', 'attendees-offline');
+});
