@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, replace
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from random import Random
 from uuid import uuid4
 
@@ -29,11 +30,14 @@ NOTES = {
     "jose@example.com": "Knows a venue with 300 seats",
     "priya@example.com": "Ask about the reranker benchmark",
 }
-PHOTO_COUNTS_BY_DAY = {-3: 11, 0: 3}
+PHOTO_COUNTS_BY_DAY = {-3: 9, 0: 3}
 NEWS = {
     "title": "Speakers wanted for next month",
     "body": "Built something you learned from? We have two 15-minute slots. Ask Priya.",
 }
+
+# Screenshot runs seed the same process many times.
+get_demo_photo = cache(create_demo_photo)
 
 
 @dataclass(frozen=True)
@@ -105,7 +109,7 @@ async def replay_event(
     for scanner, scanned in zip(arrivals[::2], arrivals[1::2], strict=True):
         await scanner.send_request("POST", "/scan", json={"qrToken": scanned.member.qr_token})
     for index in range(PHOTO_COUNTS_BY_DAY.get(demo_event.days_from_today, 0)):
-        photo = create_demo_photo(seed=index + abs(demo_event.days_from_today))
+        photo = get_demo_photo(index + abs(demo_event.days_from_today))
         await arrivals[index % 4].send_request(
             "POST", f"/events/{event.id}/photos", files={"file": ("photo.jpg", photo)}
         )
