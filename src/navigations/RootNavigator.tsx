@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { PropsWithChildren } from 'react';
 
+import { PhotoUploadProvider } from '../components/PhotoUploadProvider';
 import type { RootStackParamList } from '../constants/routes';
 import { useAuth } from '../context/AuthContext';
 import { AttendeesScreen } from '../screens/AttendeesScreen/AttendeesScreen';
@@ -24,11 +26,15 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const renderLayout = ({ children }: PropsWithChildren) => (
+  <PhotoUploadProvider>{children}</PhotoUploadProvider>
+);
+
 export function RootNavigator() {
   const { stage } = useAuth();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator layout={renderLayout} screenOptions={{ headerShown: false }}>
       {stage === 'expired' && (
         <Stack.Screen name="SessionExpired" component={SessionExpiredScreen} />
       )}
@@ -64,7 +70,8 @@ export function RootNavigator() {
           <Stack.Screen
             name="PhotoViewer"
             component={PhotoViewerScreen}
-            options={{ animation: 'fade' }}
+            // A swipe on this screen changes the photo.
+            options={{ animation: 'fade', gestureEnabled: false }}
           />
         </>
       )}

@@ -1,0 +1,83 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp, FadeOutUp, ZoomIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { BadgeProgress } from '../api/generated';
+import { useServices } from '../context/ServicesContext';
+import { strings } from '../i18n/en';
+import { createThemedStyles } from '../styles/theme';
+import { AppText } from './AppText';
+import { BadgeEmblem } from './BadgeEmblem';
+import { Cover } from './Cover';
+import { Touchable } from './Touchable';
+
+const VISIBLE_DURATION_MS = 5000;
+const EMBLEM_DELAY_MS = 200;
+
+/** Sits at the top and is not modal, because a scan shows its result card at the same moment. */
+export function BadgeBanner({ badge, onDismiss }: { badge: BadgeProgress; onDismiss: () => void }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { haptics } = useServices();
+  const dismiss = useEffectEvent(onDismiss);
+  const label = strings.me.badgeEarnedLabel(badge.title);
+
+  useEffect(() => {
+    haptics.playSuccess();
+    AccessibilityInfo.announceForAccessibility(label);
+    const timeout = setTimeout(() => dismiss(), VISIBLE_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [haptics, label]);
+
+  return (
+    <Animated.View
+      entering={FadeInUp}
+      exiting={FadeOutUp}
+      style={[styles.banner, { top: insets.top }]}
+    >
+      <Touchable aria-label={label} accessibilityHint={strings.me.dismissHint} onPress={onDismiss}>
+        <Cover
+          type="talk"
+          seed={badge.code}
+          focus={{ x: 0.88, y: 0.5 }}
+          spread={0.55}
+          hasScrim
+          style={styles.cover}
+        >
+          <Animated.View entering={ZoomIn.delay(EMBLEM_DELAY_MS)} style={styles.emblemRing}>
+            <BadgeEmblem badge={badge} />
+          </Animated.View>
+          <View style={styles.text}>
+            <AppText variant="label" color="white">
+              {strings.me.badgeEarned}
+            </AppText>
+            <AppText variant="title" color="white">
+              {badge.title}
+            </AppText>
+          </View>
+        </Cover>
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  banner: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    marginTop: spacing.sm,
+    borderRadius: radii.sheet,
+    boxShadow: '0 8px 24px rgba(13, 11, 30, 0.35)',
+  },
+  cover: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.sheet,
+  },
+  emblemRing: { padding: 2, borderRadius: 20, backgroundColor: colors.white },
+  text: { flex: 1 },
+}));

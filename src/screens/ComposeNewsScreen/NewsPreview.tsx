@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { BrandGradient } from '../../components/BrandGradient';
+import { Icon } from '../../components/Icon';
+import { SectionTitle } from '../../components/SectionTitle';
+import { strings } from '../../i18n/en';
+import { useStyles } from './styles';
+
+export function NewsPreview({ title, body }: { title: string; body: string }) {
+  const styles = useStyles();
+  const text = strings.organizer.news;
+  return (
+    <View>
+      <SectionTitle title={text.preview} />
+      <View style={styles.backdrop}>
+        <View style={styles.notification}>
+          <BrandGradient style={styles.icon}>
+            <Icon name="megaphone" size={20} color="white" />
+          </BrandGradient>
+          <View style={styles.notificationText}>
+            <AppText variant="rowTitle" color={title ? 'text' : 'textSecondary'}>
+              {title || text.previewTitle}
+            </AppText>
+            <AppText variant="secondary" color={body ? 'text' : 'textSecondary'}>
+              {body || text.previewBody}
+            </AppText>
+          </View>
+          <AppText variant="caption" color="textSecondary">
+            {text.previewTime}
+          </AppText>
+        </View>
+      </View>
+      <AppText variant="secondary" color="textSecondary" style={styles.audience}>
+        {text.audience}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import { createThemedStyles } from '../../styles/theme';
+
+export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+  backdrop: { padding: spacing.md, borderRadius: radii.sheet, backgroundColor: colors.brandTint },
+  notification: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  icon: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
+  notificationText: { flex: 1, gap: 2 },
+  audience: { paddingTop: spacing.sm },
+}));

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { showToast } from '../../components/Toast';
+import { usePhotoUploadQueue } from '../../context/PhotoUploadContext';
+import { useServices } from '../../context/ServicesContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { strings } from '../../i18n/en';
+
+const MAX_PICKED_IMAGE_COUNT = 10;
+
+export function AddPhotosBar({ eventId }: { eventId: string }) {
+  const { imagePicker } = useServices();
+  const queue = usePhotoUploadQueue();
+  const isOnline = useIsOnline();
+  const [isPicking, setIsPicking] = useState(false);
+
+  async function pickImages() {
+    setIsPicking(true);
+    try {
+      queue.addImages(eventId, await imagePicker.pickImages(MAX_PICKED_IMAGE_COUNT));
+    } catch {
+      showToast(strings.gallery.pickerFailed);
+    }
+    setIsPicking(false);
+  }
+
+  return (
+    <BottomBar>
+      <Button
+        label={strings.gallery.addPhotos}
+        icon="add"
+        isDisabled={!isOnline}
+        isLoading={isPicking}
+        onPress={() => void pickImages()}
+      />
+    </BottomBar>
+  );
+}

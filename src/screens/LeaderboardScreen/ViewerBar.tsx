@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { LeaderboardEntry } from '../../api/generated';
+import { Avatar } from '../../components/Avatar';
+import { ListRow } from '../../components/ListRow';
+import { useCurrentMember } from '../../context/AuthContext';
+import { strings } from '../../i18n/en';
+import { EntryRow } from './EntryRow';
+import { useStyles } from './styles';
+
+export function ViewerBar({ entry }: { entry: LeaderboardEntry | null }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const member = useCurrentMember();
+  return (
+    <View style={[styles.viewerBar, { paddingBottom: insets.bottom }]}>
+      {entry ? (
+        <EntryRow entry={entry} />
+      ) : (
+        <ListRow
+          leading={<Avatar member={member} size={38} />}
+          title={strings.leaderboard.unranked}
+          subtitle={strings.leaderboard.unrankedMessage}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { createThemedStyles } from '../../styles/theme';
+
+export const useStyles = createThemedStyles(({ radii, spacing }) => ({
+  hero: { gap: spacing.xl, padding: spacing.lg, paddingBottom: 20, borderRadius: radii.hero },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: '16%' },
+  identityText: { flex: 1 },
+  name: { fontSize: 20, lineHeight: 26 },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  stat: { flexGrow: 1 },
+  shelf: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.lg,
+    paddingHorizontal: spacing.xs,
+  },
+  badge: { width: '25%', alignItems: 'center' },
+  halfWidthBadge: { width: '50%' },
+  badgeTitle: { marginTop: 6, letterSpacing: -0.2 },
+  badgeSkeleton: { gap: spacing.sm },
+  badgeDetails: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.md },
+  badgeProgress: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: spacing.xxl },
+}));

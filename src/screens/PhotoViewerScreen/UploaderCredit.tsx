@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import type { EventPhoto } from '../../api/generated';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Touchable } from '../../components/Touchable';
+import { useCurrentMember } from '../../context/AuthContext';
+import { useNow } from '../../hooks/useNow';
+import { strings } from '../../i18n/en';
+import { formatRecentDate } from '../../utils/dates';
+import { styles } from './styles';
+
+export function UploaderCredit({ photo: { uploader, createdAt } }: { photo: EventPhoto }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const isViewer = useCurrentMember().id === uploader.id;
+
+  return (
+    <Touchable
+      disabled={isViewer}
+      onPress={() => navigation.navigate('MemberProfile', { memberId: uploader.id })}
+      style={styles.credit}
+    >
+      <Avatar member={uploader} size={44} />
+      <View style={styles.creditText}>
+        <AppText variant="rowTitle" color="white" numberOfLines={1}>
+          {isViewer ? strings.gallery.viewer.you : uploader.name}
+        </AppText>
+        <AppText variant="secondary" style={styles.creditDate}>
+          {formatRecentDate(createdAt, now)}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
