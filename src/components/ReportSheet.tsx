@@ -116,7 +116,7 @@ interface ReasonFieldProps {
   error: string | undefined;
 }
 
-function ReasonField({ value, onChange, error }: ReportReasonFieldProps) {
+function ReasonField({ value, onChange, error }: ReasonFieldProps) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={strings.report.reasonLabel} style={styles.reasons}>

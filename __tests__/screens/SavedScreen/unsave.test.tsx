@@ -1,0 +1,93 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getNoteQueue } from '../../../src/api/noteQueue';
+import { buildEventReference } from '../../../test/fixtures/members';
+import { buildSavedPerson } from '../../../test/fixtures/savedPeople';
+import { renderScreen } from '../../../test/render';
+import { NETWORK_FAILURE, server } from '../../../test/server';
+
+const person = buildSavedPerson({ source: 'scan', event: buildEventReference() });
+
+async function renderSaved() {
+  server.on('GET /saved', { items: [person], nextCursor: null });
+  server.on('DELETE /saved/member-mei', null);
+  server.on('POST /saved/member-mei/restore', { ...person, version: 20 });
+  const { user } = await renderScreen('Tabs', { screen: 'Saved' });
+  await screen.findByText('Mei Lin');
+  const pressToastAction = async (name: string) =>
+    user.press(await screen.findByRole('button', { name }));
+  return { pressToastAction, queue: getNoteQueue('member-alex') };
+}
+
+function unsaveMei() {
+  fireEvent(screen.getByRole('button', { name: /Mei Lin/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'unsave' },
+  });
+}
+
+test('the accessibility action unsaves the person', async () => {
+  await renderSaved();
+
+  unsaveMei();
+
+  expect(await screen.findByText('Removed Mei Lin')).toBeOnTheScreen();
+  expect(await screen.findByText('Nobody saved yet')).toBeVisible();
+});
+
+test('Undo restores the note, the event and the position', async () => {
+  const { pressToastAction } = await renderSaved();
+  unsaveMei();
+
+  await pressToastAction('Undo');
+
+  expect(await screen.findByText('Runs nightly evals')).toBeVisible();
+  expect(server.getBodies('POST /saved/member-mei/restore')).toEqual([
+    { note: 'Runs nightly evals', source: 'scan', eventId: 'event-evals', savedAt: person.savedAt },
+  ]);
+});
+
+test('unsaving drops the queued edit', async () => {
+  const { queue } = await renderSaved();
+  act(() => queue.editDraft('member-mei', 'Not sent yet', 7));
+
+  unsaveMei();
+
+  await screen.findByText('Removed Mei Lin');
+  expect(queue.getState().drafts).toEqual([]);
+});
+
+test('Undo queues the dropped edit on the restored version', async () => {
+  const { pressToastAction, queue } = await renderSaved();
+  act(() => queue.editDraft('member-mei', 'Not sent yet', 7));
+  unsaveMei();
+
+  await pressToastAction('Undo');
+
+  await waitFor(() =>
+    expect(queue.getDraft('member-mei')).toMatchObject({ text: 'Not sent yet', baseVersion: 20 }),
+  );
+});
+
+test('a failed Undo can be retried', async () => {
+  const { pressToastAction } = await renderSaved();
+  server.on('POST /saved/member-mei/restore', NETWORK_FAILURE);
+  unsaveMei();
+  await pressToastAction('Undo');
+  await screen.findByText('Needs a connection');
+  server.on('POST /saved/member-mei/restore', person);
+
+  await pressToastAction('Retry');
+
+  expect(await screen.findByText('Runs nightly evals')).toBeVisible();
+});
+
+test('a failed unsave keeps the person and the queued edit', async () => {
+  const { queue } = await renderSaved();
+  act(() => queue.editDraft('member-mei', 'Not sent yet', 7));
+  server.on('DELETE /saved/member-mei', NETWORK_FAILURE);
+
+  unsaveMei();
+
+  await screen.findByText('Needs a connection');
+  expect(screen.getByRole('button', { name: /Mei Lin/ })).toHaveTextContent(/Not sent yet/);
+});
