@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
-from itertools import count
 from typing import Literal
 
 Behaviour = Literal["normal", "full", "slow", "failing", "busy"]
@@ -76,7 +75,7 @@ class FakePretix:
         self.dates: dict[int, FakeDate] = {}
         self.orders: dict[str, FakeOrder] = {}
         self.responses_by_idempotency_key: dict[str, tuple[int, object]] = {}
-        self._ids = count(1)
+        self._last_id = 0
 
     def add_date(
         self,
@@ -93,7 +92,7 @@ class FakePretix:
         longitude: float | None = None,
     ) -> FakeDate:
         date = FakeDate(
-            id=next(self._ids),
+            id=self._generate_id(),
             title=title,
             starts_at=starts_at,
             ends_at=ends_at,
@@ -117,8 +116,8 @@ class FakePretix:
         code: str | None = None,
     ) -> FakeOrder:
         """Store an order without checking capacity."""
-        positions = [FakePosition(next(self._ids), date_id, name) for date_id in date_ids]
-        order = FakeOrder(code or f"WEB{next(self._ids):05}", email, positions)
+        positions = [FakePosition(self._generate_id(), date_id, name) for date_id in date_ids]
+        order = FakeOrder(code or f"WEB{self._generate_id():05}", email, positions)
         self.orders[order.code] = order
         return order
 
@@ -146,3 +145,7 @@ class FakePretix:
             return 0
         capacity = self.dates[date_id].capacity
         return None if capacity is None else max(capacity - len(self.list_guests(date_id)), 0)
+
+    def _generate_id(self) -> int:
+        self._last_id += 1
+        return self._last_id
