@@ -60,7 +60,7 @@ async def remove_profile_photo(
 
 async def _close_report(session: AsyncSession, report_id: UUID, state: ReportState) -> UUID:
     """Return the id of the reported member."""
-    member_id = await session.scalar(
+    member_id: UUID | None = await session.scalar(
         update(Report)
         .where(Report.id == report_id, IS_OPEN_REPORT)
         .values(state=state)

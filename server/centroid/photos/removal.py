@@ -31,7 +31,7 @@ async def mark_photo_removed(session: AsyncSession, photo_id: UUID, now: datetim
     if uploader_id is None:
         raise PhotoNotFoundError
     await lock_member(session, uploader_id)
-    photo = await session.scalar(
+    photo: Photo | None = await session.scalar(
         update(Photo)
         .where(Photo.id == photo_id, Photo.state == PhotoState.VISIBLE)
         .values(state=PhotoState.REMOVED)

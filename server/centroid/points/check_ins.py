@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Text, Uuid, bindparam, literal, select
+from sqlalchemy import Text, Uuid, bindparam, literal, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,13 +18,14 @@ EVENT_ID = bindparam("check_in_event_id", type_=Uuid)
 FIRST_ID = bindparam("first_id", type_=Uuid)
 SECOND_ID = bindparam("second_id", type_=Uuid)
 
+# A multi-row VALUES clause would be compiled again on every execution.
 NEW_CHECK_INS = (
     insert(CheckIn)
-    .values(
-        [
-            {"event_id": EVENT_ID, "member_id": member, "via_member_id": other, "created_at": NOW}
-            for member, other in [(FIRST_ID, SECOND_ID), (SECOND_ID, FIRST_ID)]
-        ]
+    .from_select(
+        ["event_id", "member_id", "via_member_id", "created_at"],
+        union_all(
+            select(EVENT_ID, FIRST_ID, SECOND_ID, NOW), select(EVENT_ID, SECOND_ID, FIRST_ID, NOW)
+        ),
     )
     .on_conflict_do_nothing()
     .returning(CheckIn.id, CheckIn.member_id, CheckIn.event_id)

@@ -1,6 +1,17 @@
 """Ranks by points, then the earlier time of reaching them, then id, among visible members."""
 
-from sqlalchemy import Select, Text, and_, any_, bindparam, func, or_, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    Select,
+    Text,
+    and_,
+    any_,
+    bindparam,
+    func,
+    select,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -25,20 +36,26 @@ TOP_MEMBERS = (
 
 def _build_viewer_rank_query() -> Select[int, int]:
     other = aliased(PointTotal)
-    count_ahead = select(func.count()).where(
-        other.period == PointTotal.period,
-        other.points >= PointTotal.points,
-        or_(
-            other.points > PointTotal.points,
-            tuple_(other.reached_at, other.member_id)
-            < tuple_(PointTotal.reached_at, PointTotal.member_id),
-        ),
+    has_more_points = other.points > PointTotal.points
+    wins_tie = and_(
+        other.points == PointTotal.points,
+        tuple_(other.reached_at, other.member_id)
+        < tuple_(PointTotal.reached_at, PointTotal.member_id),
     )
-    # Subtracting the few invisible members leaves the large count an index-only scan, without a
-    # join to each member ahead.
     invisible_ids = func.array(select_invisible_member_ids(VIEWER_ID).scalar_subquery())
-    count_invisible_ahead = count_ahead.where(other.member_id == any_(invisible_ids))
-    rank = count_ahead.scalar_subquery() - count_invisible_ahead.scalar_subquery() + 1
+
+    def count_totals(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
+        in_period = select(func.count()).where(other.period == PointTotal.period)
+        return in_period.where(*conditions).scalar_subquery()
+
+    # Each large count is one range of the rank index, with no filter or join. The few invisible
+    # members are subtracted afterwards.
+    rank = (
+        count_totals(has_more_points)
+        + count_totals(wins_tie)
+        - count_totals(other.member_id == any_(invisible_ids), has_more_points | wins_tie)
+        + 1
+    )
     return select(PointTotal.points, rank.label("rank")).where(
         IS_RANKED, PointTotal.member_id == VIEWER_ID
     )
