@@ -1,15 +1,15 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 
 import { listAttendeesInfiniteOptions } from './generated/@tanstack/react-query.gen';
+import { cursorPagination, selectItems } from './pagination';
 
 const SEARCH_CACHE_TIME_MS = 5 * 60_000;
 
 export function useAttendees(eventId: string, searchQuery: string) {
   return useInfiniteQuery({
     ...listAttendeesInfiniteOptions({ path: { event_id: eventId }, query: { q: searchQuery } }),
-    initialPageParam: { path: { event_id: eventId } },
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...cursorPagination,
+    select: selectItems,
     gcTime: searchQuery ? SEARCH_CACHE_TIME_MS : Infinity,
     placeholderData: keepPreviousData,
   });

@@ -14,6 +14,7 @@ import {
   listEventsInfiniteOptions,
   listEventsInfiniteQueryKey,
 } from './generated/@tanstack/react-query.gen';
+import { cursorPagination, selectItems } from './pagination';
 
 type EventPages = InfiniteData<ListEventsResponse>;
 
@@ -21,23 +22,18 @@ const PENDING_POLL_INTERVAL_MS = 3000;
 // Without a scope, the key matches the list of every scope.
 const EVENT_LISTS_FILTER = { queryKey: listEventsInfiniteQueryKey() };
 
-function selectEvents({ pages }: EventPages): EventSummary[] {
-  return pages.flatMap((page) => page.items);
-}
-
 export function useEvents(scope: EventScope) {
   return useInfiniteQuery({
     ...listEventsInfiniteOptions({ query: { scope } }),
-    initialPageParam: {},
-    getNextPageParam: (page) => page.nextCursor,
-    select: selectEvents,
+    ...cursorPagination,
+    select: selectItems,
   });
 }
 
 function findListedEvent(queryClient: QueryClient, eventId: string): EventSummary | undefined {
   return queryClient
     .getQueriesData<EventPages>(EVENT_LISTS_FILTER)
-    .flatMap(([, pages]) => (pages ? selectEvents(pages) : []))
+    .flatMap(([, pages]) => (pages ? selectItems(pages) : []))
     .find((event) => event.id === eventId);
 }
 

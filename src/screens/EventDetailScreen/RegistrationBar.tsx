@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { EventSummary } from '../../api/generated';
+import { BottomBar } from '../../components/BottomBar';
 import { strings } from '../../i18n/en';
-import { useTheme } from '../../styles/theme';
 import { formatShortDate, formatTime } from '../../utils/dates';
 import { hasEventEnded } from '../../utils/eventTiming';
 import { AvailabilityAlertControl } from './AvailabilityAlertControl';
@@ -23,8 +21,6 @@ interface RegistrationBarProps {
 export function RegistrationBar({ event, now }: RegistrationBarProps) {
   const text = strings.registration;
   const styles = useStyles();
-  const { spacing } = useTheme();
-  const insets = useSafeAreaInsets();
   const [isCancelling, setIsCancelling] = useState(false);
   useRegistrationFeedback(event);
 
@@ -40,14 +36,14 @@ export function RegistrationBar({ event, now }: RegistrationBarProps) {
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+    <BottomBar style={styles.bar}>
       {renderControl()}
       <CancellationSheet
         eventId={event.id}
         isVisible={isCancelling}
         onClose={() => setIsCancelling(false)}
       />
-    </View>
+    </BottomBar>
   );
 }
 
