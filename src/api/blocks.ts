@@ -9,6 +9,7 @@ import { blockMember, unblockMember } from './generated';
 import { listBlockedMembersInfiniteOptions } from './generated/@tanstack/react-query.gen';
 import { hasAnyTag, invalidateTags, type ApiTag } from './invalidateTags';
 import type { NoteQueue } from './noteQueue';
+import { cursorPagination, selectItems } from './pagination';
 import { evictSavedPerson } from './savedPeopleCache';
 
 const VISIBILITY_TAGS: ApiTag[] = ['attendees', 'members', 'photos', 'points', 'suggestions'];
@@ -25,9 +26,8 @@ function refreshVisibleMembers(queryClient: QueryClient): void {
 export function useBlockedMembers() {
   return useInfiniteQuery({
     ...listBlockedMembersInfiniteOptions(),
-    initialPageParam: {},
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...cursorPagination,
+    select: selectItems,
   });
 }
 

@@ -1,0 +1,138 @@
+import type { Page } from '@playwright/test';
+
+import { openTab, pressButton } from '../harness/navigation';
+import { captureScreen } from '../harness/screenshot';
+import { expect, test } from '../harness/test';
+import {
+  getMemberRow,
+  getNoteInput,
+  openProfile,
+  openSavedProfile,
+  searchPeople,
+  swipeRowLeft,
+  writeNote,
+} from '../people';
+
+const LONGEST_PROFILE = {
+  role: 'Principal research engineer, evaluation and alignment tools',
+  company: 'The International Institute for Applied Machine Intelligence',
+  interests: [
+    'Retrieval-augmented generation',
+    'Evals',
+    'تعلم الآلة',
+    'Mechanistic interpretability',
+  ],
+  linkUrl: 'machine-learning-notes.maximiliana-featherstonehaugh.example.org/about',
+};
+const LONGEST_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegelstein de la Cruz';
+
+async function captureAfterText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  const target = page.getByText(text).filter({ visible: true }).first();
+  await expect(target).toBeVisible();
+  await captureScreen(page, name, target);
+}
+
+async function captureLoading(page: Page, name: string): Promise<void> {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, name);
+}
+
+test('people and profiles of the demo community', async ({ api, openApp }) => {
+  const { member } = await api.seedDemoData();
+  const page = await openApp(member);
+  await openTab(page, 'People');
+  await captureAfterText(page, 'People to meet', 'people');
+  await searchPeople(page, 'ra');
+  await captureAfterText(page, 'By name', 'people-results');
+  await searchPeople(page, 'nobody');
+  await captureAfterText(page, 'No matches.', 'people-no-matches');
+
+  await openTab(page, 'Saved');
+  await captureAfterText(page, 'Today', 'saved');
+  await page.getByRole('searchbox').fill('Mei');
+  await getMemberRow(page, 'Mei Lin').click();
+  await expect(page.getByText('Shared events')).toBeVisible();
+  await captureScreen(page, 'profile-saved');
+  await pressButton(page, 'More options');
+  await captureAfterText(page, 'Block', 'profile-menu');
+  await pressButton(page, 'Report');
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await captureAfterText(page, 'Report this member', 'profile-report');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Block');
+  await captureAfterText(page, 'Block Mei Lin?', 'profile-block');
+});
+
+test('states of a note', async ({ api, openApp }) => {
+  const ana = await api.createMember('Ana Cruz', { interests: ['Evals'] });
+  const mei = await api.createMember('Mei Lin', { role: 'Applied scientist' });
+  await writeNote(api, ana, mei, 'Runs nightly evals.');
+  await writeNote(api, ana, await api.createMember(LONGEST_NAME, LONGEST_PROFILE), '');
+  const page = await openApp(ana);
+  await openSavedProfile(page, LONGEST_NAME);
+  await captureScreen(page, 'profile-longest');
+  await getNoteInput(page).fill('A very long note. '.repeat(112));
+  await captureAfterText(page, 'Not synced. Remove', 'note-too-long');
+  await pressButton(page, 'Back');
+
+  await page.context().setOffline(true);
+  await openSavedProfile(page, 'Mei Lin');
+  await getNoteInput(page).fill('Runs nightly evals. Offered to review our judge prompts.');
+  await captureAfterText(page, 'Saved on this phone', 'note-offline');
+  await pressButton(page, 'Back');
+  await captureAfterText(page, 'Notes will sync later', 'saved-offline');
+  await openSavedProfile(page, 'Mei Lin');
+  await writeNote(api, ana, mei, 'Runs nightly evals. Follow up in February.');
+  await page.context().setOffline(false);
+  await captureAfterText(page, 'Keep both', 'note-conflict');
+
+  await api.send('DELETE', '/me', { as: mei });
+  await pressButton(page, 'Keep mine');
+  await pressButton(page, 'Back');
+  await captureAfterText(page, 'Note not synced', 'saved-detached-note');
+  await pressButton(page, /Note not synced/);
+  await captureAfterText(page, "This profile isn't available", 'profile-gone');
+  await pressButton(page, 'Discard note');
+  await captureAfterText(page, 'Discard this note?', 'note-discard');
+  await pressButton(page, 'Discard');
+  await pressButton(page, 'Back');
+  await swipeRowLeft(page, LONGEST_NAME);
+  await captureAfterText(page, 'Undo', 'saved-empty-with-undo');
+});
+
+test('an unsaved member and blocked members', async ({ api, openApp }) => {
+  const ana = await api.createMember('Ana Cruz', { interests: ['Agents'] });
+  const page = await openApp(ana);
+  const omar = await api.createMember('Omar Haddad', {
+    role: 'CTO',
+    company: 'Parallel',
+    interests: ['Agents', 'Infrastructure'],
+  });
+  await openProfile(page, 'Omar Haddad');
+  await captureAfterText(page, 'Infrastructure', 'profile-unsaved');
+  await pressButton(page, 'Back');
+
+  await api.send('PUT', `/blocks/${omar.id}`, { as: ana });
+  await openTab(page, 'Me');
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Blocked members');
+  await captureAfterText(page, 'Unblocking brings back', 'blocked-members');
+  await pressButton(page, 'Unblock Omar Haddad');
+  await captureAfterText(page, 'Nobody is blocked', 'blocked-members-empty');
+});
+
+test('people while loading, failing, empty and offline', async ({ api, openApp }) => {
+  const page = await openApp(await api.createMember('Ana Cruz'));
+  await openTab(page, 'People');
+  await captureAfterText(page, "You're one of the first", 'people-empty');
+  await page.route(`${api.url}/members?*`, () => {});
+  await searchPeople(page, 'mei');
+  await captureLoading(page, 'people-loading');
+  await page.route(`${api.url}/members?*`, (route) => route.fulfill({ status: 500, json: {} }));
+  await searchPeople(page, 'omar');
+  await captureAfterText(page, "Couldn't load this", 'people-error');
+  await page.context().setOffline(true);
+  await searchPeople(page, 'hana');
+  await captureAfterText(page, /^Needs a connection/, 'people-offline');
+});
