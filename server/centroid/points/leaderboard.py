@@ -48,7 +48,7 @@ def _build_viewer_rank_query() -> Select[int, int]:
         in_period = select(func.count()).where(other.period == PointTotal.period)
         return in_period.where(*conditions).scalar_subquery()
 
-    # Each large count is one range of the rank index, with no filter or join. The few invisible
+    # Each large count is one index range, with no filter or join. The few invisible
     # members are subtracted afterwards.
     rank = (
         count_totals(has_more_points)

@@ -508,6 +508,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("member_id", "period", name=op.f("pk_point_totals")),
     )
     op.create_index(
+        op.f("ix_point_totals_period_points"), "point_totals", ["period", "points"], unique=False
+    )
+    op.create_index(
         "ix_point_totals_rank",
         "point_totals",
         ["period", sa.literal_column("points DESC"), "reached_at", "member_id"],
