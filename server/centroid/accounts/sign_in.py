@@ -45,7 +45,7 @@ async def sign_in_with_code(
     session: AsyncSession, context: AppContext, email: str, code: str
 ) -> SignInResult:
     await redeem_code(session, context, email, code)
-    member = await find_or_create_member(session, context, email)
+    member = await _find_or_create_member(session, context, email)
     return await _admit_member(session, context, member)
 
 
@@ -57,12 +57,12 @@ async def sign_in_with_id_token(
     if member is None:
         if not identity.is_email_authoritative:
             raise EmailCodeRequiredError
-        member = await find_or_create_member(session, context, identity.email)
+        member = await _find_or_create_member(session, context, identity.email)
         member.google_subject = identity.subject
     return await _admit_member(session, context, member)
 
 
-async def find_or_create_member(session: AsyncSession, context: AppContext, email: str) -> Member:
+async def _find_or_create_member(session: AsyncSession, context: AppContext, email: str) -> Member:
     now = context.clock.now()
     # Unlike DO NOTHING, the no-op update returns the existing row.
     statement = (

@@ -4,10 +4,11 @@ The SQL functions are created by the first migration.
 """
 
 import re
+from collections.abc import Sequence
 from typing import Annotated
 
 from fastapi import Query
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, false, func, true
 from sqlalchemy.dialects.postgresql import array
 
 from centroid.core.text import SingleLine
@@ -24,20 +25,27 @@ def has_trigram(word: str) -> bool:
     return TRIGRAM.search(word) is not None
 
 
-def contains_word(normalized_text: Text, word: Text | str) -> ColumnElement[bool]:
-    return func.strpos(normalized_text, func.normalize_search_text(word)) > 0
+def contains_words(normalized_text: Text, words: Sequence[Text | str]) -> ColumnElement[bool]:
+    if not words:
+        return true()
+    # One comparison: the planner would assume that each further one excludes two rows in three.
+    positions = [func.strpos(normalized_text, func.normalize_search_text(word)) for word in words]
+    return func.least(*positions) > 0
 
 
-def contains_word_by_trigrams(search_column: Text, word: Text) -> ColumnElement[bool]:
-    """`contains_word`, in the form that the column's trigram index serves."""
-    return search_column.like(func.build_search_pattern(word))
-
-
-def contains_word_by_bigrams(search_column: Text, word: Text) -> ColumnElement[bool]:
-    """`contains_word`, in the form that the column's index of short substrings serves."""
-    prefix = func.left(func.normalize_search_text(word), 2)
-    has_prefix = func.list_short_substrings(search_column).bool_op("@>")(array([prefix]))
-    return and_(contains_word(search_column, word), has_prefix)
+def contains_words_by_index(
+    search_column: Text, trigram_words: Sequence[Text], short_words: Sequence[Text]
+) -> ColumnElement[bool]:
+    """`contains_words`, in a form that one of the column's two indexes serves."""
+    if trigram_words:
+        patterns = [func.build_search_pattern(word) for word in trigram_words]
+        is_candidate = and_(*(search_column.like(pattern) for pattern in patterns))
+    elif short_words:
+        prefixes = array([func.left(func.normalize_search_text(word), 2) for word in short_words])
+        is_candidate = func.list_short_substrings(search_column).bool_op("@>")(prefixes)
+    else:
+        return false()
+    return and_(contains_words(search_column, short_words), is_candidate)
 
 
 def matches_profile(query: str) -> ColumnElement[bool]:
@@ -49,4 +57,4 @@ def matches_profile(query: str) -> ColumnElement[bool]:
         Member.search_interests,
         func.normalize_search_text(Member.role),
     )
-    return and_(true(), *(contains_word(profile_text, word) for word in query.split()))
+    return contains_words(profile_text, query.split())
