@@ -10,9 +10,9 @@ from uuid import UUID
 from sqlalchemy import bindparam, case, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from centroid.events.visibility import is_registered_for
 from centroid.models.events import Event
 from centroid.models.members import Member, MemberStatus
-from centroid.models.registrations import Registration, RegistrationState
 from centroid.realtime.messages import AttendeesUpdated, Envelope
 from centroid.realtime.publishing import publish_attendee_count, publish_envelopes
 
@@ -30,12 +30,7 @@ ADJUST_ATTENDANCE = (
 
 ATTENDEE_COUNT = (
     select(func.count())
-    .join_from(Registration, Member)
-    .where(
-        Registration.event_id == Event.id,
-        Registration.state == RegistrationState.REGISTERED,
-        Member.status == MemberStatus.ACTIVE,
-    )
+    .where(is_registered_for(Event.id), Member.status == MemberStatus.ACTIVE)
     .scalar_subquery()
 )
 

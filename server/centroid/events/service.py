@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import and_, bindparam, literal_column, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.core.errors import NotFoundError
@@ -19,7 +19,10 @@ PAGE_SIZE = 20
 EARLIEST_FIRST = Paginator(Event.starts_at, Event.id, page_size=PAGE_SIZE)
 LATEST_FIRST = Paginator(Event.starts_at, Event.id, page_size=PAGE_SIZE, descending=True)
 
-IS_UPCOMING = Event.ends_at >= bindparam("earliest_live_end")
+EARLIEST_LIVE_END = bindparam("earliest_live_end", type_=Event.ends_at.type)
+# With an upper bound, PostgreSQL expects few rows and reuses one plan on the `ends_at` index.
+IS_UPCOMING = Event.ends_at.between(EARLIEST_LIVE_END, literal_column("'infinity'"))
+IS_PAST = Event.ends_at < EARLIEST_LIVE_END
 IS_LISTED = or_(and_(Event.is_public, ~Event.is_cancelled), is_going(VIEWER_ID))
 
 LISTS_BY_SCOPE = {
@@ -28,7 +31,11 @@ LISTS_BY_SCOPE = {
         EARLIEST_FIRST,
         EVENT_SUMMARIES.where(IS_UPCOMING, is_going(VIEWER_ID)),
     ),
-    EventScope.PAST: (LATEST_FIRST, EVENT_SUMMARIES.where(~IS_UPCOMING, IS_LISTED)),
+    EventScope.PAST: (LATEST_FIRST, EVENT_SUMMARIES.where(IS_PAST, IS_LISTED)),
+}
+FIRST_PAGES_BY_SCOPE = {
+    scope: paginator.limit_statement(statement, cursor=None)
+    for scope, (paginator, statement) in LISTS_BY_SCOPE.items()
 }
 
 EVENT_DETAIL = EVENT_SUMMARIES.add_columns(Event.description).where(
@@ -46,12 +53,11 @@ async def list_events(
     session: AsyncSession, viewer_id: UUID, scope: EventScope, cursor: str | None, now: datetime
 ) -> Page[EventSummary]:
     paginator, statement = LISTS_BY_SCOPE[scope]
-    return await paginator.fetch_page(
-        session,
-        statement,
-        cursor,
-        lambda row: EventSummary.model_validate(build_summary_fields(row, now)),
-        {"viewer_id": viewer_id, "earliest_live_end": now - LIVE_WINDOW_MARGIN},
+    page = paginator.limit_statement(statement, cursor) if cursor else FIRST_PAGES_BY_SCOPE[scope]
+    parameters = {"viewer_id": viewer_id, "earliest_live_end": now - LIVE_WINDOW_MARGIN}
+    rows = (await session.execute(page, parameters)).all()
+    return paginator.build_page(
+        rows, lambda row: EventSummary.model_validate(build_summary_fields(row, now))
     )
 
 

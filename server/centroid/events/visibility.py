@@ -1,17 +1,40 @@
-"""Who may see which event."""
+"""Who attends an event, and who may see it."""
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    SQLColumnExpression,
+    any_,
+    bindparam,
+    exists,
+    func,
+    or_,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from centroid.core.errors import NotFoundError
 from centroid.members.visibility import VIEWER_ID, ViewerId
 from centroid.models.events import Event
+from centroid.models.members import Member
 from centroid.models.registrations import Registration, RegistrationState
 
 GOING_STATES = (RegistrationState.PENDING, RegistrationState.REGISTERED)
+
+
+def is_registered_for(event_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """A condition on `Member`."""
+    member_ids = (
+        select(Registration.member_id)
+        .where(
+            Registration.event_id == event_id, Registration.state == RegistrationState.REGISTERED
+        )
+        .correlate_except(Registration)
+    )
+    # For a join or IN, PostgreSQL scans all members; for an array, it uses the primary key.
+    return Member.id == any_(func.array(member_ids.scalar_subquery()))
 
 
 def is_going(viewer_id: ViewerId) -> ColumnElement[bool]:

@@ -18,5 +18,5 @@ async def count_stuck_bookings(session: AsyncSession, now: datetime) -> int:
     cancellations = select(func.count()).where(
         BookingCancellation.delivered_at.is_(None), BookingCancellation.created_at < cutoff
     )
-    total = select(registrations.scalar_subquery() + cancellations.scalar_subquery())
-    return (await session.execute(total)).scalar_one()
+    counts = select(registrations.scalar_subquery(), cancellations.scalar_subquery())
+    return sum((await session.execute(counts)).one())

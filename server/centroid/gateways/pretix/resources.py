@@ -1,11 +1,16 @@
 """The fields of pretix's resources that the adapter reads."""
 
-from typing import Generic, TypeVar
+from datetime import UTC, datetime
+from typing import Annotated, Generic, TypeVar
 
 from pydantic import AwareDatetime, BaseModel, Field, JsonValue
 
 ResourceT = TypeVar("ResourceT")
 LanguageMap = dict[str, str | None] | None
+# The bounds keep the arithmetic on an event's times within the range of `datetime`.
+EventTime = Annotated[
+    AwareDatetime, Field(gt=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC))
+]
 
 ACTIVE_ORDER_STATUSES = ("n", "p")
 
@@ -24,8 +29,8 @@ class Subevent(BaseModel):
     name: LanguageMap
     active: bool
     is_public: bool
-    date_from: AwareDatetime
-    date_to: AwareDatetime | None = None
+    date_from: EventTime
+    date_to: EventTime | None = None
     presale_start: AwareDatetime | None = None
     presale_end: AwareDatetime | None = None
     frontpage_text: LanguageMap = None

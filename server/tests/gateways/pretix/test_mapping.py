@@ -90,6 +90,7 @@ def test_speakers_are_parsed_without_exposing_an_address(text, expected):
     [
         ({"name": {}}, "subevent 12 has an empty name"),
         ({"date_from": "soon"}, "subevent 12 has invalid fields: date_from"),
+        ({"date_to": "9999-12-31T23:00:00Z"}, "subevent 12 has invalid fields: date_to"),
         ({"geo_lat": 91}, "subevent 12 has invalid fields: geo_lat"),
         ({"date_to": "2027-03-23T18:30:00Z"}, "subevent 12 has date_to before date_from"),
     ],
