@@ -10,7 +10,7 @@ const previewUrl = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 /** Without a result, Playwright uses the browser that `playwright install` downloads. */
 function findChromium(): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   return CHROMIUM_COMMANDS.flatMap((command) =>
     directories.map((directory) => path.join(directory, command)),
   ).find(existsSync);

@@ -35,3 +35,10 @@ jest.mock('expo-font', () => ({
 
 // React Native's own Modal mock omits the `onDismiss` call that iOS makes after closing.
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./FakeModal'));
+
+// jest-expo's stand-in for the native module lacks the cache functions.
+jest.mock('expo-image', () => {
+  const expoImage = jest.requireActual('expo-image');
+  Object.assign(expoImage.Image, { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() });
+  return expoImage;
+});

@@ -20,9 +20,9 @@ export function getErrorStatus(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;
 }
 
-/** Returns the names of the fields that a 422 response refused: `interests` for `interests.0`. */
+/** Returns the names of the fields that a 422 response refused. */
 export function getInvalidFields(error: unknown): string[] {
-  return Object.keys(getErrorBody(error)?.fields ?? {}).map((path) => path.replace(/\..*/, ''));
+  return Object.keys(getErrorBody(error)?.fields ?? {});
 }
 
 /** Whether the request got no response: the device is offline, or the server is unreachable or slow. */

@@ -1,11 +1,16 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useMemo, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 
 import { useTheme } from '../styles/theme';
 
-export function AppNavigationContainer(props: PropsWithChildren<{ initialState?: InitialState }>) {
+interface AppNavigationContainerProps {
+  children: ReactNode;
+  initialState?: InitialState;
+}
+
+export function AppNavigationContainer(props: AppNavigationContainerProps) {
   const { colors, isDark } = useTheme();
 
   // The root view shows behind screen transitions and the keyboard.

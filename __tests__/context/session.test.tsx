@@ -1,0 +1,110 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { setSessionToken } from '../../src/api/client';
+import { getMe } from '../../src/api/generated';
+import { getNoteQueue } from '../../src/api/noteQueue';
+import { createFakeServices } from '../../test/fakeServices';
+import { buildMe } from '../../test/fixtures/me';
+import { renderApp, SESSION_TOKEN } from '../../test/render';
+import { createErrorReply, NETWORK_FAILURE, server } from '../../test/server';
+
+const UNAUTHENTICATED = createErrorReply(401, 'unauthenticated');
+const SUSPENDED = createErrorReply(403, 'account_suspended');
+
+test('a stored session opens Events before the server answers', async () => {
+  server.hold('GET /me');
+
+  await renderApp();
+
+  expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
+});
+
+test('requests carry the stored token', async () => {
+  await renderApp();
+
+  await waitFor(() =>
+    expect(server.getRequests('GET /me')[0]?.authorization).toBe(`Bearer ${SESSION_TOKEN}`),
+  );
+});
+
+test('a token that outlived an uninstall is not a session', async () => {
+  const services = createFakeServices();
+  await services.tokenStore.setToken('old-token');
+
+  await renderApp({ member: null, services });
+
+  expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('a network error signs nobody out', async () => {
+  server.on('GET /me', NETWORK_FAILURE);
+  await renderApp();
+
+  await act(() => expect(getMe()).rejects.toThrow());
+
+  expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
+});
+
+describe('expiry', () => {
+  test('a 401 drops the token and shows the notice', async () => {
+    server.on('GET /me', UNAUTHENTICATED);
+
+    const { services } = await renderApp();
+
+    expect(await screen.findByText("You've been signed out")).toBeOnTheScreen();
+    expect(await services.tokenStore.getToken()).toBeNull();
+  });
+
+  test('unsynced notes are kept', async () => {
+    const { id } = buildMe();
+    await getNoteQueue(id).loading;
+    const queue = getNoteQueue(id);
+    queue.editDraft('member-mei', 'Ask about evals', 1);
+    server.on('GET /me', UNAUTHENTICATED);
+
+    await renderApp();
+
+    await screen.findByText("You've been signed out");
+    expect(getNoteQueue(id).getState().drafts).toMatchObject([{ text: 'Ask about evals' }]);
+  });
+
+  test('a 401 for an earlier token leaves the current session alone', async () => {
+    const releaseResponse = server.hold('GET /me');
+    const { queryClient } = await renderApp();
+    await waitFor(() => expect(server.getRequests('GET /me')).toHaveLength(1));
+    setSessionToken('newer-token');
+
+    releaseResponse(UNAUTHENTICATED);
+
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
+  });
+});
+
+describe('suspension', () => {
+  beforeEach(() => server.on('GET /me', SUSPENDED));
+
+  test("the notice offers the organizers' contact, sign-out and deletion", async () => {
+    await renderApp();
+
+    expect(await screen.findByText('organizers@example.com')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Sign out/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Delete account' })).toBeOnTheScreen();
+  });
+
+  test('scheduled reminders are cancelled', async () => {
+    const { services } = await renderApp();
+
+    await waitFor(() => expect(services.pushGateway.unregister).toHaveBeenCalled());
+  });
+
+  test('a reinstated member returns to Events at the next refresh', async () => {
+    const { queryClient } = await renderApp();
+    await screen.findByText('Your account is suspended');
+    server.on('GET /me', buildMe());
+
+    await act(() => queryClient.refetchQueries());
+
+    expect(await screen.findByRole('tab', { name: 'Events' })).toBeSelected();
+  });
+});

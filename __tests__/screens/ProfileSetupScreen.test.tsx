@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildMe } from '../../test/fixtures/me';
+import { renderScreen } from '../../test/render';
+import { server } from '../../test/server';
+
+const member = buildMe({
+  name: '',
+  role: null,
+  company: null,
+  interests: [],
+  isProfileComplete: false,
+});
+
+const renderProfileSetup = () => renderScreen('ProfileSetup', undefined, { member });
+
+test('saving a name opens Events', async () => {
+  server.on('PATCH /me', buildMe());
+  const { user } = await renderProfileSetup();
+
+  await user.paste(screen.getByLabelText('Name'), 'Alex Moreno');
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByRole('tab', { name: 'Events' })).toBeSelected();
+});
+
+test('a name is required', async () => {
+  const { user } = await renderProfileSetup();
+
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
+  expect(server.getRequests('PATCH /me')).toEqual([]);
+});
+
+test('hiding is saved in the request that makes the profile visible', async () => {
+  server.on('PATCH /me', buildMe());
+  const { user } = await renderProfileSetup();
+
+  await user.paste(screen.getByLabelText('Name'), 'Alex Moreno');
+  fireEvent(screen.getByLabelText('Hide from attendee lists'), 'valueChange', true);
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  await screen.findByRole('tab', { name: 'Events' });
+  expect(server.getBodies('PATCH /me')).toMatchObject([
+    { name: 'Alex Moreno', hiddenFromLists: true },
+  ]);
+});

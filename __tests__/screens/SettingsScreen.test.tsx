@@ -1,0 +1,135 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { getNoteQueue } from '../../src/api/noteQueue';
+import { createFakeServices } from '../../test/fakeServices';
+import { buildMe } from '../../test/fixtures/me';
+import { renderScreen, SESSION_TOKEN } from '../../test/render';
+import { NETWORK_FAILURE, server } from '../../test/server';
+
+async function renderSettings(services = createFakeServices()) {
+  const { user } = await renderScreen('Settings', undefined, { services });
+  const pressButton = async (name: string | RegExp) =>
+    user.press(await screen.findByRole('button', { name }));
+  return { services, pressButton };
+}
+
+async function addUnsyncedNote() {
+  const queue = getNoteQueue(buildMe().id);
+  await queue.loading;
+  queue.editDraft('member-mei', 'Ask about evals', 1);
+}
+
+describe('preferences', () => {
+  test.each([
+    ['Hide from attendee lists', 'hiddenFromLists', true],
+    ['Event reminders', 'remindersEnabled', false],
+    ['Community news', 'newsEnabled', false],
+  ])('"%s" saves only %s', async (label, field, value) => {
+    server.on('PATCH /me', buildMe({ [field]: value }));
+    await renderSettings();
+
+    fireEvent(screen.getByLabelText(label), 'valueChange', value);
+
+    await waitFor(() => expect(server.getBodies('PATCH /me')).toEqual([{ [field]: value }]));
+    expect(screen.getByLabelText(label)).toHaveProp('value', value);
+  });
+
+  test('a switch moves back when its request fails', async () => {
+    server.on('PATCH /me', NETWORK_FAILURE);
+    await renderSettings();
+
+    fireEvent(screen.getByLabelText('Hide from attendee lists'), 'valueChange', true);
+
+    expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Hide from attendee lists')).toHaveProp('value', false);
+  });
+
+  test('a denied notification permission links to the system settings', async () => {
+    const services = createFakeServices();
+    services.localNotifications.getPermission.mockResolvedValue('denied');
+    const { pressButton } = await renderSettings(services);
+
+    await pressButton('Turn on');
+
+    expect(services.links.openSystemSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+test.each([
+  [/Contact the organizers/, 'mailto:organizers@example.com'],
+  ['Code of conduct', 'https://example.com/conduct'],
+  ['Privacy policy', 'https://example.com/privacy'],
+])('%s opens the address that the server configures', async (name, expectedUrl) => {
+  const { services, pressButton } = await renderSettings();
+
+  await pressButton(name);
+
+  expect(services.links.openUrl).toHaveBeenCalledWith(expectedUrl);
+});
+
+describe('sign-out', () => {
+  test('the session is revoked on the server', async () => {
+    const { pressButton } = await renderSettings();
+
+    await pressButton(/^Sign out/);
+    await pressButton('Yes, sign out');
+
+    await waitFor(() =>
+      expect(server.getRequests('POST /auth/signout')).toMatchObject([
+        { authorization: `Bearer ${SESSION_TOKEN}` },
+      ]),
+    );
+  });
+
+  test('an unreachable server does not prevent it', async () => {
+    server.on('POST /auth/signout', NETWORK_FAILURE);
+    const { pressButton } = await renderSettings();
+
+    await pressButton(/^Sign out/);
+    await pressButton('Yes, sign out');
+
+    expect(await screen.findByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+  });
+
+  test('the confirmation warns about unsynced notes', async () => {
+    await addUnsyncedNote();
+    const { pressButton } = await renderSettings();
+
+    await pressButton(/^Sign out/);
+
+    expect(screen.getByText(/1 note hasn't synced yet/)).toBeOnTheScreen();
+  });
+});
+
+test('a failed deletion keeps the session and says why', async () => {
+  server.on('DELETE /me', NETWORK_FAILURE);
+  const { services, pressButton } = await renderSettings();
+
+  await pressButton('Delete account');
+  await pressButton('Delete my account');
+
+  expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
+  expect(await services.tokenStore.getToken()).toBe(SESSION_TOKEN);
+});
+
+test.each([
+  ['sign-out', /^Sign out/, 'Yes, sign out'],
+  ['deletion', 'Delete account', 'Delete my account'],
+])(
+  '%s clears the token, cache, note queue, images and reminders',
+  async (_, action, confirmation) => {
+    server.on('DELETE /me', null);
+    await addUnsyncedNote();
+    const { services, pressButton } = await renderSettings();
+
+    await pressButton(action);
+    await pressButton(confirmation);
+
+    await waitFor(() => expect(services.pushGateway.unregister).toHaveBeenCalledTimes(1));
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+    expect(await services.tokenStore.getToken()).toBeNull();
+    expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
+  },
+);
