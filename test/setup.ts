@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -12,6 +12,21 @@ import { server } from './server';
 configure({ asyncUtilTimeout: 10_000 });
 
 notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// A finished mutation is collected after five minutes, and that timer would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+// The tab navigator sets state from a 32 ms timer of its own, which no test can wrap in act().
+const logError = console.error;
+console.error = (...args) => {
+  const isTabTimerWarning = String(args[0]).includes('act(') && args[1] === 'BottomTabView';
+  if (!isTabTimerWarning) logError(...args);
+};
 
 // Node cannot send React Native's file parts, so the server receives the form's entries as JSON.
 httpClient.interceptors.request.use(

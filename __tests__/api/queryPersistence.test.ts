@@ -8,19 +8,19 @@ import {
 import { setSessionToken } from '../../src/api/client';
 import { getMeOptions, getMeQueryKey } from '../../src/api/generated/@tanstack/react-query.gen';
 import { createQueryClient } from '../../src/api/queryClient';
-import { createQueryPersistence } from '../../src/api/queryPersistence';
+import { clearPersistedQueries, createPersistOptions } from '../../src/api/queryPersistence';
 import { buildMe } from '../../test/fixtures/me';
 import { createErrorReply, NETWORK_FAILURE, server } from '../../test/server';
 
 const buildKey = (tag: string, details = {}) => [{ _id: 'operation', tags: [tag], ...details }];
 
 function saveCache(queryClient: QueryClient) {
-  return persistQueryClientSave({ queryClient, ...createQueryPersistence('member-alex').options });
+  return persistQueryClientSave({ queryClient, ...createPersistOptions('member-alex') });
 }
 
 async function restoreCache(memberId = 'member-alex') {
   const queryClient = createQueryClient();
-  await persistQueryClientRestore({ queryClient, ...createQueryPersistence(memberId).options });
+  await persistQueryClientRestore({ queryClient, ...createPersistOptions(memberId) });
   return queryClient;
 }
 
@@ -120,13 +120,13 @@ describe('after a failed refetch', () => {
   });
 });
 
-test('a write that arrives after destroy is ignored', async () => {
-  const persistence = createQueryPersistence('member-alex');
-  await persistence.destroy();
+test('a write that arrives after a clear is ignored', async () => {
+  const persistOptions = createPersistOptions('member-alex');
+  await clearPersistedQueries();
 
   await persistQueryClientSave({
     queryClient: createClientWith(buildKey('saved'), ['note']),
-    ...persistence.options,
+    ...persistOptions,
   });
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);

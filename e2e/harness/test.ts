@@ -45,13 +45,13 @@ export const test = base.extend<Fixtures, { apiUrl: string }>({
     await use(api);
   },
 
-  openApp: async ({ api, baseURL = '', browser }, use) => {
+  openApp: async ({ api, baseURL, browser }, use) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
     await use(async (member, options) => {
       const origins = member
-        ? [{ origin: baseURL, localStorage: buildSessionStorage(member) }]
+        ? [{ origin: baseURL!, localStorage: buildSessionStorage(member) }]
         : [];
       const context = await browser.newContext({
         storageState: { cookies: [], origins },

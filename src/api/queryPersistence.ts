@@ -46,36 +46,33 @@ function serializeClient(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+/** Increments at each clear. A throttled write from before the clear can still arrive after it. */
+let clearCount = 0;
+
+/** Removes the persisted cache and stops every existing persister from writing. */
 export function clearPersistedQueries(): Promise<void> {
+  clearCount += 1;
   return chunkedStorage.removeItem(STORAGE_KEY);
 }
 
-/** Persists the query cache of one member. Restoring discards a cache that another member wrote. */
-export function createQueryPersistence(memberId: string) {
-  let isDestroyed = false;
-
+/** Restoring with these options discards a cache that another member wrote. */
+export function createPersistOptions(memberId: string) {
+  const initialClearCount = clearCount;
   const storage = {
     ...chunkedStorage,
-    // The persister throttles writes, so one can still arrive after `destroy`.
-    setItem: async (key: string, value: string) => {
-      if (!isDestroyed) await chunkedStorage.setItem(key, value);
+    async setItem(key: string, value: string) {
+      if (clearCount === initialClearCount) await chunkedStorage.setItem(key, value);
     },
   };
 
   return {
-    options: {
-      persister: createAsyncStoragePersister({
-        storage,
-        key: STORAGE_KEY,
-        serialize: serializeClient,
-      }),
-      buster: `${CACHE_VERSION}:${memberId}`,
-      maxAge: Infinity,
-      dehydrateOptions: { shouldDehydrateQuery },
-    },
-    destroy(): Promise<void> {
-      isDestroyed = true;
-      return clearPersistedQueries();
-    },
+    persister: createAsyncStoragePersister({
+      storage,
+      key: STORAGE_KEY,
+      serialize: serializeClient,
+    }),
+    buster: `${CACHE_VERSION}:${memberId}`,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery },
   };
 }

@@ -5,6 +5,7 @@ import type { TokenStore } from '../services/tokenStore';
 import { getAuthHeaders, httpClient, setSessionToken } from './client';
 import { getErrorCode, getErrorStatus } from './errors';
 import type { Me, SignInResult } from './generated';
+import { clearPersistedQueries } from './queryPersistence';
 
 const MEMBER_KEY = 'sessionMember';
 
@@ -37,7 +38,11 @@ export async function storeSession(
 
 export async function clearSession(tokenStore: TokenStore): Promise<void> {
   setSessionToken(null);
-  await Promise.all([tokenStore.clearToken(), AsyncStorage.removeItem(MEMBER_KEY)]);
+  await Promise.all([
+    tokenStore.clearToken(),
+    AsyncStorage.removeItem(MEMBER_KEY),
+    clearPersistedQueries(),
+  ]);
 }
 
 /** Calls `listener` when the server refuses the current session. Returns the unsubscribe function. */

@@ -55,7 +55,7 @@ export function AuthProvider({ children }: PropsWithChildren) {
 
   // The key gives each member a query cache and a navigation history of their own.
   return (
-    <QueryProvider key={state.storedMember?.id} persistence={state.persistence}>
+    <QueryProvider key={state.storedMember?.id} memberId={state.storedMember?.id}>
       <MemberProvider state={state} {...actions}>
         {children}
       </MemberProvider>

@@ -3,23 +3,23 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useState, type PropsWithChildren } from 'react';
 
 import { createQueryClient } from '../api/queryClient';
-import type { SessionState } from './useSession';
+import { createPersistOptions } from '../api/queryPersistence';
 
 /** Holds the first render back for one storage read, so that a cached screen shows no skeleton. */
 function AfterRestore({ children }: PropsWithChildren) {
   return useIsRestoring() ? null : children;
 }
 
-export function QueryProvider({
-  persistence,
-  children,
-}: PropsWithChildren<Pick<SessionState, 'persistence'>>) {
+/** Persists the cache of a signed-in member. Remount it when `memberId` changes. */
+export function QueryProvider({ memberId, children }: PropsWithChildren<{ memberId?: string }>) {
   const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => memberId && createPersistOptions(memberId));
 
-  if (!persistence)
+  if (!persistOptions) {
     return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  }
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistence.options}>
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <AfterRestore>{children}</AfterRestore>
     </PersistQueryClientProvider>
   );

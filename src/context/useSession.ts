@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { Me, SignInResult } from '../api/generated';
-import { createQueryPersistence } from '../api/queryPersistence';
 import {
   clearSession,
   restoreSession,
@@ -12,15 +11,11 @@ import { useServices } from './ServicesContext';
 
 export interface SessionState {
   storedMember: Me | null;
-  persistence: ReturnType<typeof createQueryPersistence> | null;
   expiredEmail: string | null;
   isSuspended: boolean;
 }
 
-function createSessionState(storedMember: Me | null): SessionState {
-  const persistence = storedMember && createQueryPersistence(storedMember.id);
-  return { storedMember, persistence, expiredEmail: null, isSuspended: false };
-}
+const SIGNED_OUT: SessionState = { storedMember: null, expiredEmail: null, isSuspended: false };
 
 /** Owns the stored session. `state` is null until storage has been read. */
 export function useSession() {
@@ -31,23 +26,23 @@ export function useSession() {
     void restoreSession(tokenStore)
       // An unreadable store leaves signing in again as the only way forward.
       .catch(() => null)
-      .then((member) => setState(createSessionState(member)));
+      .then((storedMember) => setState({ ...SIGNED_OUT, storedMember }));
   }, [tokenStore]);
 
   const startSession = useCallback(
     async (result: SignInResult) => {
       await storeSession(tokenStore, result);
-      setState(createSessionState(result.member));
+      setState({ ...SIGNED_OUT, storedMember: result.member });
     },
     [tokenStore],
   );
 
   const closeSession = useCallback(
     async (expiredEmail: string | null) => {
-      setState({ ...createSessionState(null), expiredEmail });
-      await Promise.all([clearSession(tokenStore), state?.persistence?.destroy()]);
+      setState({ ...SIGNED_OUT, expiredEmail });
+      await clearSession(tokenStore);
     },
-    [state, tokenStore],
+    [tokenStore],
   );
 
   const endSession = useCallback(() => closeSession(null), [closeSession]);
