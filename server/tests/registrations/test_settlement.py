@@ -97,15 +97,31 @@ async def test_registration_left_pending_by_a_crash_ends_with_one_booking(
     assert list_guests(pretix, event) == [member.email]
 
 
-async def test_job_leaves_an_attempt_in_flight_alone(context, client, event, pretix, interceptor):
-    guests_after_job = []
+@pytest.fixture
+def guests_after_concurrent_job(context, event, pretix, interceptor):
+    """Run the job inside the next attempt, just before that attempt creates its booking."""
+    guest_lists = []
 
     async def run_job():
         await settle_pending_registrations(context)
-        guests_after_job.extend(list_guests(pretix, event))
+        guest_lists.append(list_guests(pretix, event))
 
     interceptor.run_before("create_booking", run_job)
+    return guest_lists
 
+
+async def test_job_skips_an_attempt_leased_by_a_request(client, event, guests_after_concurrent_job):
     await register(client, event)
 
-    assert guests_after_job == []
+    assert guests_after_concurrent_job == [[]]
+
+
+@pytest.mark.usefixtures("deferred_response")
+async def test_job_skips_an_attempt_leased_by_another_job(
+    context, clock, guests_after_concurrent_job
+):
+    clock.advance(seconds=5)
+
+    await settle_pending_registrations(context)
+
+    assert guests_after_concurrent_job == [[]]
