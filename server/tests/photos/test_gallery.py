@@ -98,3 +98,11 @@ async def test_gallery_takes_two_statements_for_any_number_of_uploaders(
         await insert_photo_rows(factory, await factory.create_member(), event, 2)
 
     assert await count_queries(client.get(f"/events/{event.id}/photos")) == 2
+
+
+async def test_gallery_of_a_non_public_event_is_not_found(factory, client, viewer_client, event):
+    await upload_photo(client, event)
+
+    await factory.update_row(event, is_public=False)
+
+    assert (await viewer_client.get(f"/events/{event.id}/photos")).status_code == 404
