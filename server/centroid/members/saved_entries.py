@@ -3,10 +3,11 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
+from centroid.core.pagination import AnyRow
 from centroid.members.schemas import EventReference, SavedEntry
 from centroid.members.visibility import VIEWER_ID
 from centroid.models.events import Event
@@ -31,7 +32,7 @@ VIEWER_SAVED_ENTRIES = (
 )
 
 
-def build_saved_entry(row: Row[*tuple[Any, ...]]) -> SavedEntry:
+def build_saved_entry(row: AnyRow) -> SavedEntry:
     return SavedEntry(
         note=row.note,
         version=row.version,

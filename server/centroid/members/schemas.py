@@ -1,11 +1,8 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row
-
-from centroid.core.pagination import Page
+from centroid.core.pagination import AnyRow, Page
 from centroid.core.schemas import ApiSchema
 from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary, build_member_summary
 from centroid.models.events import EventType
@@ -65,7 +62,7 @@ class MemberDiscovery(ApiSchema):
     new_members: list[MemberSummary]
 
 
-def build_member_details(member: Member | Row[*tuple[Any, ...]]) -> MemberDetails:
+def build_member_details(member: Member | AnyRow) -> MemberDetails:
     """`member` is a model or a row that holds MEMBER_DETAILS_COLUMNS."""
     return MemberDetails(
         **dict(build_member_summary(member)), interests=member.interests, link_url=member.link_url

@@ -24,10 +24,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from centroid.core.pagination import AnySelect, Page, Paginator
 from centroid.members.schemas import MemberSearchResults, SearchGroup
 from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary, build_member_summary
-from centroid.members.text_matching import (
-    contains_words_by_index,
-    has_trigram,
-)
+from centroid.members.text_matching import contains_words_by_index, has_trigram
 from centroid.members.visibility import VIEWER_ID, is_listed_for
 from centroid.models.members import Member
 

@@ -15,7 +15,7 @@ from centroid.core.text import SingleLine
 from centroid.models.members import Member
 
 SearchQuery = Annotated[str, Query(max_length=100), SingleLine]
-Text = SQLColumnExpression[str]
+TextExpression = SQLColumnExpression[str]
 
 TRIGRAM = re.compile(r"[^\W_]{3}")
 
@@ -25,7 +25,9 @@ def has_trigram(word: str) -> bool:
     return TRIGRAM.search(word) is not None
 
 
-def contains_words(normalized_text: Text, words: Sequence[Text | str]) -> ColumnElement[bool]:
+def contains_words(
+    normalized_text: TextExpression, words: Sequence[TextExpression | str]
+) -> ColumnElement[bool]:
     if not words:
         return true()
     # One comparison: the planner would assume that each further one excludes two rows in three.
@@ -34,7 +36,9 @@ def contains_words(normalized_text: Text, words: Sequence[Text | str]) -> Column
 
 
 def contains_words_by_index(
-    search_column: Text, trigram_words: Sequence[Text], short_words: Sequence[Text]
+    search_column: TextExpression,
+    trigram_words: Sequence[TextExpression],
+    short_words: Sequence[TextExpression],
 ) -> ColumnElement[bool]:
     """`contains_words`, in a form that one of the column's two indexes serves."""
     if trigram_words:

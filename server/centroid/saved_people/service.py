@@ -1,13 +1,12 @@
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, delete, literal_column
+from sqlalchemy import delete, literal_column
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.core.errors import ApiError, InvalidInputError, NotFoundError
-from centroid.core.pagination import Page, Paginator
+from centroid.core.pagination import AnyRow, Page, Paginator
 from centroid.members.profiles import get_visible_member
 from centroid.members.saved_entries import VIEWER_SAVED_ENTRIES, build_saved_entry
 from centroid.members.schemas import MEMBER_DETAILS_COLUMNS, build_member_details
@@ -153,5 +152,5 @@ def _build_entry_values(
     }
 
 
-def _build_saved_person(row: Row[*tuple[Any, ...]]) -> schemas.SavedPerson:
+def _build_saved_person(row: AnyRow) -> schemas.SavedPerson:
     return schemas.SavedPerson(**dict(build_saved_entry(row)), member=build_member_details(row))

@@ -1,13 +1,14 @@
 """People to meet: an event's attendees, ranked by the interests that they share with the viewer."""
 
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, Text, bindparam, func, select, true
+from sqlalchemy import Text, Uuid, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from centroid.core.pagination import AnySelect
+from centroid.events.visibility import is_registered_for
 from centroid.members.saved_entries import EVENT_REFERENCE
 from centroid.members.schemas import EventReference
 from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, build_member_summary
@@ -21,21 +22,19 @@ from centroid.suggestions.schemas import NextEventSuggestions, Suggestion
 SUGGESTION_COUNT = 10
 
 
-def _select_shared_interests() -> Select[*tuple[Any, ...]]:
+def _select_shared_interests() -> AnySelect:
     """One row per attendee and shared interest, with the number of attendees who hold it."""
     interest = func.unnest(Member.interests).table_valued("name").render_derived().lateral()
     viewer_interests = func.unnest(bindparam("viewer_interests", type_=ARRAY(Text)))
     return (
         select(
-            Member.id.label("member_id"),
+            *MEMBER_SUMMARY_COLUMNS,
             interest.c.name.label("interest"),
             func.count().over(partition_by=func.lower(interest.c.name)).label("holder_count"),
         )
-        .join_from(Registration, Member, Member.id == Registration.member_id)
-        .join(interest, true())
+        .join_from(Member, interest, true())
         .where(
-            Registration.event_id == bindparam("event_id"),
-            Registration.state == RegistrationState.REGISTERED,
+            is_registered_for(bindparam("event_id", type_=Uuid)),
             Member.id != VIEWER_ID,
             is_listed_for(VIEWER_ID),
             func.lower(interest.c.name).in_(select(func.lower(viewer_interests))),
@@ -43,17 +42,17 @@ def _select_shared_interests() -> Select[*tuple[Any, ...]]:
     )
 
 
-def _select_suggestions() -> Select[*tuple[Any, ...]]:
+def _select_suggestions() -> AnySelect:
     shared = _select_shared_interests().subquery()
     rarest_first = aggregate_order_by(shared.c.interest, shared.c.holder_count, shared.c.interest)
     saved_ids = select(SavedPerson.saved_id).where(SavedPerson.owner_id == VIEWER_ID)
     score = func.sum(1 / shared.c.holder_count)
+    summary_columns = [shared.c[column.key] for column in MEMBER_SUMMARY_COLUMNS]
     return (
-        select(*MEMBER_SUMMARY_COLUMNS, func.array_agg(rarest_first).label("shared_interests"))
-        .join(shared, shared.c.member_id == Member.id)
-        .where(Member.id.not_in(saved_ids))
-        .group_by(Member.id)
-        .order_by(score.desc(), Member.id)
+        select(*summary_columns, func.array_agg(rarest_first).label("shared_interests"))
+        .where(shared.c.id.not_in(saved_ids))
+        .group_by(*summary_columns)
+        .order_by(score.desc(), shared.c.id)
         .limit(SUGGESTION_COUNT)
     )
 
