@@ -42,3 +42,9 @@ jest.mock('expo-image', () => {
   Object.assign(expoImage.Image, { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() });
   return expoImage;
 });
+
+// jest-expo's stand-in for the native module returns no UUID.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));

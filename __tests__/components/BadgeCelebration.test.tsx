@@ -1,11 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import type { QueryClient } from '@tanstack/react-query';
 
-import { getMyProgressQueryKey } from '../../src/api/generated/@tanstack/react-query.gen';
 import { invalidateTags } from '../../src/api/invalidateTags';
 import { BadgeCelebration } from '../../src/components/BadgeCelebration';
+import { setAppState } from '../../test/appState';
 import { buildBadges, buildProgress } from '../../test/fixtures/points';
-import { renderComponent } from '../../test/render';
+import { renderScreen } from '../../test/render';
 import { server } from '../../test/server';
 
 type ProgressByCode = Parameters<typeof buildBadges>[0];
@@ -15,10 +15,8 @@ const findBanner = (title: string) =>
 
 async function renderCelebration(progressByCode: ProgressByCode = {}) {
   server.on('GET /me/progress', buildProgress({ badges: buildBadges(progressByCode) }));
-  const result = await renderComponent(<BadgeCelebration />);
-  await waitFor(() =>
-    expect(result.queryClient.getQueryData(getMyProgressQueryKey())).toBeDefined(),
-  );
+  const result = await renderScreen('Tabs', { screen: 'Me' }, { hosts: <BadgeCelebration /> });
+  await screen.findByText('Fixture');
   return result;
 }
 
@@ -33,7 +31,7 @@ test('badges earned before the sign-in are not celebrated', async () => {
   await updateProgress(queryClient, { first_check_in: 1, regular: 5 });
 
   expect(await findBanner('Regular')).toBeOnTheScreen();
-  expect(screen.queryByText('First Check-in')).toBeNull();
+  expect(screen.queryByLabelText('Badge earned: First Check-in')).toBeNull();
 });
 
 test('a new badge plays one haptic', async () => {
@@ -53,7 +51,7 @@ test('a dismissed badge is not celebrated again', async () => {
   await updateProgress(queryClient, { first_check_in: 1, photographer: 10 });
 
   expect(await findBanner('Photographer')).toBeOnTheScreen();
-  expect(screen.queryByText('First Check-in')).toBeNull();
+  expect(screen.queryByLabelText('Badge earned: First Check-in')).toBeNull();
 });
 
 test('two new badges are celebrated one after the other', async () => {
@@ -63,4 +61,14 @@ test('two new badges are celebrated one after the other', async () => {
   await user.press(await findBanner('First Check-in'));
 
   expect(await findBanner('Photographer')).toBeOnTheScreen();
+});
+
+test('a badge earned in the background waits until the app is active', async () => {
+  const { queryClient, services } = await renderCelebration();
+  setAppState('background');
+
+  await updateProgress(queryClient, { first_check_in: 1 });
+  await screen.findByText('Earned');
+
+  expect(services.haptics.playSuccess).not.toHaveBeenCalled();
 });
