@@ -5,26 +5,30 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { createSeededRandom } from '../utils/random';
 
 const DOT_COUNT = 18;
-const CENTER = { x: 0.5, y: 0.5 };
 
 export interface ConstellationProps {
   /** The same seed always draws the same dots. */
   seed: string;
-  /** Position of the bright dot, as fractions of the width and height. */
+  /** Position of the bright dot, as fractions of the width and height. Defaults to a point derived from `seed`. */
   focus?: { x: number; y: number };
   /** Greatest distance of a dot from `focus`, as a fraction of the shorter side. */
   spread?: number;
+  /** Width of the dots' area divided by its height. */
+  aspectRatio?: number;
 }
 
-function generateDots(seed: string, radius: number) {
-  const getRandom = createSeededRandom(seed);
+function generateFocus(getRandom: () => number) {
+  return { x: 0.3 + 0.4 * getRandom(), y: 0.3 + 0.4 * getRandom() };
+}
+
+function generateDots(getRandom: () => number, radius: number, aspectRatio: number) {
   return Array.from({ length: DOT_COUNT }, (_, index) => {
-    const angle = ((index + getRandom()) / DOT_COUNT) * 2 * Math.PI;
+    const angle = ((index + 2 * getRandom()) / DOT_COUNT) * 2 * Math.PI;
     const distance = radius * (0.38 + 0.62 * getRandom());
     return {
-      x: Math.cos(angle) * distance,
+      x: Math.cos(angle) * distance * aspectRatio,
       y: Math.sin(angle) * distance,
-      radius: Math.sqrt(radius) * (0.13 + 0.27 * getRandom()),
+      radius: Math.sqrt(radius) * (0.14 + 0.34 * getRandom()),
       opacity: 0.4 + 0.55 * getRandom(),
     };
   });
@@ -32,13 +36,16 @@ function generateDots(seed: string, radius: number) {
 
 export const Constellation = memo(function Constellation({
   seed,
-  focus = CENTER,
-  spread = 0.48,
+  focus,
+  spread = 0.58,
+  aspectRatio = 1,
 }: ConstellationProps) {
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const radius = Math.min(width, height) * spread;
   const coreRadius = Math.sqrt(radius) * 0.5 + radius * 0.05;
-  const dots = generateDots(seed, radius);
+  const getRandom = createSeededRandom(seed);
+  const dots = generateDots(getRandom, radius, aspectRatio);
+  const origin = focus ?? generateFocus(getRandom);
 
   return (
     <View
@@ -50,7 +57,7 @@ export const Constellation = memo(function Constellation({
         <Svg
           width={width}
           height={height}
-          viewBox={`${-focus.x * width} ${-focus.y * height} ${width} ${height}`}
+          viewBox={`${-origin.x * width} ${-origin.y * height} ${width} ${height}`}
         >
           <Path
             d={dots.map((dot) => `M0 0L${dot.x} ${dot.y}`).join('')}

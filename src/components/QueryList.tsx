@@ -1,5 +1,11 @@
-import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
 
 import { useContentPadding } from '../hooks/useContentPadding';
@@ -44,6 +50,8 @@ export function QueryList<Item>({
 }: QueryListProps<Item>) {
   const padding = useContentPadding();
   const refreshProps = useRefresh(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   function renderGroupedItem(info: ListRenderItemInfo<Item>) {
     return (
@@ -67,6 +75,7 @@ export function QueryList<Item>({
           </ScreenScrollView>
         ) : (
           <FlashList
+            ref={listRef}
             data={items}
             renderItem={isGrouped ? renderGroupedItem : renderItem}
             contentContainerStyle={StyleSheet.flatten([padding, contentContainerStyle])}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useContentPadding } from '../hooks/useContentPadding';
+import type { Refetch } from '../hooks/useRefresh';
 import { strings } from '../i18n/en';
 import { ErrorState } from './ErrorState';
 import { RowListSkeleton } from './RowListSkeleton';
@@ -11,7 +12,7 @@ export interface QueryStatus {
   error: unknown;
   isFetching: boolean;
   isPaused: boolean;
-  refetch: () => Promise<unknown>;
+  refetch: Refetch;
 }
 
 interface QueryPlaceholderProps {

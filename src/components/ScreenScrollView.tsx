@@ -3,14 +3,14 @@ import { RefreshControl } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useContentPadding } from '../hooks/useContentPadding';
-import { useRefresh } from '../hooks/useRefresh';
+import { type Refetch, useRefresh } from '../hooks/useRefresh';
 import { useTheme } from '../styles/theme';
 
 // Keeps the error text under a focused field above the keyboard.
 const KEYBOARD_CLEARANCE = 48;
 
 interface ScreenScrollViewProps extends PropsWithChildren {
-  onRefresh?: () => Promise<unknown>;
+  onRefresh?: Refetch;
 }
 
 export function ScreenScrollView({ onRefresh, children }: ScreenScrollViewProps) {

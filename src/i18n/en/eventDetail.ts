@@ -2,7 +2,6 @@ export const eventDetail = {
   localTime: (city: string) => `${city} time`,
   map: 'Map',
   mapFailed: "Couldn't open a maps app.",
-  linkFailed: "Couldn't open that link.",
   addToCalendar: 'Add to calendar',
   calendarNotes: 'Open Centroid at the venue to check in.',
   calendarFailed: "Couldn't open your calendar.",

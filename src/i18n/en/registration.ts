@@ -6,7 +6,7 @@ export const registration = {
   remindHoursBefore: "We'll remind you 2 hours before",
   seeYouThere: 'See you there',
   pendingTitle: 'Booking your spot…',
-  pendingMessage: "We'll keep trying, even if you leave",
+  pendingMessage: 'You can leave this screen',
   cancel: 'Cancel',
   cancelTitle: 'Cancel your registration?',
   cancelMessage:

@@ -14,7 +14,7 @@ import { AppText } from '../../components/AppText';
 import { Cover } from '../../components/Cover';
 import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
-import { useRefresh } from '../../hooks/useRefresh';
+import { type Refetch, useRefresh } from '../../hooks/useRefresh';
 import { strings } from '../../i18n/en';
 import { coverGradients } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
@@ -31,7 +31,7 @@ const TOOLBAR_OPAQUE_OFFSET = COVER_HEIGHT - TOOLBAR_HEIGHT;
 interface CoverScrollViewProps extends PropsWithChildren {
   event: EventSummary;
   now: Date;
-  onRefresh: () => Promise<unknown>;
+  onRefresh: Refetch;
 }
 
 /** Scrolls `children` over the event's cover, under a toolbar that turns opaque as they reach it. */
@@ -58,7 +58,7 @@ export function CoverScrollView({ event, now, onRefresh, children }: CoverScroll
 
   const contentTop = insets.top + COVER_HEIGHT;
   const coverHeight = contentTop + COVER_OVERSCROLL;
-  const coverFocus = { x: 0.56, y: (insets.top + COVER_HEIGHT * 0.58) / coverHeight };
+  const coverFocus = { x: 0.52, y: (insets.top + COVER_HEIGHT * 0.58) / coverHeight };
   const isUpcoming = event.status !== 'cancelled' && !hasEventEnded(event, now);
 
   return (
@@ -68,7 +68,8 @@ export function CoverScrollView({ event, now, onRefresh, children }: CoverScroll
         type={event.type}
         seed={event.id}
         focus={coverFocus}
-        spread={0.29}
+        spread={0.28}
+        aspectRatio={1.9}
         style={[styles.cover, { height: coverHeight }]}
       />
       <View style={[styles.toolbar, { paddingTop: insets.top }]}>

@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n/en';
-import { isEventLive } from '../../utils/eventTiming';
+import { hasEventStarted, isEventLive } from '../../utils/eventTiming';
 import { CheckInHint } from './CheckInHint';
 import { CoverScrollView } from './CoverScrollView';
 import { EventDescription } from './EventDescription';
@@ -17,10 +17,13 @@ import { EventTiles } from './EventTiles';
 import { RegistrationBar } from './RegistrationBar';
 import { useStyles } from './styles';
 
+const LONG_TITLE_LENGTH = 60;
+
 export function EventContent({ event, query }: { event: EventSummary; query: EventQuery }) {
   const styles = useStyles();
   const now = useNow();
   const isCancelled = event.status === 'cancelled';
+  const isTitleLong = event.title.length > LONG_TITLE_LENGTH;
 
   return (
     <View style={styles.screen}>
@@ -29,7 +32,11 @@ export function EventContent({ event, query }: { event: EventSummary; query: Eve
         <View style={styles.content}>
           <View style={styles.heading}>
             <EventChips event={event} now={now} />
-            <AppText role="heading" variant="title" style={styles.title}>
+            <AppText
+              role="heading"
+              variant="title"
+              style={isTitleLong ? styles.longTitle : styles.title}
+            >
               {event.title}
             </AppText>
           </View>
@@ -43,7 +50,7 @@ export function EventContent({ event, query }: { event: EventSummary; query: Eve
           )}
           {isEventLive(event, now) && <CheckInHint event={event} now={now} />}
           <EventFacts event={event} />
-          <EventTiles event={event} now={now} />
+          {(!isCancelled || hasEventStarted(event, now)) && <EventTiles event={event} now={now} />}
           <EventDescription query={query} />
         </View>
       </CoverScrollView>

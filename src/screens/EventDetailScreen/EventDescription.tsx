@@ -9,9 +9,11 @@ import { strings } from '../../i18n/en';
 import { DescriptionSkeleton } from './EventDetailSkeleton';
 import { Markdown } from './Markdown';
 import { Speakers } from './Speakers';
+import { useStyles } from './styles';
 
 /** Renders the fields that a list's summary lacks, so they load after the rest of the screen. */
 export function EventDescription({ query }: { query: EventQuery }) {
+  const styles = useStyles();
   const { detail, error, isFetching, isPaused, refetch } = query;
 
   if (!detail) {
@@ -34,7 +36,7 @@ export function EventDescription({ query }: { query: EventQuery }) {
     );
   }
   return (
-    <>
+    <View style={styles.sections}>
       {detail.speakers.length > 0 && <Speakers speakers={detail.speakers} />}
       {detail.description.trim() !== '' && (
         <View>
@@ -42,6 +44,6 @@ export function EventDescription({ query }: { query: EventQuery }) {
           <Markdown source={detail.description} />
         </View>
       )}
-    </>
+    </View>
   );
 }

@@ -7,7 +7,7 @@ import { MarkdownInline } from './MarkdownInline';
 import { useStyles } from './markdownStyles';
 
 export function Markdown({ source }: { source: string }) {
-  const tokens = useMemo(() => lexer(source, { breaks: true }), [source]);
+  const tokens = useMemo(() => lexer(source, { gfm: true, breaks: true }), [source]);
   return <Blocks tokens={tokens} />;
 }
 

@@ -2,9 +2,7 @@ import { decode } from 'html-entities';
 import type { MarkedToken, Token, Tokens } from 'marked';
 import { Text } from 'react-native';
 
-import { showToast } from '../../components/Toast';
-import { useServices } from '../../context/ServicesContext';
-import { strings } from '../../i18n/en';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useStyles } from './markdownStyles';
 
 const OPENABLE_URL_PATTERN = /^(https?|mailto):/i;
@@ -54,16 +52,12 @@ function Span({ token }: { token: MarkedToken }) {
 
 function Link({ link }: { link: Tokens.Link }) {
   const styles = useStyles();
-  const { links } = useServices();
+  const openUrl = useOpenUrl();
   const label = <MarkdownInline tokens={link.tokens} />;
-
-  function openLink() {
-    links.openUrl(link.href).catch(() => showToast(strings.eventDetail.linkFailed));
-  }
 
   if (!OPENABLE_URL_PATTERN.test(link.href)) return label;
   return (
-    <Text role="link" onPress={openLink} style={styles.link}>
+    <Text role="link" onPress={() => openUrl(link.href)} style={styles.link}>
       {label}
     </Text>
   );

@@ -13,7 +13,7 @@ import { hasEventEnded, hasEventStarted } from '../../utils/eventTiming';
 import { joinDetails } from '../../utils/text';
 import { useStyles } from './styles';
 
-const COVER_FOCUS = { x: 0.86, y: 0.42 };
+const COVER_FOCUS = { x: 0.87, y: 0.44 };
 
 function formatProgress(event: EventSummary, now: Date): string {
   if (!hasEventStarted(event, now))
@@ -34,7 +34,7 @@ export function LiveEventCard({ event, now }: { event: EventSummary; now: Date }
       type={event.type}
       seed={event.id}
       focus={COVER_FOCUS}
-      spread={0.3}
+      spread={0.26}
       hasScrim
       style={styles.liveCard}
     >

@@ -39,7 +39,7 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.white,
   },
   liveDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.accent },
-  liveTitle: { maxWidth: '74%', fontSize: 22, lineHeight: 27 },
+  liveTitle: { maxWidth: '72%', fontSize: 22, lineHeight: 27 },
   liveFooter: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -48,5 +48,5 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     padding: spacing.lg,
     paddingTop: spacing.sm,
   },
-  liveDetails: { flexGrow: 1, flexBasis: 120 },
+  liveDetails: { flexGrow: 1, flexBasis: 110 },
 }));
