@@ -1,22 +1,13 @@
-/** Fixes `Date` at `instant` until the test ends. Timers stay real, because requests depend on them. */
-export function setSystemTime(instant: string): void {
-  jest.useFakeTimers({
-    now: new Date(instant),
-    doNotFake: [
-      'cancelAnimationFrame',
-      'clearImmediate',
-      'clearInterval',
-      'clearTimeout',
-      'hrtime',
-      'nextTick',
-      'performance',
-      'queueMicrotask',
-      'requestAnimationFrame',
-      'setImmediate',
-      'setInterval',
-      'setTimeout',
-    ],
-  });
+import * as useNowModule from '../src/hooks/useNow';
+
+let useNowSpy: jest.SpyInstance | undefined;
+
+/**
+ * Fixes the time that screens read until the test ends. `Date` itself stays real, because the
+ * query persister's throttle stalls when the clock moves backward.
+ */
+export function setScreenTime(instant: string): void {
+  useNowSpy = jest.spyOn(useNowModule, 'useNow').mockReturnValue(new Date(instant));
 }
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => useNowSpy?.mockRestore());

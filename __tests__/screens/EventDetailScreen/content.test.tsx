@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { setSystemTime } from '../../../test/clock';
+import { setScreenTime } from '../../../test/clock';
 import { buildAttendee, buildEvent } from '../../../test/fixtures/events';
 import { renderScreen, setOnline } from '../../../test/render';
 import { createErrorReply, server } from '../../../test/server';
@@ -131,7 +131,7 @@ test.each([
   ['2027-03-25T12:00:00Z', 'See and add photos'],
   ['2027-04-05T12:00:00Z', 'See photos'],
 ])('at %s the Gallery tile reads "%s"', async (now, expectedText) => {
-  setSystemTime(now);
+  setScreenTime(now);
 
   await renderEventDetail({ startsAt: '2027-03-24T18:30:00Z' });
 

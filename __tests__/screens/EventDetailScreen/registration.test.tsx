@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { EventDetail } from '../../../src/api/generated';
-import { setSystemTime } from '../../../test/clock';
+import { setScreenTime } from '../../../test/clock';
 import { createErrorReply, NETWORK_FAILURE, Reply, server } from '../../../test/server';
 import { renderEventDetail } from './helpers';
 
@@ -142,9 +142,9 @@ test.each<[string, Partial<EventDetail>]>([
     { isRegistrationOpen: false, registrationOpensAt: '2027-03-02T09:00:00Z' },
   ],
 ])('"%s" replaces the Register button', async (expectedText, overrides) => {
-  setSystemTime('2027-03-01T12:00:00Z');
+  setScreenTime('2027-03-01T12:00:00Z');
 
-  await renderEventDetail(overrides);
+  await renderEventDetail({ startsAt: '2027-03-24T18:30:00Z', ...overrides });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Register' })).toBeNull();
@@ -155,7 +155,7 @@ test.each([
   ['2027-03-24T16:25:00Z', "We'll remind you 2 hours before"],
   ['2027-03-24T17:00:00Z', 'See you there'],
 ])('at %s a registration for 18:30 on 24 March says "%s"', async (now, expectedText) => {
-  setSystemTime(now);
+  setScreenTime(now);
 
   await renderEventDetail({ startsAt: '2027-03-24T18:30:00Z', registrationState: 'registered' });
 
