@@ -11,8 +11,10 @@ from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
     Uuid,
+    all_,
     and_,
     bindparam,
+    func,
     or_,
     select,
     union_all,
@@ -38,7 +40,8 @@ def is_visible_to(viewer_id: ViewerId) -> ColumnElement[bool]:
     return and_(
         Member.status == MemberStatus.ACTIVE,
         Member.profile_completed_at.is_not(None),
-        Member.id.not_in(select_block_partner_ids(viewer_id)),
+        # With NOT IN, the planner overrates this filter and sorts every member for one page.
+        Member.id != all_(func.array(select_block_partner_ids(viewer_id).scalar_subquery())),
     )
 
 
