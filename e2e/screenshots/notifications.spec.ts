@@ -39,7 +39,7 @@ test('inbox before it has loaded', async ({ api, openApp }) => {
   const page = await openApp(await api.createMember('Alex Moreno'));
   const inboxUrl = `${api.url}/notifications`;
   await page.route(inboxUrl, () => {});
-  await page.evaluate(() => {
+  await page.addInitScript(() => {
     const cacheKeys = Object.keys(localStorage).filter((key) => key.startsWith('queryCache'));
     cacheKeys.forEach((key) => localStorage.removeItem(key));
   });

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 import type { Services } from '../services/types';
-import { getErrorCode } from './errors';
+import { getErrorCode, getErrorStatus } from './errors';
 import { listNotifications, listReminders, registerDeviceToken } from './generated';
 import { scheduleReminders, showMissedNotifications } from './notificationDelivery';
 import { clearLedger } from './notificationLedger';
@@ -41,7 +41,8 @@ export async function syncNotificationsInBackground(services: Services): Promise
     await showMissedNotifications(services.localNotifications, inbox.data.items);
     await scheduleReminders(services.localNotifications, reminders.data.items);
   } catch (error) {
-    if (getErrorCode(error) !== 'account_suspended') throw error;
+    const isRefused = getErrorStatus(error) === 401 || getErrorCode(error) === 'account_suspended';
+    if (!isRefused) throw error;
     await stopNotifications(services);
   }
 }

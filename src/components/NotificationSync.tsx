@@ -24,13 +24,8 @@ function useDeviceRegistration(): void {
     if (isAppActive) startNotifications(services).catch(() => undefined);
   }, [isAppActive, isOnline, services]);
 
-  useEffect(
-    () =>
-      subscribeToSessionRefusal((refusal) => {
-        if (refusal === 'suspended') void stopNotifications(services);
-      }),
-    [services],
-  );
+  // Without a session the reminders can no longer follow the member's events.
+  useEffect(() => subscribeToSessionRefusal(() => void stopNotifications(services)), [services]);
 }
 
 function useMissedNotifications(): void {

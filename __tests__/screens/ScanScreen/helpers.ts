@@ -3,6 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakeServices';
 import { renderScreen } from '../../../test/render';
 
+jest.mock('../../../src/hooks/useCountUp', () => ({ useCountUp: (target: number) => target }));
+
 export const TOKEN = 'b'.repeat(32);
 export const OTHER_TOKEN = 'c'.repeat(32);
 

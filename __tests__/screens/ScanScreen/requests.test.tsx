@@ -7,8 +7,11 @@ import { OTHER_TOKEN, renderViewfinder, TOKEN } from './helpers';
 const findCard = () => screen.findByText('Saved & checked in');
 const findButton = (name: string) => screen.findByRole('button', { name });
 
-function setClock(time: number) {
-  jest.spyOn(Date, 'now').mockReturnValue(time);
+/** Stops the clock and returns a function that moves it forward. */
+function freezeClock() {
+  let now = Date.now();
+  jest.spyOn(Date, 'now').mockImplementation(() => now);
+  return (durationMs: number) => (now += durationMs);
 }
 
 beforeEach(() => server.on('POST /scan', buildScanResult()));
@@ -46,12 +49,12 @@ test('Scan next accepts another code', async () => {
 
 test('a code that stays in view after Scan next is not scanned again', async () => {
   const { user, showCode } = await renderViewfinder();
-  setClock(0);
+  const advanceClock = freezeClock();
   showCode();
   await user.press(await findButton('Scan next'));
 
-  for (const time of [1_500, 3_000, 4_500]) {
-    setClock(time);
+  for (let frame = 0; frame < 3; frame++) {
+    advanceClock(1_500);
     showCode();
   }
 
@@ -60,11 +63,11 @@ test('a code that stays in view after Scan next is not scanned again', async () 
 
 test('a code that returns after two seconds out of view is scanned again', async () => {
   const { user, showCode } = await renderViewfinder();
-  setClock(0);
+  const advanceClock = freezeClock();
   showCode();
   await user.press(await findButton('Scan next'));
 
-  setClock(2_000);
+  advanceClock(2_000);
   showCode();
 
   await findCard();

@@ -20,7 +20,7 @@ export function MyQrScreen() {
   useRaisedBrightness();
 
   return (
-    <Cover type="talk" seed={member.id} spread={0.62} style={styles.screen}>
+    <Cover type="talk" seed={member.id} spread={0.85} style={styles.screen}>
       <LightStatusBar />
       <ScrollView
         style={{ marginTop: insets.top }}

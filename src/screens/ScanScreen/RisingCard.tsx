@@ -27,7 +27,7 @@ export function RisingCard({ emblem, title, subtitle, announcement, children }: 
               {title}
             </AppText>
             {subtitle ? (
-              <AppText color="textSecondary" align="center" numberOfLines={3}>
+              <AppText color="textSecondary" align="center" numberOfLines={2}>
                 {subtitle}
               </AppText>
             ) : null}

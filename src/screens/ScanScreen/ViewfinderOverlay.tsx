@@ -17,6 +17,9 @@ import type { ScanState } from './useScanSession';
 const CORNERS_PATH =
   'M2 24V12Q2 2 12 2H24 M76 2H88Q98 2 98 12V24 M98 76V88Q98 98 88 98H76 M24 98H12Q2 98 2 88V76';
 
+/** In a shorter window the result card would cut through the frame. */
+const MIN_HEIGHT_FOR_FRAME_AND_CARD = 740;
+
 // The camera image is treated as dark in both themes.
 const { colors } = darkTheme;
 const FRAME_COLORS: Record<ScanState['status'], string> = {
@@ -34,6 +37,8 @@ export function ViewfinderOverlay({ status }: { status: ScanState['status'] }) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const frameSize = Math.min(width * 0.62, height * 0.3);
+  const hasCard = status !== 'idle' && status !== 'pending';
+  const isFrameVisible = !hasCard || height >= MIN_HEIGHT_FOR_FRAME_AND_CARD;
 
   return (
     <View style={[styles.overlay, { paddingTop: insets.top }]}>
@@ -53,23 +58,25 @@ export function ViewfinderOverlay({ status }: { status: ScanState['status'] }) {
       </View>
       <OfflineBanner message={strings.scan.offline} />
       <View style={styles.aboveFrame} />
-      <Svg
-        aria-hidden
-        width={frameSize}
-        height={frameSize}
-        viewBox="0 0 100 100"
-        style={styles.frame}
-      >
-        <Path
-          d={CORNERS_PATH}
-          fill="none"
-          stroke={FRAME_COLORS[status]}
-          strokeWidth={2}
-          strokeLinecap="round"
-        />
-      </Svg>
+      {isFrameVisible && (
+        <Svg
+          aria-hidden
+          width={frameSize}
+          height={frameSize}
+          viewBox="0 0 100 100"
+          style={styles.frame}
+        >
+          <Path
+            d={CORNERS_PATH}
+            fill="none"
+            stroke={FRAME_COLORS[status]}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
+        </Svg>
+      )}
       <View style={styles.belowFrame}>
-        {(status === 'idle' || status === 'pending') && (
+        {!hasCard && (
           <View style={styles.hint}>
             {status === 'pending' && <ActivityIndicator aria-hidden color={colors.white} />}
             <AppText variant="label" color="white" align="center" style={styles.hintText}>

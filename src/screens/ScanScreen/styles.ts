@@ -40,6 +40,8 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingTop: EMBLEM_SIZE / 2,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    // The outline separates a dark card from a dark camera image.
+    boxShadow: `0 -1px 0 ${colors.raised}`,
     backgroundColor: colors.surface,
   },
   cardContent: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
