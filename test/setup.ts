@@ -28,11 +28,21 @@ console.error = (...args) => {
   if (!isTabTimerWarning) logError(...args);
 };
 
+// Node's FormData would turn a `{uri, name, type}` file part into a string.
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
+
+type FormPart = { fieldName: string; string?: string; uri?: string; name?: string; type?: string };
+
+function toFormEntry({ fieldName, string, uri, name, type }: FormPart) {
+  return [fieldName, string ?? { uri, name, type }];
+}
+
 // Node cannot send React Native's file parts, so the server receives the form's entries as JSON.
 httpClient.interceptors.request.use(
   (request) => {
     if (request.data instanceof FormData) {
-      request.data = Object.fromEntries(request.data as unknown as Iterable<[string, unknown]>);
+      const parts = (request.data as unknown as { getParts(): FormPart[] }).getParts();
+      request.data = Object.fromEntries(parts.map(toFormEntry));
       request.headers.setContentType('application/json');
     }
     return request;
