@@ -1,7 +1,7 @@
 import asyncio
 
 import pytest
-from sqlalchemy import Text, cast, literal_column, select
+from sqlalchemy import Text, cast, literal_column, select, text
 
 from centroid.auth.keyed_hashes import compute_keyed_hash
 from centroid.models.auth import SuspendedAddress
@@ -11,6 +11,7 @@ from centroid.models.members import Member, MemberStatus
 from centroid.models.points import CheckIn
 from centroid.registrations.cancellations import deliver_cancellations
 from tests.auth.helpers import sign_in
+from tests.lock_waits import wait_for_blocked_connections
 from tests.members.helpers import list_photo_files, upload_profile_photo
 from tests.moderation.helpers import create_report, reinstate_member, suspend_member
 from tests.photos.helpers import create_started_event, post_photo, upload_photo
@@ -120,10 +121,16 @@ async def test_photo_files_are_deleted(client, context, live_event):
     assert list_photo_files(context) == []
 
 
-async def test_concurrent_uploads_leave_no_file(client, context, live_event):
-    uploads = [upload_profile_photo(client), *(post_photo(client, live_event) for _ in range(3))]
+async def test_concurrent_upload_leaves_no_file(client, context, database, live_event):
+    async with database.engine.begin() as connection:
+        # Pauses the upload at its insert, with its files already on disk.
+        await connection.execute(text("LOCK TABLE photos IN SHARE MODE"))
+        upload = asyncio.create_task(post_photo(client, live_event))
+        await wait_for_blocked_connections(database, 1)
+        deletion = asyncio.create_task(client.delete("/me"))
+        await wait_for_blocked_connections(database, 2)
 
-    await asyncio.gather(*uploads, client.delete("/me"))
+    await asyncio.gather(upload, deletion)
 
     assert list_photo_files(context) == []
 
