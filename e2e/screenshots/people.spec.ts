@@ -124,11 +124,16 @@ test('an unsaved member and blocked members', async ({ api, openApp }) => {
 
 test('people while loading, failing, empty and offline', async ({ api, openApp }) => {
   const page = await openApp(await api.createMember('Ana Cruz'));
+  await page.route(`${api.url}/members/discovery`, () => {});
+  await openTab(page, 'People');
+  await captureLoading(page, 'people-loading');
+  await page.unrouteAll();
+  await page.reload();
   await openTab(page, 'People');
   await captureAfterText(page, "You're one of the first", 'people-empty');
   await page.route(`${api.url}/members?*`, () => {});
   await searchPeople(page, 'mei');
-  await captureLoading(page, 'people-loading');
+  await captureLoading(page, 'people-results-loading');
   await page.route(`${api.url}/members?*`, (route) => route.fulfill({ status: 500, json: {} }));
   await searchPeople(page, 'omar');
   await captureAfterText(page, "Couldn't load this", 'people-error');

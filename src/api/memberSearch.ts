@@ -1,11 +1,14 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { MemberSummary, SearchMemberGroupData, PageMemberSummary } from './generated';
+import type { MemberSummary, PageMemberSummary, SearchMemberGroupData } from './generated';
 import {
   searchMemberGroupInfiniteOptions,
   searchMembersOptions,
 } from './generated/@tanstack/react-query.gen';
+
+/** Keeps the later groups within reach when several have matches. */
+const COLLAPSED_ROW_COUNT = 4;
 
 export interface SearchGroup {
   name: SearchMemberGroupData['path']['group'];
@@ -21,10 +24,11 @@ function useSearchGroup(
   name: SearchGroup['name'],
   searchText: string,
   firstPage: PageMemberSummary | undefined,
+  collapsedRowCount: number,
 ): SearchGroup {
   const [expandedSearchText, setExpandedSearchText] = useState<string | null>(null);
   const cursor = firstPage?.nextCursor ?? undefined;
-  const isExpanded = expandedSearchText === searchText && cursor !== undefined;
+  const isExpanded = expandedSearchText === searchText;
   const pagesQuery = useInfiniteQuery({
     ...searchMemberGroupInfiniteOptions({
       path: { group: name },
@@ -33,17 +37,19 @@ function useSearchGroup(
     initialPageParam: cursor ?? null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages,
-    enabled: isExpanded,
+    enabled: isExpanded && cursor !== undefined,
     // Offline, the request fails and offers a retry instead of pausing unseen.
     networkMode: 'always',
   });
   const laterPages = isExpanded ? (pagesQuery.data ?? []) : [];
   const pages = firstPage ? [firstPage, ...laterPages] : [];
+  const members = pages.flatMap((page) => page.items);
+  const rowCount = isExpanded ? members.length : collapsedRowCount;
 
   return {
     name,
-    members: pages.flatMap((page) => page.items),
-    hasMore: Boolean(pages.at(-1)?.nextCursor),
+    members: members.slice(0, rowCount),
+    hasMore: members.length > rowCount || Boolean(pages.at(-1)?.nextCursor),
     isLoadingMore: pagesQuery.isLoading || pagesQuery.isFetchingNextPage,
     hasLoadFailed: pagesQuery.isError,
     loadMore: () =>
@@ -60,12 +66,15 @@ export function useMemberSearch(searchText: string) {
   const { error, isFetching, isPaused, isPlaceholderData, refetch } = searchQuery;
   // The previous results bridge a request in flight; offline they would pass for the answer.
   const data = isPlaceholderData && isPaused ? undefined : searchQuery.data;
-  const resultsText = isPlaceholderData ? '' : searchText;
+  const matchedGroupCount = Object.values(data ?? {}).filter(
+    ({ items }) => items.length > 0,
+  ).length;
+  const collapsedRowCount = matchedGroupCount > 1 ? COLLAPSED_ROW_COUNT : Infinity;
 
   const groups = [
-    useSearchGroup('name', resultsText, data?.byName),
-    useSearchGroup('company', resultsText, data?.byCompany),
-    useSearchGroup('interest', resultsText, data?.byInterest),
+    useSearchGroup('name', searchText, data?.byName, collapsedRowCount),
+    useSearchGroup('company', searchText, data?.byCompany, collapsedRowCount),
+    useSearchGroup('interest', searchText, data?.byInterest, collapsedRowCount),
   ];
   return { query: { data, error, isFetching, isPaused, refetch }, groups };
 }

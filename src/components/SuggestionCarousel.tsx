@@ -13,6 +13,7 @@ import { Touchable } from './Touchable';
 
 const CARD_WIDTH = 148;
 const MAX_CARD_SCALE = 1.7;
+const MAX_CHIP_LENGTH = 18;
 
 interface SuggestionCarouselProps {
   title: string;
@@ -41,6 +42,13 @@ export function SuggestionCarousel({ title, suggestions }: SuggestionCarouselPro
   );
 }
 
+function abbreviateInterests(interests: string[]): string {
+  const fullText = interests.join(', ');
+  const [first = '', ...others] = interests;
+  if (others.length === 0 || fullText.length <= MAX_CHIP_LENGTH) return fullText;
+  return strings.people.interestAndCount(first, others.length);
+}
+
 function SuggestionCard({ member, sharedInterests }: Suggestion) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -62,7 +70,7 @@ function SuggestionCard({ member, sharedInterests }: Suggestion) {
             {member.company ?? member.role}
           </AppText>
         </View>
-        <Chip label={strings.people.sharedInterests(sharedInterests)} tone="accent" />
+        <Chip label={abbreviateInterests(sharedInterests)} tone="accent" />
       </Card>
     </Touchable>
   );

@@ -26,6 +26,18 @@ test('results are grouped, and an empty group has no heading', async () => {
   ).toEqual(['By name', 'By interest']);
 });
 
+test('beside other groups, a group shows four members until it is expanded', async () => {
+  const items = ['Ra 1', 'Ra 2', 'Ra 3', 'Ra 4', 'Ra 5'].flatMap((name) => buildPage(name).items);
+  const byName = { items, nextCursor: null };
+  server.on('GET /members', buildSearchResults({ byName, byInterest: buildPage('Mei Lin') }));
+  const { user } = await renderSearch('ra');
+  expect(await screen.findAllByText(/^Ra \d$/)).toHaveLength(4);
+
+  await user.press(screen.getByRole('button', { name: 'Show more by name' }));
+
+  expect(await screen.findAllByText(/^Ra \d$/)).toHaveLength(5);
+});
+
 test('each group loads its own next pages', async () => {
   server.on('GET /members', buildSearchResults({ byCompany: buildPage('Mei Lin', 'cursor-2') }));
   server.on('GET /members/search/company', ({ query }) =>

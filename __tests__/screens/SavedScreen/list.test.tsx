@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { NoteSync } from '../../../src/components/NoteSync';
 import { chunkedStorage } from '../../../src/api/chunkedStorage';
+import { NoteSync } from '../../../src/components/NoteSync';
 import { buildEventReference, buildMemberDetails } from '../../../test/fixtures/members';
 import { buildSavedPerson } from '../../../test/fixtures/savedPeople';
 import { renderComponent, renderScreen, setOnline } from '../../../test/render';

@@ -6,7 +6,6 @@ export const memberProfile = {
   saveHint: 'Save to add a private note. They are not told.',
   editProfile: 'Edit profile',
   openLink: (host: string) => `Open ${host}`,
-  linkFailed: "Couldn't open the link.",
   searchSharedInterest: (interest: string) => `Search for ${interest}, an interest you share`,
   sharedEvents: 'Shared events',
   metHere: 'You met here',
@@ -27,7 +26,7 @@ export const memberProfile = {
     privacy: 'Only you can see this',
     placeholder: 'What did you talk about? What will you follow up on?',
     synced: 'Synced',
-    syncing: 'Saved on this phone. Syncing…',
+    syncing: 'Syncing…',
     queued: 'Saved on this phone. Will sync later',
     notStored: "Couldn't save on this phone. Keep the app open until it syncs",
     tooLong: (excess: number) =>

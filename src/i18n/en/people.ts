@@ -6,8 +6,7 @@ export const people = {
   toMeetToday: 'People to meet today',
   toMeetTomorrow: 'People to meet tomorrow',
   toMeetOn: (day: string) => `People to meet on ${day}`,
-  sharedInterests: ([first = '', ...others]: string[]) =>
-    others.length > 0 ? `${first} +${others.length}` : first,
+  interestAndCount: (interest: string, otherCount: number) => `${interest} +${otherCount}`,
   suggestionLabel: (name: string, interests: string) => `${name}, also into ${interests}`,
   popularInterests: 'Popular interests',
   searchInterest: (interest: string) => `Search for ${interest}`,

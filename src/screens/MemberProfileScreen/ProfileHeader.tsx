@@ -6,10 +6,9 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
-import { showToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
 import { useCurrentMember } from '../../context/AuthContext';
-import { useServices } from '../../context/ServicesContext';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { strings } from '../../i18n/en';
 import { formatMemberHeadline } from '../../utils/text';
 import { AVATAR_SIZE, useStyles } from './styles';
@@ -38,29 +37,19 @@ export function ProfileHeader({ member }: { member: MemberPreview }) {
 
 function ProfileLink({ url }: { url: string }) {
   const styles = useStyles();
-  const { links } = useServices();
+  const openUrl = useOpenUrl();
   const host = new URL(url).hostname.replace(/^www\./, '');
-
-  function openLink() {
-    links.openUrl(url).catch(() => showToast(strings.memberProfile.linkFailed));
-  }
 
   return (
     <Touchable
       role="link"
       aria-label={strings.memberProfile.openLink(host)}
-      onPress={openLink}
+      onPress={() => openUrl(url)}
       style={styles.link}
     >
       <Icon name="link" size={17} color="brand" />
-      {/* The end of a host names its owner, so a long one is cut at the start. */}
-      <AppText
-        variant="label"
-        color="brand"
-        numberOfLines={1}
-        ellipsizeMode="head"
-        style={styles.shrinkable}
-      >
+      {/* Never truncated: the end of a host names its owner. */}
+      <AppText variant="label" color="brand" style={styles.shrinkable}>
         {host}
       </AppText>
     </Touchable>

@@ -8,7 +8,7 @@ export const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) 
   skeleton: { alignItems: 'center', gap: spacing.lg },
   header: { alignItems: 'center' },
   name: { alignSelf: 'stretch', marginTop: spacing.md },
-  headline: { alignSelf: 'stretch' },
+  headline: { alignSelf: 'stretch', marginTop: 2 },
   link: {
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
@@ -16,7 +16,7 @@ export const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) 
     alignItems: 'center',
     gap: 6,
     marginBottom: -spacing.sm,
-    paddingHorizontal: spacing.sm,
+    padding: spacing.sm,
   },
   interests: {
     alignSelf: 'stretch',

@@ -6,14 +6,11 @@ import type { NoteDraft } from '../../api/noteStorage';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { IconLabel } from '../../components/IconLabel';
-import { Touchable } from '../../components/Touchable';
 import { strings } from '../../i18n/en';
 import { formatRecentDate } from '../../utils/dates';
 import { formatMemberHeadline } from '../../utils/text';
 import { useStyles } from './styles';
-import { SwipeToUnsave } from './SwipeToUnsave';
-
-const UNSAVE_ACTIONS = [{ name: 'unsave', label: strings.saved.unsave }];
+import { SwipeableRow } from './SwipeableRow';
 
 interface SavedPersonRowProps {
   person: SavedPerson;
@@ -31,51 +28,48 @@ export function SavedPersonRow({ person, draft, now, onUnsave }: SavedPersonRowP
 
   return (
     // The key keeps a recycled row from inheriting another person's open swipe.
-    <SwipeToUnsave key={member.id} onUnsave={onUnsave}>
-      <Touchable
-        onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
-        accessibilityActions={UNSAVE_ACTIONS}
-        onAccessibilityAction={() => void onUnsave()}
-        style={styles.row}
-      >
-        <Avatar member={member} />
-        <View style={styles.rowText}>
-          <View style={styles.rowHeader}>
-            <AppText variant="rowTitle" numberOfLines={1} style={styles.name}>
-              {member.name}
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              {formatRecentDate(person.savedAt, now)}
-            </AppText>
-          </View>
-          {headline ? (
-            <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
-              {headline}
-            </AppText>
-          ) : null}
-          {notePreview ? (
-            <AppText variant="secondary" numberOfLines={1} style={styles.detail}>
-              {notePreview}
-            </AppText>
-          ) : null}
-          {event && (
-            <IconLabel
-              icon="location-outline"
-              label={strings.saved.metAt(event.title)}
-              numberOfLines={1}
-              style={styles.detail}
-            />
-          )}
-          {draft && (
-            <IconLabel
-              icon={draft.status === 'pending' ? 'time-outline' : 'alert-circle'}
-              label={strings.saved.notSynced}
-              color="warning"
-              style={styles.detail}
-            />
-          )}
+    <SwipeableRow
+      key={member.id}
+      onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
+      onUnsave={onUnsave}
+    >
+      <Avatar member={member} />
+      <View style={styles.rowText}>
+        <View style={styles.rowHeader}>
+          <AppText variant="rowTitle" numberOfLines={1} style={styles.name}>
+            {member.name}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatRecentDate(person.savedAt, now)}
+          </AppText>
         </View>
-      </Touchable>
-    </SwipeToUnsave>
+        {headline ? (
+          <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+            {headline}
+          </AppText>
+        ) : null}
+        {notePreview ? (
+          <AppText variant="secondary" numberOfLines={1} style={styles.detail}>
+            {notePreview}
+          </AppText>
+        ) : null}
+        {event && (
+          <IconLabel
+            icon="location-outline"
+            label={strings.saved.metAt(event.title)}
+            numberOfLines={1}
+            style={styles.detail}
+          />
+        )}
+        {draft && (
+          <IconLabel
+            icon={draft.status === 'pending' ? 'time-outline' : 'alert-circle'}
+            label={strings.saved.notSynced}
+            color="warning"
+            style={styles.detail}
+          />
+        )}
+      </View>
+    </SwipeableRow>
   );
 }

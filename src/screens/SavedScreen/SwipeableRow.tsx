@@ -4,19 +4,24 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
 import { strings } from '../../i18n/en';
 import { useTheme } from '../../styles/theme';
 import { SWIPE_ACTION_WIDTH, useStyles } from './styles';
 
-interface SwipeToUnsaveProps extends PropsWithChildren {
+const UNSAVE_ACTIONS = [{ name: 'unsave', label: strings.saved.unsave }];
+
+interface SwipeableRowProps extends PropsWithChildren {
+  onPress: () => void;
   onUnsave: () => Promise<void>;
 }
 
-/** Stays open with a spinner during the request, and closes again if the request fails. */
-export function SwipeToUnsave({ onUnsave, children }: SwipeToUnsaveProps) {
+/** A swipe unsaves. The row stays open during the request, and closes again if it fails. */
+export function SwipeableRow({ onPress, onUnsave, children }: SwipeableRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
   const [isUnsaving, setIsUnsaving] = useState(false);
 
   async function unsavePerson() {
@@ -48,10 +53,21 @@ export function SwipeToUnsave({ onUnsave, children }: SwipeToUnsaveProps) {
       rightThreshold={SWIPE_ACTION_WIDTH * 0.75}
       overshootRight={false}
       renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       onSwipeableWillOpen={() => void unsavePerson()}
       childrenContainerStyle={styles.swipeContent}
     >
-      {children}
+      <Touchable
+        // The release that ends a swipe must not count as a press.
+        disabled={isSwiped}
+        onPress={onPress}
+        accessibilityActions={UNSAVE_ACTIONS}
+        onAccessibilityAction={() => void unsavePerson()}
+        style={styles.row}
+      >
+        {children}
+      </Touchable>
     </Swipeable>
   );
 }
