@@ -43,7 +43,8 @@ export default defineConfig({
     },
   ],
   webServer: {
-    command: `npx http-server dev/dist -a 127.0.0.1 -p ${PREVIEW_PORT} --silent`,
+    command: `python3 -m http.server ${PREVIEW_PORT} --bind 127.0.0.1 --directory dev/dist`,
+    stderr: 'ignore',
     url: previewUrl,
   },
 });

@@ -16,6 +16,8 @@ const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/
 
 interface Fixtures {
   api: Api;
+  /** Set with `test.use` where a test provokes a render error. */
+  allowsConsoleErrors: boolean;
   /** Opens the app in a browser of its own, signed in as `member` or as a fresh install. */
   openApp: (member?: TestMember, options?: BrowserContextOptions) => Promise<Page>;
 }
@@ -39,13 +41,15 @@ export const test = base.extend<Fixtures, { apiUrl: string }>({
     { scope: 'worker', timeout: 120_000 },
   ],
 
+  allowsConsoleErrors: [false, { option: true }],
+
   api: async ({ apiUrl, request }, use) => {
     const api = createApi(request, apiUrl);
     await api.send('POST', '/dev/reset');
     await use(api);
   },
 
-  openApp: async ({ api, baseURL, browser }, use) => {
+  openApp: async ({ allowsConsoleErrors, api, baseURL, browser }, use) => {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
 
@@ -70,7 +74,7 @@ export const test = base.extend<Fixtures, { apiUrl: string }>({
     });
 
     await Promise.all(contexts.map((context) => context.close()));
-    expect(errors, 'The app must log no console error').toEqual([]);
+    if (!allowsConsoleErrors) expect(errors, 'The app must log no console error').toEqual([]);
   },
 });
 

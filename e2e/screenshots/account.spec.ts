@@ -111,3 +111,17 @@ test('suspended account', async ({ api, openApp }) => {
   await page.getByText('Email the organizers').waitFor();
   await captureScreen(page, 'suspended');
 });
+
+test.describe('render error', () => {
+  test.use({ allowsConsoleErrors: true });
+
+  test('recovery screen', async ({ api, openApp }) => {
+    const page = await openApp(await api.createMember('Alex Moreno'));
+    await page.route(`${api.url}/events*`, (route) =>
+      route.fulfill({ json: { items: [null], nextCursor: null } }),
+    );
+    await page.reload();
+    await page.getByRole('button', { name: 'Reload Centroid' }).waitFor();
+    await captureScreen(page, 'render-error');
+  });
+});

@@ -13,7 +13,7 @@ import {
 } from './profileSchema';
 import { useStyles } from './styles';
 
-const MAX_SUGGESTION_COUNT = 6;
+const MAX_SUGGESTION_COUNT = 5;
 
 const text = strings.profileForm;
 
@@ -69,7 +69,7 @@ export function InterestsField() {
           <Chip
             label={text.addInterest(typedInterest.trim())}
             size="large"
-            tone="accent"
+            tone="brand"
             icon="add"
             onPress={addTypedInterest}
           />
@@ -79,7 +79,7 @@ export function InterestsField() {
             key={interest}
             label={interest}
             size="large"
-            tone="brand"
+            tone="accent"
             icon="checkmark"
             accessibilityLabel={text.removeInterest(interest)}
             onPress={() => removeInterest(interest)}

@@ -31,8 +31,7 @@ export const auth = {
   },
   expired: {
     title: "You've been signed out",
-    message: (email: string) =>
-      `Your session has ended. Sign in again as ${email} and any notes you wrote offline will sync.`,
+    message: (email: string) => `Sign in again as ${email}. Notes you wrote offline are kept.`,
   },
   suspended: {
     title: 'Your account is suspended',

@@ -1,7 +1,6 @@
 export const errors = {
   tooManyRequests: 'Too many attempts. Wait a little, then try again.',
   crashTitle: 'Something went wrong',
-  crashMessage:
-    'Centroid hit a problem it could not recover from. Your notes and bookings are safe.',
+  crashMessage: 'Your notes and bookings are safe. Reload to carry on.',
   restart: 'Reload Centroid',
 };

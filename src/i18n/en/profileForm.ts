@@ -1,6 +1,6 @@
 export const profileForm = {
   setupTitle: 'Set up your profile',
-  setupMessage: 'This is what other members see when you meet.',
+  setupMessage: 'This is what other members see.',
   editTitle: 'Edit profile',
   offlineMessage: 'Saving needs a connection',
   saved: 'Profile saved',
@@ -18,7 +18,7 @@ export const profileForm = {
   companyPlaceholder: 'Where you work or study',
   link: 'Link',
   linkPlaceholder: 'github.com/you',
-  linkHint: 'Your site, GitHub or LinkedIn, so people can follow up.',
+  linkHint: 'Your own site, GitHub or LinkedIn.',
   interests: 'Interests',
   interestPlaceholder: 'Add your own',
   interestCount: (count: number, limit: number) =>

@@ -4,7 +4,7 @@ export const settings = {
   privacySection: 'Privacy',
   hide: 'Hide from attendee lists',
   hideCaption:
-    "You won't appear in lists or search. You can still be scanned, and you stay on the leaderboard, on your photos and with people who saved you.",
+    'Also hides you from search. Your QR code, rank and photos stay, and people who saved you keep you.',
   blockedMembers: 'Blocked members',
   notificationsSection: 'Notifications',
   reminders: 'Event reminders',
