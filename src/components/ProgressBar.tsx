@@ -2,12 +2,18 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../styles/theme';
 
-/** Decorative: the caller states the value in text. `fraction` is between 0 and 1. */
-export function ProgressBar({ fraction }: { fraction: number }) {
+interface ProgressBarProps {
+  /** Between 0 and 1. */
+  fraction: number;
+  isOnScrim?: boolean;
+}
+
+/** Decorative: the caller states the value in text. */
+export function ProgressBar({ fraction, isOnScrim = false }: ProgressBarProps) {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.track}>
-      <View style={[styles.fill, { width: `${fraction * 100}%` }]} />
+    <View aria-hidden style={[styles.track, isOnScrim && styles.scrimTrack]}>
+      <View style={[styles.fill, isOnScrim && styles.scrimFill, { width: `${fraction * 100}%` }]} />
     </View>
   );
 }
@@ -21,4 +27,6 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     backgroundColor: colors.border,
   },
   fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.accent },
+  scrimTrack: { backgroundColor: 'rgba(255, 255, 255, 0.3)' },
+  scrimFill: { backgroundColor: colors.white },
 }));

@@ -5,7 +5,7 @@ import {
   type FlashListRef,
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useRef } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
 
 import { useContentPadding } from '../hooks/useContentPadding';
@@ -36,6 +36,7 @@ interface QueryListProps<Item> extends Omit<
   /** Draws the rows as one card with dividers. */
   isGrouped?: boolean;
   ListHeaderComponent?: ReactElement | null;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 export function QueryList<Item>({
@@ -46,11 +47,13 @@ export function QueryList<Item>({
   skeleton,
   isGrouped = false,
   contentContainerStyle,
+  ref,
   ...listProps
 }: QueryListProps<Item>) {
   const padding = useContentPadding();
   const refreshProps = useRefresh(query.refetch);
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const defaultRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? defaultRef;
   useScrollToTop(listRef);
 
   function renderGroupedItem(info: ListRenderItemInfo<Item>) {

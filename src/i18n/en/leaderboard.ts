@@ -8,6 +8,7 @@ export const leaderboard = {
     `Rank ${rank}, ${name}, ${points} points`,
   unranked: 'Not ranked yet',
   unrankedMessage: 'Check in or add a photo to join.',
+  rulesTitle: 'How points work',
   rules:
     'A check-in earns 10 points. A photo earns 2, for up to 5 photos per event. A new season starts every quarter.',
   emptyTitles: { season: 'No points this season yet', all_time: 'No points yet' },

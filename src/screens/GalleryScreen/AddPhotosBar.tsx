@@ -10,7 +10,7 @@ import { strings } from '../../i18n/en';
 
 const MAX_PICKED_IMAGE_COUNT = 10;
 
-export function AddPhotosBar({ eventId }: { eventId: string }) {
+export function AddPhotosBar({ eventId, onAdd }: { eventId: string; onAdd: () => void }) {
   const { imagePicker } = useServices();
   const queue = usePhotoUploadQueue();
   const isOnline = useIsOnline();
@@ -19,7 +19,9 @@ export function AddPhotosBar({ eventId }: { eventId: string }) {
   async function pickImages() {
     setIsPicking(true);
     try {
-      queue.addImages(eventId, await imagePicker.pickImages(MAX_PICKED_IMAGE_COUNT));
+      const images = await imagePicker.pickImages(MAX_PICKED_IMAGE_COUNT);
+      queue.addImages(eventId, images);
+      if (images.length > 0) onAdd();
     } catch {
       showToast(strings.gallery.pickerFailed);
     }

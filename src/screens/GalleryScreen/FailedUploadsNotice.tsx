@@ -2,7 +2,7 @@ import { isAxiosError } from 'axios';
 
 import { getErrorMessage } from '../../api/errors';
 import type { PhotoUpload } from '../../api/photoUploadQueue';
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { usePhotoUploadQueue } from '../../context/PhotoUploadContext';
 import { strings } from '../../i18n/en';
@@ -37,10 +37,9 @@ export function FailedUploadsNotice({ uploads }: { uploads: PhotoUpload[] }) {
       message={[...messages].join('\n')}
       trailing={
         failedUploads.length > 1 && (
-          <Button
+          <IconButton
+            icon="refresh"
             label={text.retryAll}
-            variant="light"
-            isCompact
             onPress={() => queue.retryUploads(failedUploads)}
           />
         )

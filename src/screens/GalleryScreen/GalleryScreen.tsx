@@ -1,3 +1,5 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { useEvent } from '../../api/events';
@@ -41,6 +43,7 @@ const firstPhotoPrompt = {
 export function GalleryScreen({ route }: RootStackScreenProps<'Gallery'>) {
   const { eventId } = route.params;
   const styles = useStyles();
+  const listRef = useRef<FlashListRef<GridItem>>(null);
   const now = useNow();
   const { data: event } = useEvent(eventId);
   const photosQuery = usePhotos(eventId);
@@ -59,8 +62,9 @@ export function GalleryScreen({ route }: RootStackScreenProps<'Gallery'>) {
   return (
     <Screen>
       <BackHeader title={strings.gallery.title} subtitle={event?.title} />
-      <OfflineBanner message={strings.gallery.offlineMessage} />
+      <OfflineBanner message={restriction ? undefined : strings.gallery.offlineMessage} />
       <QueryList
+        ref={listRef}
         query={photosQuery}
         items={items}
         numColumns={COLUMN_COUNT}
@@ -72,7 +76,9 @@ export function GalleryScreen({ route }: RootStackScreenProps<'Gallery'>) {
         skeleton={<GridSkeleton />}
         empty={<EmptyState {...(restriction ?? firstPhotoPrompt)} />}
       />
-      {photosQuery.data && !restriction && <AddPhotosBar eventId={eventId} />}
+      {photosQuery.data && !restriction && (
+        <AddPhotosBar eventId={eventId} onAdd={() => listRef.current?.scrollToTop()} />
+      )}
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ export function PhotoTile({ photo }: { photo: EventPhoto }) {
       >
         <Icon name="image-outline" color="inputBorder" />
         <Image
-          alt=""
+          accessibilityLabel=""
           source={source}
           recyclingKey={photo.id}
           transition={FADE_DURATION_MS}

@@ -20,7 +20,7 @@ export function UploadTile({ upload }: { upload: PhotoUpload }) {
     <View style={styles.cell}>
       <View style={styles.tile}>
         <Image
-          alt=""
+          accessibilityLabel=""
           source={upload.image}
           recyclingKey={upload.uploadId}
           style={StyleSheet.absoluteFill}
@@ -71,7 +71,7 @@ function UploadProgress({ upload }: { upload: PhotoUpload }) {
       <AppText variant="label" color="white" maxFontSizeMultiplier={1.2}>
         {upload.status === 'queued' ? text.waiting : text.percent(percent)}
       </AppText>
-      <ProgressBar fraction={upload.progress} />
+      <ProgressBar fraction={upload.progress} isOnScrim />
     </View>
   );
 }

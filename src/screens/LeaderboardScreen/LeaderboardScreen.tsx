@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import type { LeaderboardEntry, LeaderboardPeriod } from '../../api/generated';
 import { useLeaderboard } from '../../api/points';
-import { AppText } from '../../components/AppText';
 import { BackHeader } from '../../components/BackHeader';
 import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
 import { RowGroup } from '../../components/RowGroup';
@@ -64,19 +64,23 @@ export function LeaderboardScreen({ navigation }: RootStackScreenProps<'Leaderbo
 }
 
 function Ranking({ entries }: { entries: LeaderboardEntry[] }) {
+  const styles = useStyles();
   return (
     <>
       <View>
         <Podium entries={entries.slice(0, PODIUM_SIZE)} />
+        {entries.length <= PODIUM_SIZE && <View style={styles.podiumBase} />}
         <RowGroup>
           {entries.slice(PODIUM_SIZE).map((entry) => (
             <EntryRow key={entry.member.id} entry={entry} />
           ))}
         </RowGroup>
       </View>
-      <AppText variant="secondary" color="textSecondary" align="center">
-        {strings.leaderboard.rules}
-      </AppText>
+      <Notice
+        icon="sparkles-outline"
+        title={strings.leaderboard.rulesTitle}
+        message={strings.leaderboard.rules}
+      />
     </>
   );
 }

@@ -16,6 +16,7 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => {
       gap: spacing.sm,
       paddingHorizontal: radii.card,
     },
+    podiumBase: { height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
     podiumColumn: { flex: 1, alignItems: 'center', gap: spacing.sm },
     step: { ...stepShape, alignItems: 'center', paddingVertical: spacing.sm },
     stepSkeleton: stepShape,
@@ -41,6 +42,7 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => {
       borderTopWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.surface,
+      boxShadow: '0 -4px 16px rgba(13, 11, 30, 0.12)',
     },
   };
 });

@@ -23,8 +23,8 @@ export function HeroCard({
     <Cover
       type="talk"
       seed={member.id}
-      focus={{ x: 0.9, y: 0.22 }}
-      spread={0.3}
+      focus={{ x: 0.92, y: 0.18 }}
+      spread={0.25}
       hasScrim
       style={styles.hero}
     >

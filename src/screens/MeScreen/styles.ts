@@ -2,7 +2,7 @@ import { createThemedStyles } from '../../styles/theme';
 
 export const useStyles = createThemedStyles(({ radii, spacing }) => ({
   hero: { gap: spacing.xl, padding: spacing.lg, paddingBottom: 20, borderRadius: radii.hero },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: '16%' },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: 52 },
   identityText: { flex: 1 },
   name: { fontSize: 20, lineHeight: 26 },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },

@@ -50,7 +50,7 @@ function PhotoPreview({ photo }: { photo: ReportedPhoto }) {
   return (
     <Image
       accessible
-      alt={text.photoLabel(photo.eventTitle)}
+      accessibilityLabel={text.photoLabel(photo.eventTitle)}
       source={source}
       recyclingKey={photo.id}
       contentFit="contain"

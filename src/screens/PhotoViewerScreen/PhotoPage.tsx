@@ -53,7 +53,7 @@ export function PhotoPage(props: PhotoPageProps) {
         style={StyleSheet.absoluteFill}
       >
         <Image
-          alt=""
+          accessibilityLabel=""
           source={thumbnailSource}
           contentFit="contain"
           style={StyleSheet.absoluteFill}
@@ -62,7 +62,7 @@ export function PhotoPage(props: PhotoPageProps) {
           // Downscaling to the view's size would blur the photo when it is zoomed.
           <Image
             testID="full-size-photo"
-            alt=""
+            accessibilityLabel=""
             source={fullSource}
             contentFit="contain"
             allowDownscaling={false}
