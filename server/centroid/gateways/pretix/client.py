@@ -1,10 +1,11 @@
 """HTTP plumbing for the pretix REST API: error mapping and pagination."""
 
+import asyncio
 from collections.abc import AsyncIterator, Container, Mapping
 from datetime import timedelta
 from http import HTTPStatus
 from itertools import count
-from typing import TypeVar
+from typing import Any, TypeVar
 
 import httpx
 from pydantic import BaseModel, ValidationError
@@ -15,8 +16,34 @@ from centroid.gateways.pretix.resources import Page, ResourceT
 DEFAULT_RETRY_AFTER = timedelta(seconds=5)
 # pretix answers 409 for a lock timeout or a concurrent idempotency key, never for sold out.
 RETRY_LATER_STATUSES = (HTTPStatus.CONFLICT, HTTPStatus.TOO_MANY_REQUESTS)
+MAX_CONCURRENT_REQUESTS = 12
+QUEUE_TIMEOUT_SECONDS = 2
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
+
+
+class QueuingClient(httpx.AsyncClient):
+    """Queues the requests of a rush, and reports a long queue as a busy platform.
+
+    The booking then stays pending instead of timing out. httpx's own queue takes quadratic time.
+    """
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(**options)
+        self._slots = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
+
+    async def send(self, request: httpx.Request, **options: Any) -> httpx.Response:
+        try:
+            async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+                await self._slots.acquire()
+        except TimeoutError as error:
+            raise PlatformBusyError(
+                "too many pretix requests are queued", DEFAULT_RETRY_AFTER
+            ) from error
+        try:
+            return await super().send(request, **options)
+        finally:
+            self._slots.release()
 
 
 async def send_request(

@@ -21,6 +21,7 @@ from centroid.gateways.booking_platform import (
     SoldOutError,
 )
 from centroid.gateways.pretix.client import (
+    QueuingClient,
     iterate_pages,
     list_resources,
     parse_response,
@@ -61,15 +62,14 @@ class PretixBookingPlatform:
     ) -> None:
         series_path = f"/api/v1/organizers/{organizer_slug}/events/{series_slug}/"
         self._product_id = product_id
-        self._client = httpx.AsyncClient(
+        self._client = QueuingClient(
             base_url=base_url.rstrip("/") + series_path,
             headers={"Authorization": f"Token {api_token}"},
             timeout=REQUEST_TIMEOUT_SECONDS,
+            # Idle connections are dropped before a server does, so that no request races a close.
+            limits=httpx.Limits(keepalive_expiry=1),
             transport=transport,
         )
-
-    async def aclose(self) -> None:
-        await self._client.aclose()
 
     async def get_time_zone(self) -> str | None:
         series = parse_response(await send_request(self._client, "GET", ""), Series)
