@@ -9,7 +9,6 @@ module.exports = {
   slug: appConfig.slug,
   orientation: appConfig.orientation,
   userInterfaceStyle: appConfig.userInterfaceStyle,
-  icon: path.join('..', appConfig.icon),
   platforms: [...appConfig.platforms, 'web'],
   web: { favicon: '../assets/favicon.png' },
 };

@@ -1,7 +1,4 @@
-import { useEffect } from 'react';
-
 import { useConfig } from '../../api/config';
-import { stopNotifications } from '../../api/notificationSync';
 import { AccountActions } from '../../components/AccountActions';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,20 +7,13 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useAuth } from '../../context/AuthContext';
-import { useServices } from '../../context/ServicesContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { strings } from '../../i18n/en';
 
 export function SuspendedScreen() {
-  const services = useServices();
   const openUrl = useOpenUrl();
   const { member, endSession } = useAuth();
   const { data: config } = useConfig();
-
-  // Suspension released the bookings whose reminders the device has scheduled.
-  useEffect(() => {
-    void stopNotifications(services);
-  }, [services]);
 
   return (
     <Screen>
