@@ -50,3 +50,14 @@ export async function captureScreen(
     }
   }
 }
+
+/** Captures once `text` is visible, and keeps it in view. */
+export async function captureAfterText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+): Promise<void> {
+  const target = page.getByText(text).filter({ visible: true }).first();
+  await expect(target).toBeVisible();
+  await captureScreen(page, name, target);
+}

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openTab, pressButton } from '../harness/navigation';
-import { captureScreen } from '../harness/screenshot';
+import { captureAfterText, captureScreen } from '../harness/screenshot';
 import { expect, test } from '../harness/test';
 import {
   getMemberRow,
@@ -25,12 +25,6 @@ const LONGEST_PROFILE = {
   linkUrl: 'machine-learning-notes.maximiliana-featherstonehaugh.example.org/about',
 };
 const LONGEST_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegelstein de la Cruz';
-
-async function captureAfterText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  const target = page.getByText(text).filter({ visible: true }).first();
-  await expect(target).toBeVisible();
-  await captureScreen(page, name, target);
-}
 
 async function captureLoading(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
