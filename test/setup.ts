@@ -21,11 +21,13 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
-// The tab navigator sets state from a 32 ms timer of its own, which no test can wrap in act().
+// These components set state from timers of their own, which no test can wrap in act().
+const COMPONENTS_WITH_TIMERS = ['BottomTabView', 'ForwardRef(FlashList)'];
 const logError = console.error;
 console.error = (...args) => {
-  const isTabTimerWarning = String(args[0]).includes('act(') && args[1] === 'BottomTabView';
-  if (!isTabTimerWarning) logError(...args);
+  const isTimerWarning =
+    String(args[0]).includes('act(') && COMPONENTS_WITH_TIMERS.includes(args[1]);
+  if (!isTimerWarning) logError(...args);
 };
 
 // Node's FormData would turn a `{uri, name, type}` file part into a string.

@@ -83,7 +83,7 @@ test('registration outcomes', async ({ api, openApp }) => {
 
   await api.send('PUT', '/dev/pretix/behaviour', { data: { behaviour: 'normal' } });
   await api.send('POST', '/dev/clock', { data: { advanceSeconds: 120 } });
-  await captureAfterText(page, "You're registered", 'event-booking-confirmed');
+  await captureAfterText(page, "You're going", 'event-booking-confirmed');
 
   await api.send('PATCH', `/dev/events/${event.id}`, { data: { isCancelled: true } });
   await page.reload();

@@ -20,7 +20,7 @@ test('registering shows the new state without waiting for a refetch', async () =
   expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 
-test('the confirmation offers Add to calendar', async () => {
+test('a new registration offers Add to calendar', async () => {
   const { pressButton, updateEvent, user, services } = await renderEventDetail();
   server.on(REGISTER_ROUTE, { state: 'registered' });
   updateEvent({ registrationState: 'registered' });
@@ -52,7 +52,7 @@ test('a pending booking is polled until it is confirmed', async () => {
 
   updateEvent({ registrationState: 'registered' });
 
-  expect(await screen.findByText("You're registered")).toBeOnTheScreen();
+  expect(await screen.findByText("You're going")).toBeOnTheScreen();
 });
 
 test.each([

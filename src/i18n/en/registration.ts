@@ -1,6 +1,5 @@
 export const registration = {
   register: 'Register',
-  registeredToast: "You're registered",
   going: "You're going",
   remindDayBefore: "We'll remind you the day before",
   remindHoursBefore: "We'll remind you 2 hours before",

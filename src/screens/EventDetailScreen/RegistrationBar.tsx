@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { EventSummary } from '../../api/generated';
 import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
 import { strings } from '../../i18n/en';
 import { formatShortDate, formatTime } from '../../utils/dates';
 import { hasEventEnded } from '../../utils/eventTiming';
@@ -11,7 +12,8 @@ import { CancellationSheet } from './CancellationSheet';
 import { RegisterControl } from './RegisterControl';
 import { StatusLine } from './StatusLine';
 import { useStyles } from './styles';
-import { useRegistrationFeedback } from './useRegistrationFeedback';
+import { useAddToCalendar } from './useAddToCalendar';
+import { useNewRegistration } from './useNewRegistration';
 
 interface RegistrationBarProps {
   event: EventSummary;
@@ -22,7 +24,8 @@ export function RegistrationBar({ event, now }: RegistrationBarProps) {
   const text = strings.registration;
   const styles = useStyles();
   const [isCancelling, setIsCancelling] = useState(false);
-  useRegistrationFeedback(event);
+  const isNewRegistration = useNewRegistration(event);
+  const addToCalendar = useAddToCalendar(event);
 
   function renderControl() {
     if (hasEventEnded(event, now))
@@ -38,6 +41,13 @@ export function RegistrationBar({ event, now }: RegistrationBarProps) {
   return (
     <BottomBar style={styles.bar}>
       {renderControl()}
+      {isNewRegistration && (
+        <Button
+          label={strings.eventDetail.addToCalendar}
+          icon="calendar-outline"
+          onPress={addToCalendar}
+        />
+      )}
       <CancellationSheet
         eventId={event.id}
         isVisible={isCancelling}
