@@ -37,7 +37,7 @@ test('inbox', async ({ api, openApp }) => {
 
 test('inbox before it has loaded', async ({ api, openApp }) => {
   const page = await openApp(await api.createMember('Alex Moreno'));
-  const inboxUrl = `${api.url}/notifications`;
+  const inboxUrl = `${api.url}/notifications*`;
   await page.route(inboxUrl, () => {});
   await page.addInitScript(() => {
     const cacheKeys = Object.keys(localStorage).filter((key) => key.startsWith('queryCache'));
