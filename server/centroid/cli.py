@@ -105,7 +105,8 @@ async def print_verdicts(context: AppContext) -> bool:
             await run_check(context)
         except Exception as error:
             has_passed = False
-            typer.echo(f"{name}: FAILED: {str(error).splitlines()[0]}")
+            first_line, _, _ = str(error).partition("\n")
+            typer.echo(f"{name}: FAILED: {first_line or type(error).__name__}")
         else:
             typer.echo(f"{name}: OK")
     return has_passed

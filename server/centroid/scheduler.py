@@ -9,6 +9,7 @@ from centroid.auth.codes import delete_old_codes
 from centroid.auth.sessions import delete_expired_sessions
 from centroid.context import AppContext
 from centroid.events.sync import sync_events
+from centroid.images.lifecycle import delete_orphaned_images
 from centroid.notifications.delivery import deliver_emails, deliver_pushes
 from centroid.notifications.inbox import delete_old_notifications
 from centroid.notifications.reminders import enqueue_due_reminders
@@ -31,6 +32,7 @@ JOB_INTERVALS_SECONDS: dict[Job, int] = {
     delete_old_codes: 3600,
     delete_expired_sessions: 3600,
     delete_old_notifications: 3600,
+    delete_orphaned_images: 3600,
 }
 SHUTDOWN_TIMEOUT_SECONDS = 15
 

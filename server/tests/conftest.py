@@ -1,5 +1,7 @@
 """Tests go through HTTP to a migrated PostgreSQL database. Only the gateways are fake."""
 
+from dataclasses import replace
+
 import httpx
 import pytest
 from sqlalchemy import event
@@ -97,6 +99,18 @@ def context(database_url, database, clock, mailer, push_sender, pretix, pretix_a
 @pytest.fixture
 def app(context):
     return create_app(context)
+
+
+@pytest.fixture
+async def single_connection_database(app, context, database_url):
+    """Give `app` a pool of one connection, for which nothing waits."""
+    settings = DatabaseSettings(
+        database_url=database_url, database_pool_size=1, database_pool_timeout_seconds=0.01
+    )
+    database = Database(settings)
+    app.state.context = replace(context, database=database)
+    yield database
+    await database.close()
 
 
 @pytest.fixture

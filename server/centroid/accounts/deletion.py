@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.auth.keyed_hashes import compute_keyed_hash
 from centroid.context import AppContext
-from centroid.images.storage import delete_images
+from centroid.images.lifecycle import commit_and_delete_images
 from centroid.models.auth import SuspendedAddress
 from centroid.models.members import Member, MemberStatus
 from centroid.models.photos import Photo
@@ -19,18 +19,13 @@ async def delete_account(session: AsyncSession, context: AppContext, member_id: 
     member = await session.get(Member, member_id, with_for_update=True, populate_existing=True)
     if member is None:
         return
-    storage_keys = await _list_storage_keys(session, member)
+    photo_keys = await session.scalars(
+        select(Photo.storage_key).where(Photo.uploader_id == member.id)
+    )
     if member.status is MemberStatus.SUSPENDED:
         session.add(SuspendedAddress(email_hash=compute_keyed_hash(context.settings, member.email)))
     await delete_registrations(session, member.id, context.clock.now())
     await session.delete(member)
     await close_sockets(session, member.id)
     await publish_points_change(session, [])
-    # Files cannot be rolled back, so they go only after the rows.
-    await session.commit()
-    await delete_images(context.settings.photo_directory, storage_keys)
-
-
-async def _list_storage_keys(session: AsyncSession, member: Member) -> list[str]:
-    keys = await session.scalars(select(Photo.storage_key).where(Photo.uploader_id == member.id))
-    return [key for key in (*keys, member.photo_key) if key]
+    await commit_and_delete_images(session, context, [*photo_keys, member.photo_key])

@@ -1,7 +1,7 @@
 """Maintains `Event.attendee_count` and `Event.spots_left`.
 
-These functions lock event rows until the commit. Call them last in a transaction, and after any
-registration row is locked, so that the lock is short and always taken in the same order.
+These functions lock event rows until the commit. Call them last in a transaction, so that the lock
+is short and follows the order in `members.locking`.
 """
 
 from collections.abc import Collection

@@ -16,9 +16,14 @@ async def store_speakers(
     """Replace the speakers of each event whose list changed, linking members by email address."""
     emails = {speaker.email for speakers in speakers_by_event_id.values() for speaker in speakers}
     members = await session.execute(
-        select(Member.email, Member.id).where(Member.email.in_(emails - {None}))
+        select(Member.email, Member.id)
+        .where(Member.email.in_(emails - {None}))
+        # Keeps a member from being deleted before the link to them is inserted.
+        .with_for_update(read=True, key_share=True)
     )
     member_ids_by_email: dict[str | None, UUID] = {row.email: row.id for row in members}
+    # A new event needs its row before its speakers do.
+    await session.flush()
     stored_values = await _load_speaker_values(session, list(speakers_by_event_id))
     for event_id, speakers in speakers_by_event_id.items():
         values = [

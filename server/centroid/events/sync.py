@@ -32,7 +32,10 @@ class PlatformState:
 async def sync_events(context: AppContext) -> None:
     state = await _fetch_platform_state(context)
     async with context.database.open_session() as session:
-        await _apply_platform_state(session, state, context.clock.now())
+        # Notices and speaker links lock members, so the events are flushed only after them. One
+        # flush updates rows in id order, which is also the lock order of `events.attendance`.
+        with session.no_autoflush:
+            await _apply_platform_state(session, state, context.clock.now())
         await session.commit()
 
 
@@ -65,10 +68,7 @@ async def _list_unfinished_external_ids(context: AppContext) -> set[str]:
 async def _apply_platform_state(session: AsyncSession, state: PlatformState, now: datetime) -> None:
     # The command line can sync while the scheduler does; both would announce the same change.
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(Event.__tablename__))))
-    # `events.attendance` locks events in id order too.
-    stored_events = await session.scalars(
-        select(Event).where(Event.external_id.in_(state.events)).order_by(Event.id)
-    )
+    stored_events = await session.scalars(select(Event).where(Event.external_id.in_(state.events)))
     sources = dict(state.events)
     speakers_by_event_id = {}
     for event in stored_events.all():

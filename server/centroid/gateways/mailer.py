@@ -2,6 +2,7 @@ import asyncio
 import smtplib
 import ssl
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from dataclasses import dataclass, field
 from email.message import EmailMessage
@@ -12,6 +13,9 @@ SmtpSecurity = Literal["starttls", "tls", "none"]
 
 # EmailMessage decodes RFC 2047 encoded words in header values, line breaks included.
 ENCODED_WORD_START = "=?"
+
+# In the default executor, a slow mail server would delay photo reads and DNS lookups.
+_executor = ThreadPoolExecutor(max_workers=16, thread_name_prefix="smtp")
 
 
 @dataclass(frozen=True)
@@ -42,10 +46,10 @@ class SmtpMailer:
     timeout_seconds: float = 10
 
     async def send_mail(self, mail: Mail) -> None:
-        await asyncio.to_thread(self._send_message, self._build_message(mail))
+        await asyncio.wrap_future(_executor.submit(self._send_message, self._build_message(mail)))
 
     async def check_connection(self) -> None:
-        await asyncio.to_thread(self._send_noop)
+        await asyncio.wrap_future(_executor.submit(self._send_noop))
 
     def _build_message(self, mail: Mail) -> EmailMessage:
         if ENCODED_WORD_START in mail.recipient:

@@ -11,6 +11,8 @@ from centroid.images.errors import ImageTooLargeError, UnsupportedImageError
 
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
+# A PNG or a progressive JPEG is in memory at full size, which takes up to 8 bytes per pixel.
+MAX_FULLY_DECODED_PIXEL_COUNT = 16_000_000
 # JPEG's own limit. Resampling a longer, one-pixel-high PNG would allocate gigabytes.
 MAX_SOURCE_EDGE = 65_500
 MAX_LONG_EDGE = 2048
@@ -36,13 +38,15 @@ def decode_image(file: BinaryIO) -> Image.Image:
 
 
 def _check_dimensions(image: Image.Image) -> None:
-    if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_SOURCE_EDGE:
+    is_fully_decoded = image.format == "PNG" or "progressive" in image.info
+    max_pixel_count = MAX_FULLY_DECODED_PIXEL_COUNT if is_fully_decoded else MAX_PIXEL_COUNT
+    if image.width * image.height > max_pixel_count or max(image.size) > MAX_SOURCE_EDGE:
         raise ImageTooLargeError
 
 
 def _normalize_image(source: Image.Image) -> Image.Image:
-    # draft() makes the JPEG decoder downscale as it reads, so that a 48-megapixel file is never
-    # in memory at full size.
+    # draft() makes the JPEG decoder downscale as it reads, so that a 48-megapixel baseline file
+    # is never in memory at full size.
     scale = MAX_LONG_EDGE / max(source.size)
     source.draft(None, (math.ceil(source.width * scale), math.ceil(source.height * scale)))
     image = _convert_to_resizable_mode(source)

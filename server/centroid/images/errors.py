@@ -10,7 +10,7 @@ class UnsupportedImageError(ApiError):
 class ImageTooLargeError(ApiError):
     status_code = 413
     code = "image_too_large"
-    message = "That photo is too large. The limit is 10 MB and 50 megapixels."
+    message = "That photo is too large. Choose a smaller one."
 
 
 class PhotoNotFoundError(ApiError):

@@ -15,7 +15,7 @@ THUMBNAIL_LONG_EDGE = 512
 PROFILE_PHOTO_EDGE = 768
 PROFILE_THUMBNAIL_EDGE = 192
 
-# A decoded camera photo takes up to 100 MB, so each process decodes one image at a time.
+# Decoding an image takes up to 150 MB, so each process decodes one image at a time.
 # Queued uploads wait in their spooled temporary files.
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-processing")
 

@@ -19,6 +19,10 @@ class ImageSize(StrEnum):
     THUMBNAIL = "thumbnail"
 
 
+def generate_storage_key() -> str:
+    return secrets.token_hex(16)
+
+
 def is_storage_key(text: str) -> bool:
     return STORAGE_KEY_PATTERN.fullmatch(text) is not None
 
@@ -30,15 +34,13 @@ def get_image_path(photo_directory: Path, storage_key: str, size: ImageSize) -> 
     return photo_directory / storage_key[:2] / f"{storage_key}-{size}.jpg"
 
 
-async def store_image(photo_directory: Path, image: ProcessedImage) -> str:
-    """Write both sizes under a new storage key, and return it once they are flushed to disk."""
-    storage_key = secrets.token_hex(16)
+async def store_image(photo_directory: Path, storage_key: str, image: ProcessedImage) -> None:
+    """Write both sizes, and return once they are flushed to disk."""
     try:
         await asyncio.to_thread(_write_image, photo_directory, storage_key, image)
     except OSError:
         await delete_images(photo_directory, [storage_key])
         raise
-    return storage_key
 
 
 async def read_image(photo_directory: Path, storage_key: str, size: ImageSize) -> bytes:
@@ -52,7 +54,6 @@ async def read_image(photo_directory: Path, storage_key: str, size: ImageSize) -
 
 
 async def delete_images(photo_directory: Path, storage_keys: Iterable[str]) -> None:
-    """Delete both sizes of each image. Call it after the commit that drops the keys."""
     await asyncio.to_thread(_unlink_images, photo_directory, list(storage_keys))
 
 

@@ -1,10 +1,9 @@
 from datetime import datetime
-from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from centroid.members.errors import MemberNotFoundError
+from centroid.members.locking import lock_member
 from centroid.members.me_schemas import Me, MeUpdate
 from centroid.members.schemas import build_member_details
 from centroid.models.members import Member, generate_qr_token
@@ -43,13 +42,3 @@ async def rotate_qr_token(session: AsyncSession, member: Member) -> Me:
     await lock_member(session, member.id)
     member.qr_token = generate_qr_token()
     return await fetch_me(session, member)
-
-
-async def lock_member(session: AsyncSession, member_id: UUID) -> Member:
-    """Reload the member's row and hold it, so that it cannot be deleted before it is written."""
-    member = await session.get(
-        Member, member_id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    if member is None:
-        raise MemberNotFoundError
-    return member

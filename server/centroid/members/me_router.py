@@ -24,8 +24,7 @@ async def update_me(
 async def upload_profile_photo(
     file: UploadFile, viewer: CurrentMember, session: DatabaseSession, context: Context
 ) -> Me:
-    photo_directory = context.settings.photo_directory
-    await profile_photos.upload_photo(session, photo_directory, viewer.id, file.file)
+    await profile_photos.upload_photo(session, context, viewer.id, file.file)
     return await me.fetch_me(session, viewer)
 
 
@@ -33,7 +32,7 @@ async def upload_profile_photo(
 async def delete_profile_photo(
     viewer: CurrentMember, session: DatabaseSession, context: Context
 ) -> Me:
-    await profile_photos.delete_photo(session, context.settings.photo_directory, viewer.id)
+    await profile_photos.delete_photo(session, context, viewer.id)
     return await me.fetch_me(session, viewer)
 
 

@@ -1,15 +1,16 @@
-from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from centroid.context import AppContext
 from centroid.images.errors import PhotoNotFoundError
+from centroid.images.lifecycle import commit_and_delete_images, commit_and_store_image
 from centroid.images.processing import process_profile_photo
-from centroid.images.storage import delete_images, is_storage_key, store_image
+from centroid.images.storage import delete_images, is_storage_key
 from centroid.members.blocks import is_blocked_by
-from centroid.members.me import lock_member
+from centroid.members.locking import lock_member
 from centroid.members.visibility import VIEWER_ID, is_visible_to
 from centroid.models.members import Member
 
@@ -21,22 +22,22 @@ PHOTO_OWNER_LOOKUP = select(Member.id).where(
 
 
 async def upload_photo(
-    session: AsyncSession, photo_directory: Path, member_id: UUID, file: BinaryIO
+    session: AsyncSession, context: AppContext, member_id: UUID, file: BinaryIO
 ) -> None:
-    # Releases the connection, because the upload may wait behind others to be decoded.
+    # Returns the connection to the pool while the image waits for the decoder.
     await session.commit()
-    photo_key = await store_image(photo_directory, await process_profile_photo(file))
+    photo_key = await commit_and_store_image(session, context, await process_profile_photo(file))
     try:
         previous_key = await replace_photo_key(session, member_id, photo_key)
     except Exception:
-        await delete_images(photo_directory, [photo_key])
+        await delete_images(context.settings.photo_directory, [photo_key])
         raise
-    await _commit_and_delete_files(session, photo_directory, previous_key)
+    await commit_and_delete_images(session, context, [previous_key])
 
 
-async def delete_photo(session: AsyncSession, photo_directory: Path, member_id: UUID) -> None:
+async def delete_photo(session: AsyncSession, context: AppContext, member_id: UUID) -> None:
     previous_key = await replace_photo_key(session, member_id, None)
-    await _commit_and_delete_files(session, photo_directory, previous_key)
+    await commit_and_delete_images(session, context, [previous_key])
 
 
 async def replace_photo_key(
@@ -55,11 +56,3 @@ async def check_photo_access(session: AsyncSession, viewer_id: UUID, photo_key: 
         or await session.scalar(PHOTO_OWNER_LOOKUP, parameters) is None
     ):
         raise PhotoNotFoundError
-
-
-async def _commit_and_delete_files(
-    session: AsyncSession, photo_directory: Path, previous_key: str | None
-) -> None:
-    await session.commit()
-    if previous_key:
-        await delete_images(photo_directory, [previous_key])

@@ -32,3 +32,13 @@ class Photo(Base):
     height: Mapped[int]
     state: Mapped[PhotoState] = mapped_column(default=PhotoState.VISIBLE)
     created_at: Mapped[datetime]
+
+
+class OrphanCandidate(Base):
+    """A storage key whose files a crash may have left without a row that refers to them."""
+
+    __tablename__ = "orphan_candidates"
+
+    id: Mapped[PrimaryKey]
+    storage_key: Mapped[str]
+    created_at: Mapped[datetime]

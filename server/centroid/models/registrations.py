@@ -1,7 +1,8 @@
 from datetime import datetime
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from centroid.models.base import Base, EventId, MemberId, PrimaryKey
@@ -34,6 +35,18 @@ class Registration(Base):
     registered_at: Mapped[datetime | None]
     # Set only while PENDING: when a job may take over the booking.
     next_attempt_at: Mapped[datetime | None] = mapped_column(index=True)
+
+
+class DuplicateBooking(Base):
+    """A further booking that a registered member holds for the same event."""
+
+    __tablename__ = "duplicate_bookings"
+
+    booking_id: Mapped[str] = mapped_column(primary_key=True)
+    event_id: Mapped[EventId] = mapped_column(primary_key=True)
+    registration_id: Mapped[UUID] = mapped_column(
+        ForeignKey("registrations.id", ondelete="CASCADE"), index=True
+    )
 
 
 class BookingCancellation(Base):

@@ -2,14 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.context import AppContext
 from centroid.core.errors import ApiError
 from centroid.images.errors import PhotoNotFoundError
-from centroid.images.storage import delete_images
+from centroid.images.lifecycle import commit_and_delete_images
 from centroid.members.profile_photos import replace_photo_key
+from centroid.models.members import Member
 from centroid.models.moderation import IS_OPEN_REPORT, ModerationActionKind, Report, ReportState
 from centroid.moderation.audit import record_action
 from centroid.moderation.reports import close_reports_about
@@ -38,9 +39,7 @@ async def remove_photo(
     photo = await mark_photo_removed(session, photo_id, now)
     await close_reports_about(session, photo.id)
     record_action(session, ModerationActionKind.REMOVE_PHOTO, organizer_id, photo.uploader_id, now)
-    # Committed first, so that a visible row never lacks its files.
-    await session.commit()
-    await delete_images(context.settings.photo_directory, [photo.storage_key])
+    await commit_and_delete_images(session, context, [photo.storage_key])
 
 
 async def remove_profile_photo(
@@ -54,12 +53,18 @@ async def remove_profile_photo(
     kind = ModerationActionKind.REMOVE_PROFILE_PHOTO
     record_action(session, kind, organizer_id, member_id, context.clock.now())
     await publish_member_change(session, member_id)
-    await session.commit()
-    await delete_images(context.settings.photo_directory, [photo_key])
+    await commit_and_delete_images(session, context, [photo_key])
 
 
 async def _close_report(session: AsyncSession, report_id: UUID, state: ReportState) -> UUID:
     """Return the id of the reported member."""
+    # The member is locked before their report: see `members.locking`.
+    await session.execute(
+        select(Member.id)
+        .join(Report, Report.reported_member_id == Member.id)
+        .where(Report.id == report_id)
+        .with_for_update(of=Member, key_share=True)
+    )
     member_id: UUID | None = await session.scalar(
         update(Report)
         .where(Report.id == report_id, IS_OPEN_REPORT)

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.context import AppContext
 from centroid.core.errors import ApiError
-from centroid.members.me import lock_member
+from centroid.members.locking import lock_member
 from centroid.models.members import MemberStatus
 from centroid.models.moderation import ModerationActionKind
 from centroid.moderation.audit import record_action

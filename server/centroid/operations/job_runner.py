@@ -4,11 +4,10 @@ from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 
 import structlog
-from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from centroid.context import AppContext
-from centroid.core.database import Database
+from centroid.core.connections import open_unpooled_connection
 from centroid.gateways.booking_platform import BookingPlatformError
 from centroid.models.jobs import JobRun
 
@@ -18,22 +17,18 @@ logger = structlog.get_logger()
 
 
 @asynccontextmanager
-async def lock_job(database: Database, job: Job) -> AsyncIterator[None]:
-    """Wait for the job's advisory lock, which PostgreSQL also releases if this process dies."""
-    lock_id = func.hashtext(job.__name__)
-    async with database.engine.connect() as connection:
-        await connection.execution_options(isolation_level="AUTOCOMMIT")
-        await connection.execute(select(func.pg_advisory_lock(lock_id)))
-        try:
-            yield
-        finally:
-            await connection.execute(select(func.pg_advisory_unlock(lock_id)))
+async def lock_job(context: AppContext, job: Job) -> AsyncIterator[None]:
+    """Wait for the job's advisory lock, which PostgreSQL releases when the connection closes."""
+    # On pooled connections, the locks of the jobs could leave none for the jobs themselves.
+    async with await open_unpooled_connection(context.settings.database_url) as connection:
+        await connection.execute("SELECT pg_advisory_lock(hashtext(%s))", [job.__name__])
+        yield
 
 
 async def run_job(context: AppContext, job: Job) -> str | None:
     """Return None on success, or a description of the failure that organizers may read."""
     error_text = None
-    async with lock_job(context.database, job):
+    async with lock_job(context, job):
         try:
             await job(context)
         except Exception as error:

@@ -6,8 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.context import AppContext
 from centroid.images.errors import PhotoNotFoundError
-from centroid.images.storage import delete_images
-from centroid.members.me import lock_member
+from centroid.images.lifecycle import commit_and_delete_images
+from centroid.members.locking import lock_member
 from centroid.models.photos import Photo, PhotoState
 from centroid.photos.errors import NotUploaderError
 from centroid.photos.gallery import get_photo
@@ -20,9 +20,7 @@ async def delete_own_photo(
     if (await get_photo(session, member_id, photo_id)).uploader.id != member_id:
         raise NotUploaderError
     photo = await mark_photo_removed(session, photo_id, context.clock.now())
-    # Committed first, so that a visible row never lacks its files.
-    await session.commit()
-    await delete_images(context.settings.photo_directory, [photo.storage_key])
+    await commit_and_delete_images(session, context, [photo.storage_key])
 
 
 async def mark_photo_removed(session: AsyncSession, photo_id: UUID, now: datetime) -> Photo:

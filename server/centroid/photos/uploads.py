@@ -3,16 +3,16 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import BinaryIO
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.context import AppContext
 from centroid.events.visibility import get_visible_event
+from centroid.images.lifecycle import commit_and_store_image
 from centroid.images.processing import process_event_photo
-from centroid.images.storage import delete_images, store_image
-from centroid.members.me import lock_member
+from centroid.images.storage import delete_images
+from centroid.members.locking import lock_member
 from centroid.models.photos import Photo, PhotoState
 from centroid.photos.errors import PhotoLimitError, UploadsClosedError, UploadsNotOpenError
 from centroid.photos.gallery import get_photo
@@ -42,16 +42,9 @@ async def upload_photo(session: AsyncSession, context: AppContext, upload: Uploa
     return UploadedPhoto(**dict(photo), points_awarded=await get_awarded_points(session, photo_id))
 
 
-async def add_photo(session: AsyncSession, photo: Photo, community_time_zone: ZoneInfo) -> None:
-    """Insert `photo`, whose files are on disk, with its points and badges."""
-    session.add(photo)
-    await session.flush()
-    await award_photo(session, photo, community_time_zone)
-
-
 async def _store_upload(session: AsyncSession, context: AppContext, upload: Upload) -> UUID:
     image = await process_event_photo(upload.file)
-    storage_key = await store_image(context.settings.photo_directory, image)
+    storage_key = await commit_and_store_image(session, context, image)
     async with AsyncExitStack() as cleanup:
         cleanup.push_async_callback(delete_images, context.settings.photo_directory, [storage_key])
         # Serializes the member's uploads, which makes the limit and the points cap exact.
@@ -68,7 +61,9 @@ async def _store_upload(session: AsyncSession, context: AppContext, upload: Uplo
             height=image.height,
             created_at=context.clock.now(),
         )
-        await add_photo(session, photo, context.settings.community_time_zone)
+        session.add(photo)
+        await session.flush()
+        await award_photo(session, photo, context.settings.community_time_zone)
         # From here the files stay: a commit that reports a failure may still have taken effect.
         cleanup.pop_all()
     await session.commit()

@@ -4,29 +4,21 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-import psycopg
 import structlog
 from fastapi import FastAPI
 
-from centroid.core.database import CONNECT_TIMEOUT_SECONDS
+from centroid.core.connections import open_unpooled_connection
 from centroid.realtime.hub import Hub
 from centroid.realtime.messages import Envelope
 from centroid.realtime.publishing import CHANNEL
 
 RECONNECT_DELAY_SECONDS = 1
-# The connection only reads, so only keepalives reveal that the database host is gone.
-KEEPALIVE_IDLE_SECONDS = 30
 
 logger = structlog.get_logger()
 
 
 async def forward_notifications(database_url: str, hub: Hub) -> None:
-    async with await psycopg.AsyncConnection.connect(
-        database_url,
-        autocommit=True,
-        connect_timeout=CONNECT_TIMEOUT_SECONDS,
-        keepalives_idle=KEEPALIVE_IDLE_SECONDS,
-    ) as connection:
+    async with await open_unpooled_connection(database_url) as connection:
         await connection.execute(f"LISTEN {CHANNEL}")
         hub.is_listening.set()
         async for notification in connection.notifies():

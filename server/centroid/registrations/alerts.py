@@ -66,9 +66,17 @@ async def send_availability_alerts(context: AppContext) -> None:
 
 
 async def _notify_subscribers(session: AsyncSession, event: Event, now: datetime) -> None:
+    is_for_event = AvailabilityAlert.event_id == event.id
+    # Members are locked before their alerts: see `members.locking`.
+    locked_ids = await session.scalars(
+        select(Member.id)
+        .join(AvailabilityAlert)
+        .where(is_for_event)
+        .with_for_update(of=Member, read=True, key_share=True)
+    )
     member_ids = await session.scalars(
         delete(AvailabilityAlert)
-        .where(AvailabilityAlert.event_id == event.id)
+        .where(is_for_event, AvailabilityAlert.member_id.in_(locked_ids.all()))
         .returning(AvailabilityAlert.member_id)
     )
     content = NotificationContent(

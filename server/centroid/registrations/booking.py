@@ -16,6 +16,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from centroid.context import AppContext
 from centroid.events.attendance import adjust_attendance, set_spots_left
 from centroid.gateways.booking_platform import BookingPlatformError, PlatformBusyError, SoldOutError
+from centroid.members.locking import lock_member_status
 from centroid.models.events import Event
 from centroid.models.members import Member
 from centroid.models.registrations import Registration, RegistrationState
@@ -116,6 +117,8 @@ async def _record_booking(
 async def _record_error(
     session: AsyncSession, attempt: BookingAttempt, error: Exception, now: datetime
 ) -> BookingOutcome:
+    # The caller may notify the member of the failure, which would lock the member out of order.
+    await lock_member_status(session, attempt.member.id)
     registration = await lock_registration(session, attempt.member.id, attempt.event.id)
     if registration is None or not _is_awaiting(registration, attempt):
         return _get_superseding_outcome(registration)

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.events.attendance import refresh_attendee_counts
+from centroid.members.locking import lock_member_status
 from centroid.models.events import Event
 from centroid.models.registrations import (
     AvailabilityAlert,
@@ -16,7 +17,7 @@ from centroid.models.registrations import (
     Registration,
     RegistrationState,
 )
-from centroid.registrations.transitions import cancel_with_booking, lock_member
+from centroid.registrations.transitions import cancel_with_bookings
 
 
 async def queue_booking_import(session: AsyncSession, member_id: UUID, now: datetime) -> None:
@@ -50,7 +51,7 @@ async def delete_registrations(session: AsyncSession, member_id: UUID, now: date
 async def _cancel_future_registrations(
     session: AsyncSession, member_id: UUID, now: datetime
 ) -> None:
-    await lock_member(session, member_id)
+    await lock_member_status(session, member_id)
     registrations = await session.scalars(
         select(Registration)
         .join(Event)
@@ -62,7 +63,7 @@ async def _cancel_future_registrations(
         .with_for_update(of=Registration)
     )
     for registration in registrations.all():
-        await cancel_with_booking(session, registration, now)
+        await cancel_with_bookings(session, registration, now)
 
 
 async def _list_event_ids(session: AsyncSession, member_id: UUID) -> Sequence[UUID]:

@@ -7,13 +7,13 @@ from centroid.context import AppContext
 from centroid.core.errors import NotFoundError
 from centroid.events.attendance import adjust_attendance
 from centroid.events.visibility import GOING_STATES, get_visible_event
+from centroid.members.locking import lock_member_status
 from centroid.models.members import Member, MemberStatus
 from centroid.models.registrations import Registration, RegistrationState
 from centroid.registrations.booking import BookingAttempt, BookingOutcome, run_attempt
 from centroid.registrations.errors import BookingFailedError, EventFullError
 from centroid.registrations.transitions import (
-    cancel_with_booking,
-    lock_member,
+    cancel_with_bookings,
     lock_registration,
     mark_pending,
 )
@@ -33,7 +33,7 @@ async def register_member(
     now = context.clock.now()
     event = await get_visible_event(session, member.id, event_id)
     require_open_registration(event, now)
-    if await lock_member(session, member.id) is not MemberStatus.ACTIVE:
+    if await lock_member_status(session, member.id) is not MemberStatus.ACTIVE:
         raise NotFoundError
     registration = await lock_registration(session, member.id, event_id)
     if registration is None:
@@ -66,7 +66,7 @@ async def cancel_registration(
     previous_state = registration.state
     if previous_state is RegistrationState.CANCELLED:
         return
-    await cancel_with_booking(session, registration, now)
+    await cancel_with_bookings(session, registration, now)
     if previous_state is RegistrationState.REGISTERED:
         await adjust_attendance(session, event_id, attendee_delta=-1, spots_delta=1)
 

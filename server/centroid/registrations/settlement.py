@@ -47,6 +47,7 @@ async def _settle_next_registration(
     registration, member, event = row
     if event.is_cancelled or event.ends_at <= now:
         mark_failed(registration)
+        await publish_member_change(session, member.id)
         return BookingOutcome.FAILED
     booking_id = registration.external_guest_id or context.booking_platform.generate_booking_id()
     registration.external_guest_id = booking_id

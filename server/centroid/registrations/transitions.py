@@ -1,7 +1,4 @@
-"""State changes of a registration, whose row the caller has locked.
-
-Rows are locked in this order: member, registration, event.
-"""
+"""State changes of a registration, whose row the caller has locked."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -9,18 +6,15 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from centroid.models.members import Member, MemberStatus
 from centroid.models.registrations import Registration, RegistrationState
 from centroid.registrations.alerts import delete_alert
 from centroid.registrations.cancellations import queue_cancellation
+from centroid.registrations.duplicates import pop_duplicate_ids
 
 # After this long, the process that started an attempt is presumed to have crashed.
 ATTEMPT_LEASE = timedelta(seconds=30)
 UNCONFIRMED_STATES = (RegistrationState.PENDING, RegistrationState.FAILED)
 
-LOCK_MEMBER = (
-    select(Member.status).where(Member.id == bindparam("member_id")).with_for_update(key_share=True)
-)
 LOCK_REGISTRATION = (
     select(Registration)
     .where(
@@ -30,11 +24,6 @@ LOCK_REGISTRATION = (
     .with_for_update()
     .execution_options(populate_existing=True)
 )
-
-
-async def lock_member(session: AsyncSession, member_id: UUID) -> MemberStatus | None:
-    """Exclude concurrent suspension, deletion and creation of the member's registrations."""
-    return (await session.scalars(LOCK_MEMBER, {"member_id": member_id})).first()
 
 
 async def lock_registration(
@@ -77,12 +66,12 @@ def mark_cancelled(registration: Registration) -> None:
     registration.next_attempt_at = None
 
 
-async def cancel_with_booking(
+async def cancel_with_bookings(
     session: AsyncSession, registration: Registration, now: datetime
 ) -> None:
     """Cancel at once here, and through the queue on the platform."""
     mark_cancelled(registration)
-    if registration.external_guest_id is not None:
-        await queue_cancellation(
-            session, registration.external_guest_id, registration.event_id, now
-        )
+    duplicate_ids = await pop_duplicate_ids(session, registration)
+    for booking_id in (registration.external_guest_id, *duplicate_ids):
+        if booking_id is not None:
+            await queue_cancellation(session, booking_id, registration.event_id, now)

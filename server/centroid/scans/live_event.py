@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import BindParameter, ColumnElement, Uuid, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from centroid.events.sales import is_registration_open
 from centroid.events.visibility import is_event_visible_to
 from centroid.models.events import LIVE_WINDOW_MARGIN, Event
 from centroid.models.registrations import Registration, RegistrationState
@@ -29,7 +30,10 @@ BEST_LIVE_EVENT = (
         Event.title,
         IS_SCANNER_REGISTERED.label("is_scanner_registered"),
         IS_SCANNED_MEMBER_REGISTERED.label("is_scanned_member_registered"),
-        (Event.ends_at > NOW).label("is_registration_open"),
+        Event.is_cancelled,
+        Event.ends_at,
+        Event.sales_start_at,
+        Event.sales_end_at,
     )
     .where(
         ~Event.is_cancelled,
@@ -54,4 +58,8 @@ async def find_live_event(
     """Prefer the event with more of the two registered, then in progress, then nearest start."""
     parameters = {"scanner_id": scanner_id, "scanned_id": scanned_id, "now": now}
     row = (await session.execute(BEST_LIVE_EVENT, parameters)).first()
-    return ScanEvent.model_validate(row._asdict()) if row else None
+    if row is None:
+        return None
+    return ScanEvent.model_validate(
+        row._asdict() | {"is_registration_open": is_registration_open(row, now)}
+    )

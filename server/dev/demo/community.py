@@ -101,6 +101,8 @@ async def replay_event(
     set_time(community.context, min(event.starts_at, now) - timedelta(days=2))
     for attendee in attendees:
         await attendee.send_request("POST", f"/events/{event.id}/register")
+    if demo_event.has_test_member_alert:
+        await community.test_member.send_request("PUT", f"/events/{event.id}/availability-alert")
     if event.starts_at > now:
         return
     set_time(community.context, min(event.starts_at + timedelta(hours=1), now))

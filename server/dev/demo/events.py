@@ -42,6 +42,7 @@ class DemoEvent:
     attendee_count: int
     capacity: int | None = None
     is_test_member_going: bool = True
+    has_test_member_alert: bool = False
 
 
 DEMO_EVENTS = [
@@ -54,6 +55,7 @@ DEMO_EVENTS = [
     DemoEvent(11, "social", "Demo night and drinks", CANAL_YARD, "", 21, 25, False),
     DemoEvent(18, "workshop", "Voice agents from scratch", PRINT_WORKS, HANA, 12, 12, False),
     DemoEvent(25, "talk", "Inference on a budget", FOUNDRY, GUEST, 6, None, False),
+    DemoEvent(32, "social", "Robotics lab tour", CANAL_YARD, "", 8, 8, False, True),
 ]
 
 

@@ -130,6 +130,10 @@ class FakePretix:
         position.is_cancelled = True
         order.modified_at = datetime.now(UTC)
 
+    def change_email(self, order: FakeOrder, email: str) -> None:
+        order.email = email
+        order.modified_at = datetime.now(UTC)
+
     def list_guests(self, date_id: int) -> list[str]:
         """Return the email address of each active booking for the date."""
         return [

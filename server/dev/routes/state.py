@@ -28,7 +28,7 @@ async def reset_state(context: CurrentDevContext) -> None:
     async with AsyncExitStack() as job_locks:
         # A running job could write rows back.
         for job in JOB_INTERVALS_SECONDS:
-            await job_locks.enter_async_context(lock_job(context.database, job))
+            await job_locks.enter_async_context(lock_job(context, job))
         await delete_all_rows(context.database)
         context.pretix.reset()
         context.mailer.sent_mails.clear()

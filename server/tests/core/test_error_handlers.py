@@ -1,22 +1,3 @@
-from dataclasses import replace
-
-import pytest
-
-from centroid.core.database import Database
-from centroid.core.settings import DatabaseSettings
-
-
-@pytest.fixture
-async def single_connection_database(app, context, database_url):
-    settings = DatabaseSettings(
-        database_url=database_url, database_pool_size=1, database_pool_timeout_seconds=0.01
-    )
-    database = Database(settings)
-    app.state.context = replace(context, database=database)
-    yield database
-    await database.close()
-
-
 async def test_exhausted_pool_answers_503_with_retry_after(
     anonymous_client, single_connection_database
 ):

@@ -1,3 +1,4 @@
+import asyncio
 import socket
 from dataclasses import replace
 
@@ -7,6 +8,12 @@ from centroid.gateways.mailer import Mail, MailerError, SmtpMailer
 from tests.gateways.smtp_listener import HOST, SmtpListener, write_self_signed_certificate
 
 MAIL = Mail(recipient="mina@example.com", subject="Café 🎉", body="Olá, José")
+# The most threads that asyncio's default executor has on any machine.
+DEFAULT_THREAD_LIMIT = 32
+
+
+def count_finished_tasks(tasks):
+    return sum(task.done() for task in tasks)
 
 
 def create_mailer(port, **options):
@@ -90,6 +97,17 @@ async def test_unresponsive_server_times_out():
 
         with pytest.raises(MailerError):
             await mailer.send_mail(MAIL)
+
+
+async def test_unresponsive_server_does_not_delay_other_threaded_work():
+    with socket.create_server((HOST, 0)) as server:
+        mailer = create_mailer(server.getsockname()[1])
+        sends = [asyncio.create_task(mailer.send_mail(MAIL)) for _ in range(DEFAULT_THREAD_LIMIT)]
+
+        finished_count = await asyncio.create_task(asyncio.to_thread(count_finished_tasks, sends))
+
+    await asyncio.gather(*sends, return_exceptions=True)
+    assert finished_count == 0
 
 
 async def test_connection_check_logs_in_and_sends_nothing(listener):

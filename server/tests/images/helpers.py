@@ -34,5 +34,11 @@ def create_png_declaring(width, height):
     return png[:12] + header + struct.pack(">I", zlib.crc32(header)) + png[33:]
 
 
+def create_jpeg_declaring(width, height, **options):
+    """Return a tiny JPEG whose header declares `width` by `height` pixels."""
+    jpeg = create_jpeg(size=(64, 48), **options)
+    return jpeg.replace(struct.pack(">HH", 48, 64), struct.pack(">HH", height, width), 1)
+
+
 def open_image(content):
     return Image.open(io.BytesIO(content))

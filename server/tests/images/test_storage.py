@@ -12,20 +12,21 @@ from centroid.images.storage import (
     store_image,
 )
 
+STORAGE_KEY = "a" * 32
 IMAGE = ProcessedImage(full_jpeg=b"full", thumbnail_jpeg=b"thumbnail", width=4, height=3)
 
 
 async def test_stored_image_is_readable_in_both_sizes(tmp_path):
-    storage_key = await store_image(tmp_path, IMAGE)
+    await store_image(tmp_path, STORAGE_KEY, IMAGE)
 
-    assert await read_image(tmp_path, storage_key, ImageSize.FULL) == b"full"
-    assert await read_image(tmp_path, storage_key, ImageSize.THUMBNAIL) == b"thumbnail"
+    assert await read_image(tmp_path, STORAGE_KEY, ImageSize.FULL) == b"full"
+    assert await read_image(tmp_path, STORAGE_KEY, ImageSize.THUMBNAIL) == b"thumbnail"
 
 
 async def test_deletion_removes_both_files(tmp_path):
-    storage_key = await store_image(tmp_path, IMAGE)
+    await store_image(tmp_path, STORAGE_KEY, IMAGE)
 
-    await delete_images(tmp_path, [storage_key])
+    await delete_images(tmp_path, [STORAGE_KEY])
 
     assert list(tmp_path.rglob("*.jpg")) == []
 
@@ -37,14 +38,14 @@ async def test_failed_write_leaves_no_file(tmp_path, monkeypatch):
     monkeypatch.setattr(os, "fsync", fail_to_flush)
 
     with pytest.raises(OSError, match="No space"):
-        await store_image(tmp_path, IMAGE)
+        await store_image(tmp_path, STORAGE_KEY, IMAGE)
 
     assert list(tmp_path.rglob("*.jpg")) == []
 
 
 async def test_missing_file_is_reported_as_not_found(tmp_path):
     with pytest.raises(PhotoNotFoundError):
-        await read_image(tmp_path, "a" * 32, ImageSize.FULL)
+        await read_image(tmp_path, STORAGE_KEY, ImageSize.FULL)
 
 
 @pytest.mark.parametrize(

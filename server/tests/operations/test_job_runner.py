@@ -1,37 +1,35 @@
 import asyncio
 
-from sqlalchemy import text
+import pytest
 
 from centroid.operations.job_runner import lock_job, run_job
-from centroid.scheduler import schedule_jobs
-from tests.servers import wait_until
-
-COUNT_WAITING_LOCKS = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event = 'advisory'"
-)
+from centroid.scheduler import JOB_INTERVALS_SECONDS, schedule_jobs
+from tests.lock_waits import wait_for_blocked_connections
 
 
 async def fail_with_private_text(context):
     raise ValueError("mina@example.org")
 
 
-async def test_job_waits_while_another_process_runs_it(context, factory, database):
+async def test_job_waits_while_another_process_runs_it(context, database):
     steps = []
 
     async def record_run(context):
         steps.append("second run")
 
-    async def is_waiting_or_done():
-        return task.done() or await factory.fetch_all(COUNT_WAITING_LOCKS) == [1]
-
-    async with lock_job(database, record_run):
+    async with lock_job(context, record_run):
         task = asyncio.create_task(run_job(context, record_run))
-        await wait_until(is_waiting_or_done)
+        await wait_for_blocked_connections(database, 1)
         steps.append("first run")
     await task
 
     assert steps == ["first run", "second run"]
+
+
+@pytest.mark.usefixtures("single_connection_database")
+@pytest.mark.parametrize("job", JOB_INTERVALS_SECONDS)
+async def test_job_needs_only_one_pooled_connection(app, job):
+    assert await run_job(app.state.context, job) is None
 
 
 async def test_unexpected_failure_is_reported_without_its_message(context):

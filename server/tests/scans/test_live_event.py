@@ -4,6 +4,7 @@ from uuid import UUID
 import pytest
 
 from centroid.models.registrations import RegistrationState
+from tests.factories import START_TIME
 from tests.photos.helpers import create_started_event
 from tests.scans.helpers import create_attendee, list_check_ins, list_saved_people, scan_member
 
@@ -78,8 +79,16 @@ async def test_result_says_that_the_scanned_member_is_not_registered(factory, cl
     assert result["event"]["isScannedMemberRegistered"] is False
 
 
-async def test_registration_is_not_offered_after_the_event_ends(factory, client):
-    await factory.create_event(starts_in=-timedelta(hours=3, minutes=30))
+@pytest.mark.parametrize(
+    "columns",
+    [
+        {"starts_in": -timedelta(hours=3, minutes=30)},
+        {"starts_in": timedelta(0), "sales_end_at": START_TIME},
+    ],
+    ids=["event ended", "sales ended"],
+)
+async def test_registration_is_not_offered_once_it_is_closed(factory, client, columns):
+    await factory.create_event(**columns)
 
     result = (await scan_member(client, await factory.create_member())).json()
 

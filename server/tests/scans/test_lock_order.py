@@ -4,24 +4,13 @@ import asyncio
 from uuid import UUID
 
 import pytest
-from sqlalchemy import text
 
 from centroid.accounts.deletion import delete_account
 from centroid.models.members import Member
 from centroid.models.points import CheckIn
+from tests.lock_waits import wait_for_blocked_connections
 from tests.photos.helpers import create_started_event
 from tests.scans.helpers import create_attendee, list_check_ins, scan_member
-
-SELECT_BLOCKED_BACKENDS = text(
-    "SELECT pid FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-async def wait_until_blocked(factory):
-    async with asyncio.timeout(30):
-        while not await factory.fetch_all(SELECT_BLOCKED_BACKENDS):
-            pass
 
 
 @pytest.fixture
@@ -45,13 +34,13 @@ async def scanner_client(factory, scanner):
 
 
 async def test_scan_waits_for_the_opposite_scan(
-    factory, database, clock, event, scanner, scanner_client, scanned
+    database, clock, event, scanner, scanner_client, scanned
 ):
     async with database.open_session() as opposite_scan:
         opposite_scan.add(CheckIn(event_id=event.id, member_id=scanned.id, created_at=clock.now()))
         await opposite_scan.flush()
         request = asyncio.create_task(scan_member(scanner_client, scanned))
-        await wait_until_blocked(factory)
+        await wait_for_blocked_connections(database, 1)
 
         opposite_scan.add(CheckIn(event_id=event.id, member_id=scanner.id, created_at=clock.now()))
         await opposite_scan.commit()
@@ -67,7 +56,7 @@ async def test_scan_waits_for_the_deletion_of_either_member(
     async with database.open_session() as deletion:
         await deletion.get(Member, deleted_id, with_for_update=True)
         request = asyncio.create_task(scan_member(scanner_client, scanned))
-        await wait_until_blocked(factory)
+        await wait_for_blocked_connections(database, 1)
 
         await delete_account(deletion, context, deleted_id)
 

@@ -161,6 +161,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'suspended'"),
     )
     op.create_table(
+        "orphan_candidates",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orphan_candidates")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("email_hash", sa.Text(), nullable=False),
@@ -705,6 +712,31 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_device_tokens_member_id"), "device_tokens", ["member_id"], unique=False
+    )
+    op.create_table(
+        "duplicate_bookings",
+        sa.Column("booking_id", sa.Text(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("registration_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_duplicate_bookings_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["registration_id"],
+            ["registrations.id"],
+            name=op.f("fk_duplicate_bookings_registration_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("booking_id", "event_id", name=op.f("pk_duplicate_bookings")),
+    )
+    op.create_index(
+        op.f("ix_duplicate_bookings_registration_id"),
+        "duplicate_bookings",
+        ["registration_id"],
+        unique=False,
     )
     op.create_table(
         "deliveries",
