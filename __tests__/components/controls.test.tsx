@@ -1,6 +1,7 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { Button } from '../../src/components/Button';
+import { SwitchRow } from '../../src/components/SwitchRow';
 import { TextField } from '../../src/components/TextField';
 
 test('a loading button ignores presses', async () => {
@@ -10,6 +11,15 @@ test('a loading button ignores presses', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Register', busy: true }));
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test('pressing a switch row reports the opposite value', async () => {
+  const onValueChange = jest.fn();
+  render(<SwitchRow title="Community news" value onValueChange={onValueChange} />);
+
+  await userEvent.press(screen.getByRole('switch', { name: 'Community news', checked: true }));
+
+  expect(onValueChange).toHaveBeenCalledWith(false);
 });
 
 test('the counter of a text field counts code points of the trimmed text', () => {

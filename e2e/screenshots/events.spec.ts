@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { setPermission } from '../device';
 import { pressButton } from '../harness/navigation';
-import { captureScreen } from '../harness/screenshot';
+import { captureAfterText, captureScreen } from '../harness/screenshot';
 import { expect, test } from '../harness/test';
 
 const UNTIDY_EVENT = {
@@ -19,8 +19,8 @@ const UNTIDY_EVENT = {
   ].join('\n\n'),
 };
 
-async function captureAfterText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+async function captureDetail(page: Page, name: string): Promise<void> {
+  await expect(page.getByRole('heading', { name: 'Speakers' })).toBeVisible();
   await captureScreen(page, name);
 }
 
@@ -30,7 +30,7 @@ test('events of the demo community', async ({ api, openApp }) => {
   await captureAfterText(page, 'Live now', 'events-upcoming');
 
   await pressButton(page, /Evals that survive/);
-  await captureAfterText(page, 'Speakers', 'event-live');
+  await captureDetail(page, 'event-live');
   await pressButton(page, /^Attendees/);
   await captureAfterText(page, 'People to meet', 'attendees');
   await page.getByRole('searchbox').fill('nobody');
@@ -39,7 +39,7 @@ test('events of the demo community', async ({ api, openApp }) => {
   await pressButton(page, 'Back');
 
   await pressButton(page, /Build a retrieval agent/);
-  await captureAfterText(page, 'Speakers', 'event-registered');
+  await captureDetail(page, 'event-registered');
   await pressButton(page, 'Cancel');
   await captureAfterText(page, 'Keep my spot', 'event-cancel-sheet');
   await pressButton(page, 'Keep my spot');
@@ -55,7 +55,7 @@ test('events of the demo community', async ({ api, openApp }) => {
   await page.getByRole('tab', { name: 'Past' }).click();
   await captureAfterText(page, 'What broke', 'events-past');
   await pressButton(page, /What broke/);
-  await captureAfterText(page, 'Speakers', 'event-past');
+  await captureDetail(page, 'event-past');
 });
 
 test('registration outcomes', async ({ api, openApp }) => {
@@ -101,7 +101,7 @@ test('an untidy event', async ({ api, openApp }) => {
   await captureAfterText(page, 'Live now', 'events-untidy');
 
   await pressButton(page, 'Details');
-  await captureAfterText(page, 'Speakers', 'event-untidy');
+  await captureDetail(page, 'event-untidy');
   await captureScreen(page, 'event-untidy-description', page.getByText('Floor plan'));
 });
 

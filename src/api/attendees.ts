@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { onlineManager, useInfiniteQuery } from '@tanstack/react-query';
 
 import { listAttendeesInfiniteOptions } from './generated/@tanstack/react-query.gen';
 import { cursorPagination, selectItems } from './pagination';
@@ -11,6 +11,7 @@ export function useAttendees(eventId: string, searchQuery: string) {
     ...cursorPagination,
     select: selectItems,
     gcTime: searchQuery ? SEARCH_CACHE_TIME_MS : Infinity,
-    placeholderData: keepPreviousData,
+    // Offline, the previous rows would remain and pass for the result of the new search.
+    placeholderData: (previousData) => (onlineManager.isOnline() ? previousData : undefined),
   });
 }

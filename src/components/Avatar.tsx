@@ -53,8 +53,7 @@ export function Avatar({ member, size = 48, ringColor }: AvatarProps) {
         {source && (
           // recyclingKey clears the previous member's photo when a list row is reused.
           <Image
-            testID="avatar-photo"
-            alt=""
+            accessibilityLabel=""
             source={source}
             recyclingKey={source.uri}
             style={StyleSheet.absoluteFill}

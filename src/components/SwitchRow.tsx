@@ -1,7 +1,12 @@
-import { Switch } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useTheme } from '../styles/theme';
+import { createThemedStyles } from '../styles/theme';
 import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
+
+const THUMB_TRAVEL = 20;
+const SLIDE_DURATION_MS = 150;
 
 interface SwitchRowProps {
   title: string;
@@ -11,6 +16,7 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
+/** The whole row is the control, because a switch alone is smaller than a touch target. */
 export function SwitchRow({
   title,
   subtitle,
@@ -18,22 +24,38 @@ export function SwitchRow({
   onValueChange,
   isDisabled = false,
 }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const styles = useStyles();
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: SLIDE_DURATION_MS }) },
+    ],
+  }));
+
   return (
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      trailing={
-        <Switch
-          aria-label={title}
-          value={value}
-          onValueChange={onValueChange}
-          disabled={isDisabled}
-          hitSlop={8}
-          thumbColor={colors.white}
-          trackColor={{ false: colors.inputBorder, true: colors.primary }}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={title}
+      aria-checked={value}
+      accessibilityHint={subtitle}
+      disabled={isDisabled}
+      onPress={() => onValueChange(!value)}
+    >
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        trailing={
+          <View style={[styles.track, value && styles.activeTrack, isDisabled && styles.disabled]}>
+            <Animated.View style={[styles.thumb, slideStyle]} />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  track: { width: 51, padding: 3, borderRadius: radii.pill, backgroundColor: colors.inputBorder },
+  activeTrack: { backgroundColor: colors.primary },
+  disabled: { opacity: 0.45 },
+  thumb: { width: 25, height: 25, borderRadius: radii.pill, backgroundColor: colors.white },
+}));

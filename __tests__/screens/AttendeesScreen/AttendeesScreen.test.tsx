@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { Attendee } from '../../../src/api/generated';
 import { buildAttendee, buildEvent } from '../../../test/fixtures/events';
 import { buildMe } from '../../../test/fixtures/me';
-import { renderScreen } from '../../../test/render';
+import { renderScreen, setOnline } from '../../../test/render';
 import { server } from '../../../test/server';
 
 const ATTENDEES_ROUTE = 'GET /events/:id/attendees';
@@ -62,6 +62,16 @@ test('a search without results says "No matches."', async () => {
   await user.paste(screen.getByLabelText('Search attendees'), 'nobody');
 
   expect(await screen.findByText('No matches.')).toBeOnTheScreen();
+});
+
+test('a search asks for a connection when offline', async () => {
+  const { user } = await renderAttendees([mei]);
+  await screen.findByText('Mei Lin');
+  setOnline(false);
+
+  await user.paste(screen.getByLabelText('Search attendees'), 'omar');
+
+  expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
 });
 
 test('an event without visible attendees shows the empty state', async () => {

@@ -12,7 +12,7 @@ export const common = {
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',
   offline: 'Offline',
-  offlineMessage: 'Showing what was last loaded',
+  offlineMessage: 'Updates are paused',
   needsConnection: 'Needs a connection',
   needsConnectionMessage: 'Check your Wi-Fi or mobile data, then try again.',
   genericError: 'Something went wrong. Try again.',
