@@ -1,7 +1,7 @@
 import { openTab, pressButton } from '../harness/navigation';
 import { captureScreen } from '../harness/screenshot';
 import { expect, test } from '../harness/test';
-import { openMeLink, uploadPhoto } from '../photos';
+import { uploadPhoto } from '../photos';
 
 test('Me and the leaderboard in a busy community', async ({ api, openApp }) => {
   const page = await openApp((await api.seedDemoData()).member);
@@ -60,17 +60,20 @@ test('the badge banner', async ({ api, openApp }) => {
   await captureScreen(page, 'badge-banner');
 });
 
-test('Me and the leaderboard while loading and after an error', async ({ api, openApp }) => {
-  const page = await openApp(await api.createMember('Ana Cruz'));
-  const isPointsUrl = ({ pathname }: URL) => ['/me/progress', '/leaderboard'].includes(pathname);
-
-  for (const state of ['loading', 'error']) {
-    await page.route(isPointsUrl, (route) => state === 'error' && route.abort());
-    await page.evaluate(() => localStorage.removeItem('queryCache'));
+for (const state of ['loading', 'error']) {
+  test(`Me and the leaderboard in the ${state} state`, async ({ api, openApp }) => {
+    const page = await openApp(await api.createMember('Ana Cruz'));
+    await page.route(/\/(me\/progress|leaderboard)/, (route) => state === 'error' && route.abort());
+    await page.addInitScript(() => {
+      for (const key of Object.keys(localStorage)) {
+        if (key.startsWith('queryCache')) localStorage.removeItem(key);
+      }
+    });
     await page.reload();
-    await openMeLink(page, 'Leaderboard');
-    await captureScreen(page, `leaderboard-${state}`);
-    await pressButton(page, 'Back');
+
+    await openTab(page, 'Me');
     await captureScreen(page, `me-${state}`);
-  }
-});
+    await pressButton(page, 'Leaderboard');
+    await captureScreen(page, `leaderboard-${state}`);
+  });
+}

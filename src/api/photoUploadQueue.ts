@@ -17,7 +17,7 @@ export interface PhotoUpload {
   error: unknown;
 }
 
-export interface BatchResult {
+interface BatchResult {
   uploadedCount: number;
   failedCount: number;
   pointsAwarded: number;

@@ -14,6 +14,7 @@ import { Touchable } from './Touchable';
 
 const VISIBLE_DURATION_MS = 5000;
 const EMBLEM_DELAY_MS = 200;
+const FRAME_WIDTH = 3;
 
 /** Sits at the top and is not modal, because a scan shows its result card at the same moment. */
 export function BadgeBanner({ badge, onDismiss }: { badge: BadgeProgress; onDismiss: () => void }) {
@@ -69,6 +70,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     right: spacing.md,
     marginTop: spacing.sm,
     borderRadius: radii.sheet,
+    padding: FRAME_WIDTH,
+    backgroundColor: colors.white,
     boxShadow: '0 8px 24px rgba(13, 11, 30, 0.35)',
   },
   cover: {
@@ -76,7 +79,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
-    borderRadius: radii.sheet,
+    borderRadius: radii.sheet - FRAME_WIDTH,
   },
   emblemRing: { padding: 2, borderRadius: 20, backgroundColor: colors.white },
   text: { flex: 1 },

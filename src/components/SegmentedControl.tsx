@@ -4,6 +4,9 @@ import { createThemedStyles } from '../styles/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
+/** More segments than this are sized by their labels, which equal shares of 320 points would wrap. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -26,7 +29,10 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[
+              styles.segment,
+              options.length > MAX_EQUAL_SEGMENT_COUNT && styles.fittedSegment,
+            ]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <AppText
@@ -34,6 +40,8 @@ export function SegmentedControl<Value extends string>({
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
                 maxFontSizeMultiplier={1.3}
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {option.label}
               </AppText>
@@ -47,7 +55,8 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
   track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.fill },
-  segment: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+  segment: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: sizes.touchTarget, padding: 3 },
+  fittedSegment: { flexBasis: 'auto' },
   thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.control - 3 },
   selectedThumb: { backgroundColor: colors.raised, boxShadow: '0 1px 3px rgba(13, 11, 30, 0.14)' },
 }));
