@@ -67,7 +67,7 @@ test('leaving at once still syncs the text, and the list shows it', async () => 
   await user.paste(getNoteInput(), 'Follow up');
   await user.press(screen.getByRole('button', { name: 'Back' }));
 
-  await waitFor(() => expect(screen.queryByText('Not synced')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Not synced')).not.toBeOnTheScreen());
   expect(screen.getByText('Follow up')).toBeVisible();
   expect(server.getBodies(NOTE_ROUTE)).toEqual([{ note: 'Follow up', baseVersion: 7 }]);
 });
@@ -136,7 +136,7 @@ test('a draft for a person unsaved elsewhere stays reachable from Saved', async 
   expect(await screen.findByRole('button', { name: /Note not synced/ })).toHaveTextContent(
     /Follow up/,
   );
-  expect(screen.queryByText('Mei Lin')).toBeNull();
+  expect(screen.queryByText('Mei Lin')).not.toBeOnTheScreen();
 });
 
 test('saving the person again syncs the refused draft', async () => {
@@ -155,5 +155,5 @@ test('a refused draft is discarded after a confirmation', async () => {
   await user.press(screen.getByRole('button', { name: 'Discard note' }));
   await user.press(screen.getByRole('button', { name: 'Discard' }));
 
-  expect(screen.queryByLabelText('Your note')).toBeNull();
+  expect(screen.queryByLabelText('Your note')).not.toBeOnTheScreen();
 });

@@ -80,7 +80,7 @@ test("the viewer's own profile offers editing instead of Save and the menu", asy
   await renderProfile({ id: 'member-alex', name: 'Alex Moreno' });
 
   expect(screen.getByRole('button', { name: 'Edit profile' })).toBeVisible();
-  expect(screen.queryByRole('button', { name: /^(Save|More options)$/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^(Save|More options)$/ })).not.toBeOnTheScreen();
 });
 
 test('a member who is gone gets a calm message', async () => {

@@ -50,7 +50,7 @@ test('each group loads its own next pages', async () => {
   await user.press(screen.getByRole('button', { name: 'Show more by company' }));
 
   expect(await screen.findByText('Hana Okafor')).toBeVisible();
-  expect(screen.queryByText('Show more')).toBeNull();
+  expect(screen.queryByText('Show more')).not.toBeOnTheScreen();
 });
 
 test('a failed next page can be retried', async () => {
@@ -77,7 +77,7 @@ test('a slow earlier response does not replace a newer one', async () => {
   respondToEarlierSearch(buildSearchResults({ byName: buildPage('Mei Lin') }));
 
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  expect(screen.queryByText('Mei Lin')).toBeNull();
+  expect(screen.queryByText('Mei Lin')).not.toBeOnTheScreen();
 });
 
 test('a search made offline does not show the previous results as its own', async () => {
@@ -89,5 +89,5 @@ test('a search made offline does not show the previous results as its own', asyn
   await user.paste(screen.getByRole('searchbox'), 'omar');
 
   expect(await screen.findByText('Needs a connection')).toBeVisible();
-  expect(screen.queryByText('Mei Lin')).toBeNull();
+  expect(screen.queryByText('Mei Lin')).not.toBeOnTheScreen();
 });

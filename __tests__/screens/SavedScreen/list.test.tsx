@@ -51,7 +51,7 @@ test('search matches profile fields and not notes', async () => {
 
   await user.paste(await screen.findByRole('searchbox'), 'diaz');
 
-  await waitFor(() => expect(screen.queryByText('Mei Lin')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Mei Lin')).not.toBeOnTheScreen());
   expect(screen.getByText('José Díaz')).toBeVisible();
 });
 
