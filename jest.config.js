@@ -30,5 +30,7 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core unused, which halves the speed of a two-core machine.
+  maxWorkers: process.env.CI ? '100%' : '50%',
   testTimeout: 30_000,
 };

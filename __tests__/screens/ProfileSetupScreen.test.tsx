@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMe } from '../../test/fixtures/me';
 import { renderScreen } from '../../test/render';
@@ -38,7 +38,7 @@ test('hiding is saved in the request that makes the profile visible', async () =
   const { user } = await renderProfileSetup();
 
   await user.paste(screen.getByLabelText('Name'), 'Alex Moreno');
-  fireEvent(screen.getByLabelText('Hide from attendee lists'), 'valueChange', true);
+  await user.press(screen.getByRole('switch', { name: 'Hide from attendee lists' }));
   await user.press(screen.getByRole('button', { name: 'Save' }));
 
   await screen.findByRole('tab', { name: 'Events' });

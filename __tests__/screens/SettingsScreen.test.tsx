@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { getNoteQueue } from '../../src/api/noteQueue';
@@ -30,20 +30,20 @@ describe('preferences', () => {
     server.on('PATCH /me', buildMe({ [field]: value }));
     await renderSettings();
 
-    fireEvent(screen.getByLabelText(label), 'valueChange', value);
+    await userEvent.press(screen.getByRole('switch', { name: label }));
 
     await waitFor(() => expect(server.getBodies('PATCH /me')).toEqual([{ [field]: value }]));
-    expect(screen.getByLabelText(label)).toHaveProp('value', value);
+    expect(screen.getByRole('switch', { name: label, checked: value })).toBeOnTheScreen();
   });
 
   test('a switch moves back when its request fails', async () => {
     server.on('PATCH /me', NETWORK_FAILURE);
     await renderSettings();
 
-    fireEvent(screen.getByLabelText('Hide from attendee lists'), 'valueChange', true);
+    await userEvent.press(screen.getByRole('switch', { name: 'Hide from attendee lists' }));
 
     expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Hide from attendee lists')).toHaveProp('value', false);
+    expect(screen.getByRole('switch', { name: 'Hide from attendee lists' })).not.toBeChecked();
   });
 
   test('a denied notification permission links to the system settings', async () => {

@@ -31,6 +31,7 @@ function buildSessionStorage({ token, ...member }: TestMember) {
 
 export const test = base.extend<Fixtures, { apiUrl: string }>({
   apiUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
     async ({}, use, { parallelIndex, project }) => {
       mkdirSync(project.outputDir, { recursive: true });
       const logPath = `${project.outputDir}/server-${parallelIndex}.log`;
