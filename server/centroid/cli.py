@@ -39,7 +39,7 @@ def exit_with_error(message: str) -> NoReturn:
     raise typer.Exit(1)
 
 
-def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+def _load_settings(settings_class: type[SettingsT]) -> SettingsT:
     try:
         return settings_class()
     except ValidationError as error:
@@ -52,7 +52,7 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
 @cli.command()
 def serve(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Serve the API and run the scheduled jobs."""
-    load_settings(Settings)
+    _load_settings(Settings)
     configure_logging()
     uvicorn.run(
         "centroid.production:create_production_app",
@@ -74,7 +74,7 @@ def serve(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
 def migrate() -> None:
     """Bring the database's schema up to date."""
     try:
-        migrate_database(load_settings(DatabaseSettings).database_url)
+        migrate_database(_load_settings(DatabaseSettings).database_url)
     except OperationalError as error:
         exit_with_error(f"Cannot migrate the database at DATABASE_URL: {error.orig}")
     typer.echo("The schema is up to date.")
@@ -83,7 +83,7 @@ def migrate() -> None:
 @cli.command("sync-events")
 def sync_events_now() -> None:
     """Import the events from pretix once."""
-    context = create_production_context(load_settings(Settings))
+    context = create_production_context(_load_settings(Settings))
     configure_logging()
     if error_text := asyncio.run(run_job(context, sync_events)):
         exit_with_error(f"The sync failed: {error_text}")
@@ -93,11 +93,11 @@ def sync_events_now() -> None:
 @cli.command()
 def check() -> None:
     """Check the database, SMTP, pretix and the photo directory."""
-    if not asyncio.run(print_verdicts(create_production_context(load_settings(Settings)))):
+    if not asyncio.run(_print_verdicts(create_production_context(_load_settings(Settings)))):
         raise typer.Exit(1)
 
 
-async def print_verdicts(context: AppContext) -> bool:
+async def _print_verdicts(context: AppContext) -> bool:
     """Return whether every check passed."""
     has_passed = True
     for name, run_check in CHECKS.items():
@@ -115,19 +115,19 @@ async def print_verdicts(context: AppContext) -> bool:
 @cli.command()
 def grant_organizer(email: str) -> None:
     """Make the member with this email address an organizer."""
-    change_organizer_flag(email, is_organizer=True)
+    _change_organizer_flag(email, is_organizer=True)
     typer.echo(f"{email} is an organizer.")
 
 
 @cli.command()
 def revoke_organizer(email: str) -> None:
     """Make the organizer with this email address an ordinary member."""
-    change_organizer_flag(email, is_organizer=False)
+    _change_organizer_flag(email, is_organizer=False)
     typer.echo(f"{email} is not an organizer.")
 
 
-def change_organizer_flag(email: str, *, is_organizer: bool) -> None:
-    database = Database(load_settings(DatabaseSettings))
+def _change_organizer_flag(email: str, *, is_organizer: bool) -> None:
+    database = Database(_load_settings(DatabaseSettings))
     try:
         asyncio.run(set_organizer_flag(database, email, is_organizer=is_organizer))
     except NotFoundError:

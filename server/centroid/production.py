@@ -46,7 +46,7 @@ def create_production_context(settings: Settings) -> AppContext:
 
 
 @asynccontextmanager
-async def run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
+async def _run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     async with schedule_jobs(context):
         yield
@@ -54,6 +54,6 @@ async def run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
 
 
 def create_production_app() -> FastAPI:
-    """Called by uvicorn in each worker process."""
+    """Build the app of one uvicorn worker process."""
     configure_logging()
-    return create_app(create_production_context(Settings()), lifespan=run_background_jobs)
+    return create_app(create_production_context(Settings()), lifespan=_run_background_jobs)

@@ -41,10 +41,10 @@ def prepare() -> None:
 @cli.command()
 def seed() -> None:
     """Add the demo community, unless the database has members."""
-    asyncio.run(seed_without_server())
+    asyncio.run(_seed_without_server())
 
 
-async def seed_without_server() -> None:
+async def _seed_without_server() -> None:
     pretix = FakePretix()
     transport = httpx.ASGITransport(create_fake_pretix_app(pretix))
     context = create_dev_context(pretix, FakeMailer(), transport)

@@ -54,9 +54,9 @@ def create_dev_context(
     )
 
 
-async def get_dev_context(request: Request) -> DevContext:
+async def _get_dev_context(request: Request) -> DevContext:
     context: DevContext = request.app.state.context
     return context
 
 
-CurrentDevContext = Annotated[DevContext, Depends(get_dev_context)]
+CurrentDevContext = Annotated[DevContext, Depends(_get_dev_context)]

@@ -19,7 +19,7 @@ class FakeMailer:
             raise MailerError("FakeMailer.is_failing is set")
 
     def find_sign_in_code(self, email: str) -> str | None:
-        """Returns the code of the latest sign-in mail to `email`."""
+        """Return the code of the latest sign-in mail to `email`."""
         for mail in reversed(self.sent_mails):
             code = mail.subject[:6]
             if mail.recipient == email.strip().lower() and code.isdigit():

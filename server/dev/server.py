@@ -28,7 +28,7 @@ class PrintingMailer(FakeMailer):
 
 
 @asynccontextmanager
-async def run_pretix_and_jobs(pretix_socket: socket.socket, app: FastAPI) -> AsyncIterator[None]:
+async def _run_pretix_and_jobs(pretix_socket: socket.socket, app: FastAPI) -> AsyncIterator[None]:
     context: DevContext = app.state.context
     await load_pretix_snapshot(context)
     config = uvicorn.Config(create_fake_pretix_app(context.pretix), log_level="warning")
@@ -43,7 +43,7 @@ async def run_pretix_and_jobs(pretix_socket: socket.socket, app: FastAPI) -> Asy
 
 def serve_dev_api(api_socket: socket.socket, pretix_socket: socket.socket) -> None:
     context = create_dev_context(FakePretix(), PrintingMailer())
-    app = create_app(context, lifespan=partial(run_pretix_and_jobs, pretix_socket))
+    app = create_app(context, lifespan=partial(_run_pretix_and_jobs, pretix_socket))
     app.include_router(dev_router)
     # The browser preview is served from another port.
     app.add_middleware(

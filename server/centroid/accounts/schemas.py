@@ -8,13 +8,13 @@ from centroid.core.text import Trimmed
 from centroid.members.me_schemas import Me
 
 
-def remove_whitespace(value: object) -> object:
+def _remove_whitespace(value: object) -> object:
     return "".join(value.split()) if isinstance(value, str) else value
 
 
 class CodeSignIn(ApiSchema):
     email: EmailAddress
-    code: Annotated[str, Field(pattern=r"^[0-9]{6}$"), BeforeValidator(remove_whitespace)]
+    code: Annotated[str, Field(pattern=r"^[0-9]{6}$"), BeforeValidator(_remove_whitespace)]
 
 
 class IdTokenSignIn(ApiSchema):

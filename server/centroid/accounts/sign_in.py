@@ -15,7 +15,7 @@ from centroid.gateways.id_token_verifier import (
     InvalidIdTokenError,
     SocialIdentity,
 )
-from centroid.members.me import fetch_me
+from centroid.members.me import get_me
 from centroid.models.auth import SuspendedAddress
 from centroid.models.members import Member, MemberStatus
 from centroid.registrations.membership import queue_booking_import
@@ -95,4 +95,4 @@ async def _admit_member(session: AsyncSession, context: AppContext, member: Memb
     if member.status is MemberStatus.SUSPENDED or suspended_address:
         raise AccountSuspendedError
     token = await start_session(session, context, member.id)
-    return SignInResult(token=token, member=await fetch_me(session, member))
+    return SignInResult(token=token, member=await get_me(session, member))

@@ -22,7 +22,7 @@ class TooManyRequestsError(ApiError):
 
 
 async def lock_email(session: AsyncSession, email_hash: str) -> None:
-    """Serialise the transactions that count and write the codes of one address."""
+    """Serialize the transactions that count and write the codes of one address."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(email_hash, 0))))
 
 

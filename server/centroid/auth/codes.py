@@ -54,7 +54,7 @@ async def send_code(
 
 
 async def redeem_code(session: AsyncSession, context: AppContext, email: str, code: str) -> None:
-    """Use up the address's active code, or raise InvalidCodeError if `code` is not it."""
+    """Redeem the address's active code, or raise `InvalidCodeError` if `code` is not it."""
     email_hash = compute_keyed_hash(context.settings, email)
     stored_code = await _count_attempt(session, email_hash, context.clock.now())
     if not await matches_hash(code, stored_code.code_hash):

@@ -7,7 +7,7 @@ MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 
-def get_body_limit(scope: Scope) -> int:
+def _get_body_limit(scope: Scope) -> int:
     is_upload = scope["path"].endswith(("/photos", "/me/photo"))
     return MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES if is_upload else MAX_JSON_BYTES
 
@@ -27,7 +27,7 @@ class BodyLimitMiddleware:
         received_bytes = 0
 
         def check_size(byte_count: int) -> None:
-            if byte_count > get_body_limit(scope):
+            if byte_count > _get_body_limit(scope):
                 raise HTTPException(413, "That's too large to send.")
 
         async def receive_within_limit() -> Message:

@@ -7,6 +7,8 @@ from zoneinfo import ZoneInfo
 from pydantic import EmailStr, Field, HttpUrl, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+SmtpSecurity = Literal["starttls", "tls", "none"]
+
 
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
@@ -28,7 +30,7 @@ class Settings(DatabaseSettings):
 
     smtp_host: str
     smtp_port: int = 587
-    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_security: SmtpSecurity = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_sender: EmailStr

@@ -18,16 +18,16 @@ def reject_unstorable_text(value: object) -> object:
     return value
 
 
-def collapse_whitespace(value: object) -> object:
+def _collapse_whitespace(value: object) -> object:
     reject_unstorable_text(value)
     return " ".join(value.split()) if isinstance(value, str) else value
 
 
-def trim_whitespace(value: object) -> object:
+def _trim_whitespace(value: object) -> object:
     reject_unstorable_text(value)
     return value.strip() if isinstance(value, str) else value
 
 
 Verbatim = BeforeValidator(reject_unstorable_text)
-Trimmed = BeforeValidator(trim_whitespace)
-SingleLine = BeforeValidator(collapse_whitespace)
+Trimmed = BeforeValidator(_trim_whitespace)
+SingleLine = BeforeValidator(_collapse_whitespace)

@@ -12,11 +12,8 @@ from centroid.events.visibility import GOING_STATES
 from centroid.models.events import Event
 from centroid.models.notifications import NotificationKind
 from centroid.models.registrations import Registration
-from centroid.notifications.outbox import (
-    NotificationContent,
-    enqueue_notification,
-    format_event_time,
-)
+from centroid.notifications.formatting import format_event_time
+from centroid.notifications.outbox import NotificationContent, enqueue_notification
 
 
 @dataclass(frozen=True)

@@ -1,13 +1,11 @@
 from datetime import datetime
-from typing import Any
 
-from sqlalchemy import Row
-
+from centroid.core.pagination import AnyRow
 from centroid.models.events import Event
 
 
-def is_registration_open(event: Event | Row[*tuple[Any, ...]], now: datetime) -> bool:
-    """`event` is a model or a row that holds the columns read here."""
+def is_registration_open(event: Event | AnyRow, now: datetime) -> bool:
+    """Return whether `event`, a model or a row with the columns read here, takes bookings."""
     return (
         not event.is_cancelled
         and now < event.ends_at

@@ -24,7 +24,7 @@ async def store_speakers(
     member_ids_by_email: dict[str | None, UUID] = {row.email: row.id for row in members}
     # A new event needs its row before its speakers do.
     await session.flush()
-    stored_values = await _load_speaker_values(session, list(speakers_by_event_id))
+    stored_values = await _list_speaker_values(session, list(speakers_by_event_id))
     for event_id, speakers in speakers_by_event_id.items():
         values = [
             (speaker.name, speaker.title, member_ids_by_email.get(speaker.email))
@@ -39,7 +39,7 @@ async def store_speakers(
         )
 
 
-async def _load_speaker_values(
+async def _list_speaker_values(
     session: AsyncSession, event_ids: Sequence[UUID]
 ) -> defaultdict[UUID, list[tuple[str, str | None, UUID | None]]]:
     rows = await session.execute(

@@ -25,7 +25,7 @@ GOING_STATES = (RegistrationState.PENDING, RegistrationState.REGISTERED)
 
 
 def is_registered_for(event_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
-    """A condition on `Member`."""
+    """Match the members whose registration for the event is confirmed."""
     member_ids = (
         select(Registration.member_id)
         .where(

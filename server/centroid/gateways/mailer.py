@@ -7,9 +7,9 @@ from contextlib import contextmanager
 from dataclasses import dataclass, field
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
-from typing import Literal, Protocol
+from typing import Protocol
 
-SmtpSecurity = Literal["starttls", "tls", "none"]
+from centroid.core.settings import SmtpSecurity
 
 # EmailMessage decodes RFC 2047 encoded words in header values, line breaks included.
 ENCODED_WORD_START = "=?"

@@ -22,4 +22,3 @@ class PushResult(Enum):
 class PushSender(Protocol):
     async def send_pushes(self, pushes: Sequence[Push]) -> list[PushResult]:
         """Return one result for each of `pushes`, in the same order."""
-        ...

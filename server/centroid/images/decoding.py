@@ -7,12 +7,13 @@ from typing import BinaryIO
 
 from PIL import ExifTags, Image, ImageCms, ImageOps
 
+from centroid.core.body_limit import MAX_UPLOAD_BYTES
 from centroid.images.errors import ImageTooLargeError, UnsupportedImageError
 
-MAX_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
-# A PNG or a progressive JPEG is in memory at full size, which takes up to 8 bytes per pixel.
-MAX_FULLY_DECODED_PIXEL_COUNT = 16_000_000
+# A PNG or a progressive JPEG is in memory at full size, at up to 12 bytes per pixel. The limit
+# admits the 4032 by 3024 pixels of a phone camera and keeps a worker under 300 MB.
+MAX_FULLY_DECODED_PIXEL_COUNT = 12_500_000
 # JPEG's own limit. Resampling a longer, one-pixel-high PNG would allocate gigabytes.
 MAX_SOURCE_EDGE = 65_500
 MAX_LONG_EDGE = 2048
@@ -22,7 +23,7 @@ SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
 def decode_image(file: BinaryIO) -> Image.Image:
     """Return an RGB image whose long edge is at most `MAX_LONG_EDGE`."""
-    if file.seek(0, os.SEEK_END) > MAX_IMAGE_BYTES:
+    if file.seek(0, os.SEEK_END) > MAX_UPLOAD_BYTES:
         raise ImageTooLargeError
     file.seek(0)
     try:

@@ -33,7 +33,7 @@ async def process_event_photo(file: BinaryIO) -> ProcessedImage:
 
 
 async def process_profile_photo(file: BinaryIO) -> ProcessedImage:
-    """Like `process_event_photo`, but cropped to the centred square."""
+    """Crop the image to its centred square."""
     return await asyncio.wrap_future(_executor.submit(_encode_profile_photo, file))
 
 

@@ -16,7 +16,7 @@ PAGINATOR = Paginator(Block.created_at, Block.blocked_id, page_size=50, descendi
 
 
 def is_blocked_by(blocker_id: ViewerId) -> ColumnElement[bool]:
-    """The member appears in the blocker's Blocked members list."""
+    """Match the members in the blocker's Blocked members list."""
     blocked_ids = select(Block.blocked_id).where(Block.blocker_id == blocker_id).correlate(None)
     return and_(Member.id.in_(blocked_ids), Member.status == MemberStatus.ACTIVE)
 

@@ -14,7 +14,7 @@ POINTS_LOOKUP = select(PointTotal.points).where(
 )
 
 
-async def fetch_me(session: AsyncSession, member: Member) -> Me:
+async def get_me(session: AsyncSession, member: Member) -> Me:
     points = await session.scalar(POINTS_LOOKUP, {"member_id": member.id})
     return Me(
         **dict(build_member_details(member)),
@@ -35,10 +35,10 @@ async def update_me(session: AsyncSession, member: Member, changes: MeUpdate, no
         setattr(member, field_name, getattr(changes, field_name))
     if member.name and member.profile_completed_at is None:
         member.profile_completed_at = now
-    return await fetch_me(session, member)
+    return await get_me(session, member)
 
 
 async def rotate_qr_token(session: AsyncSession, member: Member) -> Me:
     await lock_member(session, member.id)
     member.qr_token = generate_qr_token()
-    return await fetch_me(session, member)
+    return await get_me(session, member)

@@ -10,7 +10,7 @@ router = APIRouter(tags=["me"])
 
 @router.get("/me")
 async def get_me(viewer: CurrentMember, session: DatabaseSession) -> Me:
-    return await me.fetch_me(session, viewer)
+    return await me.get_me(session, viewer)
 
 
 @router.patch("/me")
@@ -25,7 +25,7 @@ async def upload_profile_photo(
     file: UploadFile, viewer: CurrentMember, session: DatabaseSession, context: Context
 ) -> Me:
     await profile_photos.upload_photo(session, context, viewer.id, file.file)
-    return await me.fetch_me(session, viewer)
+    return await me.get_me(session, viewer)
 
 
 @router.delete("/me/photo")
@@ -33,7 +33,7 @@ async def delete_profile_photo(
     viewer: CurrentMember, session: DatabaseSession, context: Context
 ) -> Me:
     await profile_photos.delete_photo(session, context, viewer.id)
-    return await me.fetch_me(session, viewer)
+    return await me.get_me(session, viewer)
 
 
 @router.post("/me/qr-token")

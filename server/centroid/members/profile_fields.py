@@ -14,18 +14,18 @@ URL_SCHEME = re.compile(r"[a-z][a-z0-9+.-]*://", re.IGNORECASE)
 INVALID_LINK_MESSAGE = "must be an http or https address, such as github.com/name"
 
 
-def require_visible_character(text: str) -> str:
+def _require_visible_character(text: str) -> str:
     # Control, format (zero-width) and combining characters draw nothing by themselves.
     if all(unicodedata.category(character) in {"Cc", "Cf", "Mn", "Zs"} for character in text):
         raise ValueError("must contain a visible character")
     return text
 
 
-def convert_blank_to_none(value: object) -> object:
+def _convert_blank_to_none(value: object) -> object:
     return None if isinstance(value, str) and not value.strip() else value
 
 
-def deduplicate_interests(interests: list[str]) -> list[str]:
+def _deduplicate_interests(interests: list[str]) -> list[str]:
     """Keep the first spelling of interests that differ only in case."""
     spellings: dict[str, str] = {}
     for interest in interests:
@@ -35,7 +35,7 @@ def deduplicate_interests(interests: list[str]) -> list[str]:
     return list(spellings.values())
 
 
-def normalize_link(text: str) -> str:
+def _normalize_link(text: str) -> str:
     """Return the absolute URL of a link that may have been typed without its scheme."""
     try:
         url = HttpUrl(text if URL_SCHEME.match(text) else f"https://{text}")
@@ -49,11 +49,11 @@ def normalize_link(text: str) -> str:
     return str(url)
 
 
-Visible = AfterValidator(require_visible_character)
-BlankAsNone = BeforeValidator(convert_blank_to_none)
+Visible = AfterValidator(_require_visible_character)
+BlankAsNone = BeforeValidator(_convert_blank_to_none)
 
 Name = Annotated[str, Field(min_length=2, max_length=60), SingleLine, Visible]
 RoleOrCompany = Annotated[str, Field(max_length=60), SingleLine]
 Interest = Annotated[str, Field(min_length=1, max_length=30), SingleLine, Visible]
-Interests = Annotated[list[Interest], AfterValidator(deduplicate_interests)]
-Link = Annotated[str, Field(max_length=MAX_LINK_LENGTH), Trimmed, AfterValidator(normalize_link)]
+Interests = Annotated[list[Interest], AfterValidator(_deduplicate_interests)]
+Link = Annotated[str, Field(max_length=MAX_LINK_LENGTH), Trimmed, AfterValidator(_normalize_link)]

@@ -51,8 +51,5 @@ async def replace_photo_key(
 
 async def check_photo_access(session: AsyncSession, viewer_id: UUID, photo_key: str) -> None:
     parameters = {"photo_key": photo_key, "viewer_id": viewer_id}
-    if (
-        not is_storage_key(photo_key)
-        or await session.scalar(PHOTO_OWNER_LOOKUP, parameters) is None
-    ):
+    if not is_storage_key(photo_key) or not await session.scalar(PHOTO_OWNER_LOOKUP, parameters):
         raise PhotoNotFoundError

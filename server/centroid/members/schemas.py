@@ -63,7 +63,7 @@ class MemberDiscovery(ApiSchema):
 
 
 def build_member_details(member: Member | AnyRow) -> MemberDetails:
-    """`member` is a model or a row that holds MEMBER_DETAILS_COLUMNS."""
+    """Convert a model, or a row that holds `MEMBER_DETAILS_COLUMNS`."""
     return MemberDetails(
         **dict(build_member_summary(member)), interests=member.interests, link_url=member.link_url
     )

@@ -21,11 +21,11 @@ TRIGRAM = re.compile(r"[^\W_]{3}")
 
 
 def has_trigram(word: str) -> bool:
-    """Whether pg_trgm can look `word` up. It cannot for `a`, `li`, `C++` or an emoji."""
+    """Return whether pg_trgm can look `word` up. It cannot for `a`, `li`, `C++` or an emoji."""
     return TRIGRAM.search(word) is not None
 
 
-def contains_words(
+def _contains_words(
     normalized_text: TextExpression, words: Sequence[TextExpression | str]
 ) -> ColumnElement[bool]:
     if not words:
@@ -40,7 +40,7 @@ def contains_words_by_index(
     trigram_words: Sequence[TextExpression],
     short_words: Sequence[TextExpression],
 ) -> ColumnElement[bool]:
-    """`contains_words`, in a form that one of the column's two indexes serves."""
+    """Match text that contains every word, in a form that one of the column's indexes serves."""
     if trigram_words:
         patterns = [func.build_search_pattern(word) for word in trigram_words]
         is_candidate = and_(*(search_column.like(pattern) for pattern in patterns))
@@ -49,11 +49,11 @@ def contains_words_by_index(
         is_candidate = func.list_short_substrings(search_column).bool_op("@>")(prefixes)
     else:
         return false()
-    return and_(contains_words(search_column, short_words), is_candidate)
+    return and_(_contains_words(search_column, short_words), is_candidate)
 
 
 def matches_profile(query: str) -> ColumnElement[bool]:
-    """Each word of `query` is in some profile field. Unindexed: use it within a bounded list."""
+    """Match profiles that contain every word of `query`. Unindexed, so only for bounded lists."""
     profile_text = func.concat_ws(
         " ",
         Member.search_name,
@@ -61,4 +61,4 @@ def matches_profile(query: str) -> ColumnElement[bool]:
         Member.search_interests,
         func.normalize_search_text(Member.role),
     )
-    return contains_words(profile_text, query.split())
+    return _contains_words(profile_text, query.split())

@@ -12,7 +12,7 @@ MemberId = Annotated[UUID, mapped_column(ForeignKey("members.id", ondelete="CASC
 EventId = Annotated[UUID, mapped_column(ForeignKey("events.id", ondelete="CASCADE"))]
 
 
-def list_enum_values(enum_class: type[enum.StrEnum]) -> list[str]:
+def _list_enum_values(enum_class: type[enum.StrEnum]) -> list[str]:
     return [member.value for member in enum_class]
 
 
@@ -30,6 +30,6 @@ class Base(DeclarativeBase):
         str: Text,
         datetime: DateTime(timezone=True),
         enum.StrEnum: Enum(
-            enum.StrEnum, native_enum=False, length=32, values_callable=list_enum_values
+            enum.StrEnum, native_enum=False, length=32, values_callable=_list_enum_values
         ),
     }

@@ -21,7 +21,7 @@ class MemberStatus(StrEnum):
     SUSPENDED = "suspended"
 
 
-def build_search_indexes(column_name: str) -> tuple[Index, Index]:
+def _build_search_indexes(column_name: str) -> tuple[Index, Index]:
     """Return a trigram index, and an index for the words that are too short to have a trigram."""
     return (
         Index(
@@ -46,9 +46,9 @@ class Member(Base):
     __table_args__ = (
         Index(None, "profile_completed_at", "id"),
         Index("ix_members_suspended", "id", postgresql_where=text("status = 'suspended'")),
-        *build_search_indexes("search_name"),
-        *build_search_indexes("search_company"),
-        *build_search_indexes("search_interests"),
+        *_build_search_indexes("search_name"),
+        *_build_search_indexes("search_company"),
+        *_build_search_indexes("search_interests"),
     )
 
     id: Mapped[PrimaryKey]

@@ -30,7 +30,7 @@ SUSPENSION_PAGINATOR = Paginator(Member.name, Member.id, page_size=PAGE_SIZE)
 async def list_open_reports(
     session: AsyncSession, organizer_id: UUID, cursor: str | None
 ) -> Page[QueuedReport]:
-    """Oldest first."""
+    """Return the oldest reports first."""
     reporter = aliased(Member)
     # The target never learns who reported, also when the target is an organizer.
     reporter_name = case((Member.id != organizer_id, reporter.name)).label("reporter_name")

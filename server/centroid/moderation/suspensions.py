@@ -22,7 +22,7 @@ class CannotSuspendOrganizerError(ApiError):
 async def suspend_member(
     session: AsyncSession, context: AppContext, organizer_id: UUID, member_id: UUID
 ) -> None:
-    """Reports about the member's photos stay open, since reinstatement would show them again."""
+    """Leave reports about the member's photos open, since reinstatement shows them again."""
     member = await lock_member(session, member_id)
     if member.is_organizer:
         raise CannotSuspendOrganizerError

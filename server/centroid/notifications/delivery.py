@@ -27,10 +27,10 @@ async def deliver_pushes(context: AppContext) -> None:
     await discard_ineligible_deliveries(context)
     is_push = Delivery.device_token.is_not(None)
     while deliveries := await claim_deliveries(context, is_push, PUSH_BATCH_SIZE):
-        await send_push_batch(context, deliveries)
+        await _send_push_batch(context, deliveries)
 
 
-async def send_push_batch(context: AppContext, deliveries: list[ClaimedDelivery]) -> None:
+async def _send_push_batch(context: AppContext, deliveries: list[ClaimedDelivery]) -> None:
     pushes = {
         delivery.id: Push(
             device_token=delivery.device.token,

@@ -24,8 +24,8 @@ class ClaimedDelivery:
     device: DeviceToken | None
 
 
-def is_eligible(now: datetime) -> ColumnElement[bool]:
-    """The member should still get the notification, which may have waited through retries."""
+def _is_eligible(now: datetime) -> ColumnElement[bool]:
+    """Match the notifications that their member should still get after waiting in the queue."""
     is_current_reminder = (
         exists()
         .where(
@@ -54,7 +54,7 @@ async def discard_ineligible_deliveries(context: AppContext) -> None:
                 Delivery.next_attempt_at <= now,
                 Notification.id == Delivery.notification_id,
                 Member.id == Notification.member_id,
-                ~is_eligible(now),
+                ~_is_eligible(now),
             )
         )
         await session.commit()

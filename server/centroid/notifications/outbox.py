@@ -3,7 +3,6 @@
 from dataclasses import asdict, dataclass
 from datetime import datetime
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, literal, null, select, union_all
 from sqlalchemy.dialects.postgresql import insert
@@ -29,12 +28,6 @@ class NotificationContent:
     body: str
     event_id: UUID | None = None
     event_starts_at: datetime | None = None
-
-
-def format_event_time(moment: datetime, time_zone: str) -> str:
-    """Return, for example, "Wed 24 Mar at 18:30"."""
-    local_time = moment.astimezone(ZoneInfo(time_zone))
-    return f"{local_time:%a} {local_time.day} {local_time:%b at %H:%M}"
 
 
 async def enqueue_notification(

@@ -11,11 +11,8 @@ from centroid.models.events import Event
 from centroid.models.members import Member
 from centroid.models.notifications import NotificationKind
 from centroid.models.registrations import Registration, RegistrationState
-from centroid.notifications.outbox import (
-    NotificationContent,
-    enqueue_notification,
-    format_event_time,
-)
+from centroid.notifications.formatting import format_event_time
+from centroid.notifications.outbox import NotificationContent, enqueue_notification
 from centroid.notifications.schemas import Reminder
 
 OFFSETS = (timedelta(hours=24), timedelta(hours=2))
@@ -30,7 +27,7 @@ IS_REMINDED = and_(
 )
 
 
-def build_reminder(event: Event, offset: timedelta) -> Reminder:
+def _build_reminder(event: Event, offset: timedelta) -> Reminder:
     # The text names the time, not "in 2 hours", because a reminder can arrive late.
     body = f"Starts {format_event_time(event.starts_at, event.time_zone)}"
     offset_hours = offset // timedelta(hours=1)
@@ -49,7 +46,7 @@ async def list_future_reminders(
     events = await session.scalars(
         select(Event).where(IS_REMINDED, Member.id == member_id, Event.starts_at > now)
     )
-    reminders = [build_reminder(event, offset) for event in events for offset in OFFSETS]
+    reminders = [_build_reminder(event, offset) for event in events for offset in OFFSETS]
     future_reminders = [reminder for reminder in reminders if reminder.due_at > now]
     return sorted(future_reminders, key=lambda reminder: (reminder.due_at, reminder.key))
 
@@ -61,14 +58,14 @@ async def enqueue_due_reminders(context: AppContext) -> None:
             select(Event).where(Event.starts_at > now, Event.starts_at <= now + max(OFFSETS))
         )
         for event in events.all():
-            await enqueue_latest_reminder(session, event, now)
+            await _enqueue_latest_reminder(session, event, now)
             await session.commit()
 
 
-async def enqueue_latest_reminder(session: AsyncSession, event: Event, now: datetime) -> None:
-    """After downtime both reminders can be due; only the later one is sent."""
+async def _enqueue_latest_reminder(session: AsyncSession, event: Event, now: datetime) -> None:
+    """Send only the later reminder when downtime has left both due."""
     offset = min(offset for offset in OFFSETS if event.starts_at - offset <= now)
-    reminder = build_reminder(event, offset)
+    reminder = _build_reminder(event, offset)
     content = NotificationContent(
         key=reminder.key,
         kind=NotificationKind.REMINDER,

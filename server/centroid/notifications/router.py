@@ -29,9 +29,9 @@ async def list_notifications(
 
 @router.post("/notifications/read", status_code=204)
 async def mark_notifications_read(
-    request: MarkReadRequest, viewer: CurrentMember, session: DatabaseSession
+    body: MarkReadRequest, viewer: CurrentMember, session: DatabaseSession
 ) -> None:
-    await inbox.mark_notifications_read(session, viewer.id, request.ids)
+    await inbox.mark_notifications_read(session, viewer.id, body.ids)
 
 
 @router.get("/me/reminders")
@@ -44,12 +44,12 @@ async def list_reminders(
 
 @router.put("/me/device-token", status_code=204, dependencies=[Depends(get_active_member)])
 async def register_device_token(
-    request: DeviceTokenRequest,
+    body: DeviceTokenRequest,
     identity: CurrentIdentity,
     session: DatabaseSession,
     context: Context,
 ) -> None:
-    await device_tokens.register_device_token(session, identity, request, context.clock.now())
+    await device_tokens.register_device_token(session, identity, body, context.clock.now())
 
 
 @router.delete("/me/device-token", status_code=204)
@@ -59,6 +59,6 @@ async def unregister_device_token(identity: CurrentIdentity, session: DatabaseSe
 
 @router.post("/organizer/news", status_code=204)
 async def send_news(
-    request: NewsRequest, organizer: CurrentOrganizer, session: DatabaseSession, context: Context
+    body: NewsRequest, organizer: CurrentOrganizer, session: DatabaseSession, context: Context
 ) -> None:
-    await news.send_news(session, organizer.id, request, context.clock.now())
+    await news.send_news(session, organizer.id, body, context.clock.now())

@@ -4,39 +4,40 @@ import tempfile
 
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
+from sqlalchemy import Connection
 
 from centroid.context import AppContext
 from centroid.migrations import create_alembic_config
 
 
-async def check_database(context: AppContext) -> None:
+async def _check_database(context: AppContext) -> None:
     scripts = ScriptDirectory.from_config(create_alembic_config(context.settings.database_url))
     async with context.database.engine.connect() as connection:
-        revision = await connection.run_sync(
-            lambda sync_connection: MigrationContext.configure(
-                sync_connection
-            ).get_current_revision()
-        )
+        revision = await connection.run_sync(_get_revision)
     if revision != scripts.get_current_head():
         raise RuntimeError("the schema is out of date; run `centroid migrate`")
 
 
-async def check_smtp(context: AppContext) -> None:
+def _get_revision(connection: Connection) -> str | None:
+    return MigrationContext.configure(connection).get_current_revision()
+
+
+async def _check_smtp(context: AppContext) -> None:
     await context.mailer.check_connection()
 
 
-async def check_pretix(context: AppContext) -> None:
+async def _check_pretix(context: AppContext) -> None:
     await context.booking_platform.get_time_zone()
 
 
-async def check_photo_directory(context: AppContext) -> None:
+async def _check_photo_directory(context: AppContext) -> None:
     with tempfile.TemporaryFile(dir=context.settings.photo_directory) as file:
         file.write(b"centroid")
 
 
 CHECKS = {
-    "Database": check_database,
-    "SMTP": check_smtp,
-    "pretix": check_pretix,
-    "Photo directory": check_photo_directory,
+    "Database": _check_database,
+    "SMTP": _check_smtp,
+    "pretix": _check_pretix,
+    "Photo directory": _check_photo_directory,
 }

@@ -36,11 +36,11 @@ async def run_job(context: AppContext, job: Job) -> str | None:
             is_safe_message = isinstance(error, BookingPlatformError)
             error_text = str(error) if is_safe_message else type(error).__name__
             logger.exception("job_failed", job=job.__name__, error=error_text)
-        await record_job_run(context, job, error_text)
+        await _record_job_run(context, job, error_text)
     return error_text
 
 
-async def record_job_run(context: AppContext, job: Job, error_text: str | None) -> None:
+async def _record_job_run(context: AppContext, job: Job, error_text: str | None) -> None:
     now = context.clock.now()
     values = {"finished_at": now, "error": error_text}
     if error_text is None:

@@ -31,7 +31,7 @@ class Upload:
 
 
 async def upload_photo(session: AsyncSession, context: AppContext, upload: Upload) -> UploadedPhoto:
-    """A retry with the same `upload_id` gets the answer of the attempt that succeeded."""
+    """Answer a retry with the same `upload_id` like the attempt that succeeded."""
     photo_id = await _find_earlier_attempt(session, upload)
     if photo_id is None:
         await _check_upload_window(session, upload, context.clock.now())

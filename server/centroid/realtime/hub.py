@@ -42,7 +42,7 @@ class Coalescer:
 class Hub:
     def __init__(self) -> None:
         self.is_listening = asyncio.Event()
-        # Every socket is filed under its member id, its session id and None.
+        # Every socket is indexed by its member id, its session id and None.
         self._queues: defaultdict[UUID | None, set[SocketQueue]] = defaultdict(set)
         self._attendee_updates = Coalescer(self._broadcast_message, ATTENDEES_INTERVAL_SECONDS)
         self._points_updates = Coalescer(self._broadcast_message, POINTS_INTERVAL_SECONDS)

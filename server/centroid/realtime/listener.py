@@ -17,7 +17,7 @@ RECONNECT_DELAY_SECONDS = 1
 logger = structlog.get_logger()
 
 
-async def forward_notifications(database_url: str, hub: Hub) -> None:
+async def _forward_notifications(database_url: str, hub: Hub) -> None:
     async with await open_unpooled_connection(database_url) as connection:
         await connection.execute(f"LISTEN {CHANNEL}")
         hub.is_listening.set()
@@ -25,10 +25,10 @@ async def forward_notifications(database_url: str, hub: Hub) -> None:
             hub.dispatch_envelope(Envelope.model_validate_json(notification.payload))
 
 
-async def listen_forever(database_url: str, hub: Hub) -> None:
+async def _listen_forever(database_url: str, hub: Hub) -> None:
     while True:
         try:
-            await forward_notifications(database_url, hub)
+            await _forward_notifications(database_url, hub)
         except Exception:
             logger.exception("realtime_listener_failed")
         # Messages are lost while disconnected. An app catches up when it reconnects its socket.
@@ -42,6 +42,6 @@ async def run_listener(app: FastAPI) -> AsyncIterator[None]:
     app.state.hub = Hub()
     database_url = app.state.context.settings.database_url
     async with asyncio.TaskGroup() as tasks:
-        listener = tasks.create_task(listen_forever(database_url, app.state.hub))
+        listener = tasks.create_task(_listen_forever(database_url, app.state.hub))
         yield
         listener.cancel()

@@ -45,7 +45,7 @@ SocketMessage = Annotated[
 
 
 class Envelope(ApiSchema):
-    """What travels between server processes."""
+    """A message and its recipient, as sent between server processes."""
 
     # A member id or a session id; None addresses every socket.
     recipient_id: UUID | None

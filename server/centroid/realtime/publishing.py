@@ -47,5 +47,5 @@ async def publish_member_change(session: AsyncSession, member_id: UUID) -> None:
 
 
 async def close_sockets(session: AsyncSession, recipient_id: UUID) -> None:
-    """`recipient_id` is a member id or a session id."""
+    """Close the sockets of `recipient_id`, a member id or a session id."""
     await publish_envelopes(session, [Envelope(recipient_id=recipient_id, message=AccessEnded())])

@@ -30,20 +30,20 @@ async def serve_socket(websocket: WebSocket, context: Context, token: str = "") 
     hub: Hub = websocket.app.state.hub
     await hub.is_listening.wait()
     try:
-        identity = await authenticate_socket(context, token)
+        identity = await _authenticate_socket(context, token)
     except ApiError:
         await websocket.close()
         return
     with hub.subscribe(identity.member.id, identity.session_id) as queue:
         await websocket.accept()
         async with asyncio.TaskGroup() as tasks:
-            sender = tasks.create_task(send_messages(websocket, queue))
+            sender = tasks.create_task(_send_messages(websocket, queue))
             while (await websocket.receive())["type"] != "websocket.disconnect":
                 pass
             sender.cancel()
 
 
-async def authenticate_socket(context: AppContext, token: str) -> Identity:
+async def _authenticate_socket(context: AppContext, token: str) -> Identity:
     session_id = read_session_id(context, token, Audience.SOCKET)
     # A request-scoped session would hold its connection for as long as the socket is open.
     async with context.database.open_session() as session:
@@ -52,7 +52,7 @@ async def authenticate_socket(context: AppContext, token: str) -> Identity:
     return identity
 
 
-async def send_messages(websocket: WebSocket, queue: SocketQueue) -> None:
+async def _send_messages(websocket: WebSocket, queue: SocketQueue) -> None:
     with suppress(WebSocketDisconnect):
         while (message := await queue.get()) is not None:
             await websocket.send_text(message)

@@ -16,7 +16,7 @@ from centroid.models.members import Member
 from centroid.models.notifications import NotificationKind
 from centroid.models.registrations import AvailabilityAlert
 from centroid.notifications.outbox import NotificationContent, enqueue_notification
-from centroid.registrations.validation import require_open_registration
+from centroid.registrations.validation import check_registration_open
 
 DELETE_ALERT = (
     delete(AvailabilityAlert)
@@ -31,7 +31,7 @@ DELETE_ALERT = (
 async def create_alert(
     session: AsyncSession, member_id: UUID, event_id: UUID, now: datetime
 ) -> None:
-    require_open_registration(await get_visible_event(session, member_id, event_id), now)
+    check_registration_open(await get_visible_event(session, member_id, event_id), now)
     await session.execute(
         insert(AvailabilityAlert)
         .values(member_id=member_id, event_id=event_id)
@@ -56,7 +56,7 @@ async def send_availability_alerts(context: AppContext) -> None:
         open_events = [event for event in events if is_registration_open(event, now)]
         await session.commit()
     for event in open_events:
-        # `Event.spots_left` can lag, and a false alarm would use up the member's one alert.
+        # `Event.spots_left` can lag, and a false positive would consume the member's one alert.
         spots_left = await context.booking_platform.get_spots_left(event.external_id)
         async with context.database.open_session() as session:
             if spots_left != 0:

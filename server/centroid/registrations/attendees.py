@@ -1,10 +1,9 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from centroid.core.pagination import Page, Paginator
+from centroid.core.pagination import AnyRow, Page, Paginator
 from centroid.events.visibility import get_visible_event, is_registered_for
 from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, build_profile_photo_url
 from centroid.members.text_matching import matches_profile
@@ -37,6 +36,6 @@ async def list_attendees(
     return BY_NAME.build_page(result.all(), _build_attendee)
 
 
-def _build_attendee(row: Row[*tuple[Any, ...]]) -> Attendee:
+def _build_attendee(row: AnyRow) -> Attendee:
     photo_url = build_profile_photo_url(row.photo_key)
     return Attendee.model_validate(row._asdict() | {"photo_url": photo_url})

@@ -51,7 +51,7 @@ class BookingAttempt:
 async def run_attempt(
     session: AsyncSession, context: AppContext, attempt: BookingAttempt
 ) -> BookingOutcome:
-    """`session` must have no open transaction. The caller commits the result."""
+    """Book with no transaction open on `session`, and record a result that the caller commits."""
     try:
         async with asyncio.timeout(BOOKING_TIMEOUT_SECONDS):
             booking_id = await _find_or_create_booking(context, attempt)
@@ -68,7 +68,7 @@ async def _find_or_create_booking(context: AppContext, attempt: BookingAttempt) 
         email=attempt.member.email, event_external_id=event_external_id
     )
     booking_ids = [booking.id for booking in bookings]
-    cancelled_ids = await _load_cancelled_ids(context, booking_ids, attempt.event.id)
+    cancelled_ids = await _find_cancelled_ids(context, booking_ids, attempt.event.id)
     for booking_id in booking_ids:
         if booking_id not in cancelled_ids:
             return booking_id
@@ -83,7 +83,7 @@ async def _find_or_create_booking(context: AppContext, attempt: BookingAttempt) 
     return booking.id
 
 
-async def _load_cancelled_ids(
+async def _find_cancelled_ids(
     context: AppContext, booking_ids: list[str], event_id: UUID
 ) -> set[str]:
     if not booking_ids:

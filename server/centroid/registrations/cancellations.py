@@ -26,7 +26,7 @@ logger = structlog.get_logger()
 async def queue_cancellation(
     session: AsyncSession, booking_id: str, event_id: UUID, now: datetime
 ) -> None:
-    """Queuing a delivered cancellation repeats it, for a booking that the platform created late."""
+    """Queue it again even if delivered, for a booking that the platform created late."""
     await session.execute(
         insert(BookingCancellation)
         .values(booking_id=booking_id, event_id=event_id, created_at=now, next_attempt_at=now)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks, Response, status
+from fastapi import APIRouter, BackgroundTasks, Response
 
 from centroid.auth.dependencies import CurrentMember, MemberWithProfile
 from centroid.core.pagination import Cursor, Page
@@ -14,11 +14,7 @@ from centroid.registrations.schemas import Attendee, RegistrationResult
 router = APIRouter(prefix="/events/{event_id}")
 
 
-@router.post(
-    "/register",
-    tags=["events"],
-    responses={status.HTTP_202_ACCEPTED: {"model": RegistrationResult}},
-)
+@router.post("/register", responses={202: {"model": RegistrationResult}}, tags=["events"])
 async def register_for_event(
     event_id: UUID,
     viewer: MemberWithProfile,
@@ -28,7 +24,7 @@ async def register_for_event(
 ) -> RegistrationResult:
     state = await service.register_member(session, context, viewer, event_id)
     if state is RegistrationState.PENDING:
-        response.status_code = status.HTTP_202_ACCEPTED
+        response.status_code = 202
     return RegistrationResult(state=state)
 
 
@@ -45,14 +41,14 @@ async def cancel_registration(
     return RegistrationResult(state=RegistrationState.CANCELLED)
 
 
-@router.put("/availability-alert", tags=["events"], status_code=status.HTTP_204_NO_CONTENT)
+@router.put("/availability-alert", status_code=204, tags=["events"])
 async def create_availability_alert(
     event_id: UUID, viewer: CurrentMember, session: DatabaseSession, context: Context
 ) -> None:
     await alerts.create_alert(session, viewer.id, event_id, context.clock.now())
 
 
-@router.delete("/availability-alert", tags=["events"], status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/availability-alert", status_code=204, tags=["events"])
 async def delete_availability_alert(
     event_id: UUID, viewer: CurrentMember, session: DatabaseSession
 ) -> None:

@@ -17,7 +17,7 @@ from centroid.registrations.transitions import (
     lock_registration,
     mark_pending,
 )
-from centroid.registrations.validation import require_open_registration
+from centroid.registrations.validation import check_registration_open
 
 STATES_BY_OUTCOME = {
     BookingOutcome.REGISTERED: RegistrationState.REGISTERED,
@@ -32,7 +32,7 @@ async def register_member(
 ) -> RegistrationState:
     now = context.clock.now()
     event = await get_visible_event(session, member.id, event_id)
-    require_open_registration(event, now)
+    check_registration_open(event, now)
     if await lock_member_status(session, member.id) is not MemberStatus.ACTIVE:
         raise NotFoundError
     registration = await lock_registration(session, member.id, event_id)

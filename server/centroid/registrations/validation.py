@@ -9,7 +9,7 @@ from centroid.registrations.errors import (
 )
 
 
-def require_open_registration(event: Event, now: datetime) -> None:
+def check_registration_open(event: Event, now: datetime) -> None:
     if event.is_cancelled:
         raise EventCancelledError
     if event.ends_at <= now:

@@ -23,7 +23,7 @@ SUGGESTION_COUNT = 10
 
 
 def _select_shared_interests() -> AnySelect:
-    """One row per attendee and shared interest, with the number of attendees who hold it."""
+    """Select each attendee and shared interest, with the number of attendees who hold it."""
     interest = func.unnest(Member.interests).table_valued("name").render_derived().lateral()
     viewer_interests = func.unnest(bindparam("viewer_interests", type_=ARRAY(Text)))
     return (

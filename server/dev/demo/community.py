@@ -55,25 +55,25 @@ async def seed_empty_database(context: DevContext) -> None:
             return
     now = context.clock.now()
     context = replace(context, clock=AdjustableClock())
-    set_time(context, now - timedelta(days=45))
-    community = await create_members(context)
+    _set_time(context, now - timedelta(days=45))
+    community = await _create_members(context)
     dates = [add_demo_date(context.pretix, demo_event, now) for demo_event in DEMO_EVENTS]
     await run_job(context, sync_events)
     async with context.database.open_session() as session:
         events = {event.external_id: event for event in await session.scalars(select(Event))}
     for demo_event, date in zip(DEMO_EVENTS, dates, strict=True):
-        await replay_event(community, demo_event, events[str(date.id)], now)
-    set_time(context, now)
+        await _replay_event(community, demo_event, events[str(date.id)], now)
+    _set_time(context, now)
     await run_job(context, sync_events)
-    await add_notes_and_moderation(community)
+    await _add_notes_and_moderation(community)
     await save_pretix_snapshot(context)
 
 
-def set_time(context: DevContext, time: datetime) -> None:
+def _set_time(context: DevContext, time: datetime) -> None:
     context.clock.offset = time - datetime.now(UTC)
 
 
-async def create_members(context: DevContext) -> Community:
+async def _create_members(context: DevContext) -> Community:
     app, random = create_app(context), Random(1)
     # The featured members join last, so that they head the list of new members.
     profiles = reversed(list_demo_profiles(random))
@@ -83,8 +83,8 @@ async def create_members(context: DevContext) -> Community:
     return Community(context, random, test_member, organizer, other_members)
 
 
-def choose_attendees(community: Community, demo_event: DemoEvent) -> list[DemoClient]:
-    """The test member comes first, followed by the featured members in random order."""
+def _choose_attendees(community: Community, demo_event: DemoEvent) -> list[DemoClient]:
+    """Return the test member first, followed by the featured members in random order."""
     featured_count = len(FEATURED_PROFILES) - 2
     featured = [community.organizer, *community.other_members[:featured_count]]
     others = community.other_members[featured_count:]
@@ -94,18 +94,18 @@ def choose_attendees(community: Community, demo_event: DemoEvent) -> list[DemoCl
     return attendees[: demo_event.attendee_count]
 
 
-async def replay_event(
+async def _replay_event(
     community: Community, demo_event: DemoEvent, event: Event, now: datetime
 ) -> None:
-    attendees = choose_attendees(community, demo_event)
-    set_time(community.context, min(event.starts_at, now) - timedelta(days=2))
+    attendees = _choose_attendees(community, demo_event)
+    _set_time(community.context, min(event.starts_at, now) - timedelta(days=2))
     for attendee in attendees:
         await attendee.send_request("POST", f"/events/{event.id}/register")
     if demo_event.has_test_member_alert:
         await community.test_member.send_request("PUT", f"/events/{event.id}/availability-alert")
     if event.starts_at > now:
         return
-    set_time(community.context, min(event.starts_at + timedelta(hours=1), now))
+    _set_time(community.context, min(event.starts_at + timedelta(hours=1), now))
     # The check-in at the live event is left for whoever tries the app.
     arrivals = attendees[1:21] if event.ends_at > now else attendees
     for scanner, scanned in zip(arrivals[::2], arrivals[1::2], strict=True):
@@ -117,7 +117,7 @@ async def replay_event(
         )
 
 
-async def add_notes_and_moderation(community: Community) -> None:
+async def _add_notes_and_moderation(community: Community) -> None:
     for client in [community.organizer, *community.other_members]:
         if note := NOTES.get(client.member.email):
             await community.test_member.send_request(

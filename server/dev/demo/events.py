@@ -60,7 +60,7 @@ DEMO_EVENTS = [
 
 
 def add_demo_date(pretix: FakePretix, event: DemoEvent, now: datetime) -> FakeDate:
-    """Today's event is in progress. The others start at 18:30."""
+    """Add today's event as in progress, and any other at 18:30."""
     if event.days_from_today == 0:
         starts_at = now.replace(minute=0, second=0, microsecond=0)
     else:

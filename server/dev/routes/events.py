@@ -48,22 +48,20 @@ CurrentDate = Annotated[FakeDate, Depends(get_date)]
 
 @router.post("/events")
 async def create_event(
-    request: NewEvent, session: DatabaseSession, context: CurrentDevContext
+    body: NewEvent, session: DatabaseSession, context: CurrentDevContext
 ) -> dict[str, UUID]:
-    date = context.pretix.add_date(**request.model_dump(by_alias=False))
+    date = context.pretix.add_date(**body.model_dump(by_alias=False))
     await run_job(context, sync_events)
     event_ids = await session.scalars(select(Event.id).where(Event.external_id == str(date.id)))
     return {"id": event_ids.one()}
 
 
 @router.patch("/events/{event_id}", status_code=204)
-async def change_event(
-    request: EventChanges, date: CurrentDate, context: CurrentDevContext
-) -> None:
-    date.starts_at = request.starts_at or date.starts_at
-    date.ends_at = request.ends_at or date.ends_at
-    if request.is_cancelled is not None:
-        date.is_active = not request.is_cancelled
+async def change_event(body: EventChanges, date: CurrentDate, context: CurrentDevContext) -> None:
+    date.starts_at = body.starts_at or date.starts_at
+    date.ends_at = body.ends_at or date.ends_at
+    if body.is_cancelled is not None:
+        date.is_active = not body.is_cancelled
     await run_job(context, sync_events)
 
 

@@ -12,9 +12,9 @@ from centroid.models.points import CheckIn
 from centroid.registrations.cancellations import deliver_cancellations
 from tests.auth.helpers import sign_in
 from tests.lock_waits import wait_for_blocked_connections
-from tests.members.helpers import list_photo_files, upload_profile_photo
+from tests.members.helpers import upload_profile_photo
 from tests.moderation.helpers import create_report, reinstate_member, suspend_member
-from tests.photos.helpers import create_started_event, post_photo, upload_photo
+from tests.photos.helpers import create_started_event, list_photo_files, post_photo, upload_photo
 from tests.scans.helpers import create_attendee, scan_member
 
 # Every text that the member owns holds this word, so one search finds any of it.

@@ -13,7 +13,7 @@ from tests.events.helpers import get_date, get_event
 from tests.lock_waits import wait_for_blocked_connections
 from tests.members.helpers import upload_profile_photo
 from tests.moderation.helpers import create_report
-from tests.registrations.helpers import register
+from tests.registrations.helpers import register_for_event
 
 
 @pytest.fixture
@@ -73,7 +73,7 @@ async def test_failed_settlement_waits_for_the_deletion(
     context, clock, pretix, client, event, run_during_deletion
 ):
     pretix.behaviour = "busy"
-    await register(client, event)
+    await register_for_event(client, event)
     pretix.behaviour = "full"
     clock.advance(minutes=1)
 

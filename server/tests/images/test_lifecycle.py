@@ -7,8 +7,8 @@ import pytest
 
 from centroid.images.storage import ImageSize, get_image_path
 from centroid.scheduler import JOB_INTERVALS_SECONDS
-from tests.members.helpers import list_photo_files, upload_profile_photo
-from tests.photos.helpers import create_started_event, post_photo, upload_photo
+from tests.members.helpers import upload_profile_photo
+from tests.photos.helpers import create_started_event, list_photo_files, post_photo, upload_photo
 from tests.registrations.helpers import SimulatedCrashError
 
 

@@ -6,7 +6,8 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 from PIL import Image
 
-from centroid.images.decoding import MAX_IMAGE_BYTES, decode_image
+from centroid.core.body_limit import MAX_UPLOAD_BYTES
+from centroid.images.decoding import decode_image
 from centroid.images.errors import ImageTooLargeError, UnsupportedImageError
 from centroid.images.processing import process_event_photo, process_profile_photo
 from tests.images.helpers import BLUE, RED, create_exif, create_jpeg, encode_image, open_image
@@ -65,7 +66,7 @@ async def test_metadata_is_stripped(process_photo):
 
 
 async def test_file_at_the_byte_limit_is_accepted():
-    content = create_jpeg().ljust(MAX_IMAGE_BYTES, b"\x00")
+    content = create_jpeg().ljust(MAX_UPLOAD_BYTES, b"\x00")
 
     processed = await process_event_photo(io.BytesIO(content))
 

@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.members.helpers import list_photo_files, upload_profile_photo
+from tests.members.helpers import upload_profile_photo
+from tests.photos.helpers import list_photo_files
 
 
 @pytest.mark.parametrize("size", ["full", "thumbnail"])

@@ -10,7 +10,7 @@ from tests.moderation.helpers import (
     reinstate_member,
     suspend_member,
 )
-from tests.photos.helpers import count_stored_files, list_photo_ids
+from tests.photos.helpers import list_photo_files, list_photo_ids
 from tests.points.helpers import get_points
 
 
@@ -21,7 +21,7 @@ async def test_removed_photo_loses_its_listing_files_and_points(
 
     assert response.status_code == 204
     assert await list_photo_ids(target_client, event) == []
-    assert count_stored_files(context) == 0
+    assert list_photo_files(context) == []
     assert await get_points(target_client) == 0
 
 
@@ -44,7 +44,7 @@ async def test_removing_a_profile_photo_deletes_its_files(
     await organizer_client.delete(f"/organizer/reports/{report_id}/profile-photo")
 
     assert (await target_client.get("/me")).json()["photoUrl"] is None
-    assert count_stored_files(context) == 0
+    assert list_photo_files(context) == []
 
 
 async def test_removing_a_profile_photo_closes_only_that_report(

@@ -14,10 +14,7 @@ from tests.moderation.helpers import (
 )
 from tests.photos.helpers import list_photo_ids
 from tests.points.helpers import list_ranking
-
-
-async def get_attendee_count(client, event):
-    return (await client.get(f"/events/{event.id}")).json()["attendeeCount"]
+from tests.registrations.helpers import get_attendee_count
 
 
 async def test_suspension_ends_access_at_once(organizer_client, target, target_client):

@@ -43,5 +43,5 @@ async def list_photo_ids(client, event):
     return [photo["id"] for photo in response.json()["items"]]
 
 
-def count_stored_files(context):
-    return len(list(context.settings.photo_directory.rglob("*.jpg")))
+def list_photo_files(context):
+    return sorted(path for path in context.settings.photo_directory.rglob("*") if path.is_file())

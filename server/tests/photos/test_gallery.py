@@ -2,9 +2,9 @@ from uuid import uuid4
 
 from centroid.models.members import MemberStatus
 from tests.photos.helpers import (
-    count_stored_files,
     create_started_event,
     insert_photo_rows,
+    list_photo_files,
     list_photo_ids,
     upload_photo,
 )
@@ -79,7 +79,7 @@ async def test_deleting_a_photo_removes_it_and_its_files(client, context, event)
 
     assert response.status_code == 204
     assert await list_photo_ids(client, event) == []
-    assert count_stored_files(context) == 0
+    assert list_photo_files(context) == []
 
 
 async def test_member_cannot_delete_another_members_photo(client, viewer_client, event):

@@ -2,7 +2,7 @@ import pytest
 from PIL import Image
 from sqlalchemy import select
 
-from centroid.images.decoding import MAX_IMAGE_BYTES
+from centroid.core.body_limit import MAX_UPLOAD_BYTES
 from centroid.models.photos import Photo
 from tests.images.helpers import (
     HEIC_HEADER,
@@ -11,7 +11,7 @@ from tests.images.helpers import (
     create_png_declaring,
     encode_image,
 )
-from tests.photos.helpers import JPEG, count_stored_files, post_photo
+from tests.photos.helpers import JPEG, list_photo_files, post_photo
 
 GRADIENT = Image.radial_gradient("L")
 
@@ -23,16 +23,16 @@ REFUSED_FILES = {
     "SVG": (b'<svg xmlns="http://www.w3.org/2000/svg"/>', 415),
     "truncated JPEG": (encode_image(GRADIENT)[:-500], 415),
     "truncated PNG": (encode_image(GRADIENT, "PNG")[:-500], 415),
-    "one byte over 10 MB": (JPEG.ljust(MAX_IMAGE_BYTES + 1, b"\x00"), 413),
-    "over the request body limit": (JPEG.ljust(MAX_IMAGE_BYTES * 2, b"\x00"), 413),
+    "one byte over 10 MB": (JPEG.ljust(MAX_UPLOAD_BYTES + 1, b"\x00"), 413),
+    "over the request body limit": (JPEG.ljust(MAX_UPLOAD_BYTES * 2, b"\x00"), 413),
     "one row over 50 megapixels": (create_jpeg_declaring(10_000, 5_001), 413),
-    "PNG one row over 16 megapixels": (create_png_declaring(4_000, 4_001), 413),
-    "progressive JPEG one row over 16 megapixels": (
-        create_jpeg_declaring(4_000, 4_001, progressive=True),
+    "PNG one row over 12.5 megapixels": (create_png_declaring(4_000, 3_126), 413),
+    "progressive JPEG one row over 12.5 megapixels": (
+        create_jpeg_declaring(4_000, 3_126, progressive=True),
         413,
     ),
     "decompression bomb": (create_png_declaring(60_000, 60_000), 413),
-    "one pixel high and very long": (create_png_declaring(16_000_000, 1), 413),
+    "one pixel high and very long": (create_png_declaring(12_000_000, 1), 413),
 }
 
 
@@ -44,7 +44,7 @@ async def test_refused_file_leaves_no_row_or_file(
 
     assert response.status_code == expected_status
     assert await factory.fetch_all(select(Photo)) == []
-    assert count_stored_files(context) == 0
+    assert list_photo_files(context) == []
 
 
 async def test_missing_file_is_named(client, event):

@@ -4,10 +4,11 @@ from uuid import uuid4
 
 import pytest
 
+from tests.images.helpers import create_jpeg
 from tests.photos.helpers import (
     JPEG,
-    count_stored_files,
     insert_photo_rows,
+    list_photo_files,
     list_photo_ids,
     post_photo,
     upload_photo,
@@ -60,6 +61,13 @@ async def test_uploads_are_open_from_the_start_until_seven_days_after_the_end(
     assert response.status_code == expected_status
 
 
+@pytest.mark.parametrize("options", [{"image_format": "PNG"}, {"progressive": True}])
+async def test_fully_decoded_format_is_accepted_at_phone_camera_size(client, event, options):
+    response = await post_photo(client, event, create_jpeg(size=(4032, 3024), **options))
+
+    assert (response.json()["width"], response.json()["height"]) == (2048, 1536)
+
+
 async def test_cancelled_event_takes_no_photos(factory, client, event):
     await factory.update_row(event, is_cancelled=True)
 
@@ -89,7 +97,7 @@ async def test_simultaneous_retries_make_one_photo(client, context, event):
         *await list_photo_ids(client, event)
     }
     assert await get_points(client) == 2
-    assert count_stored_files(context) == 2
+    assert len(list_photo_files(context)) == 2
 
 
 async def test_upload_ids_of_different_members_do_not_collide(client, viewer_client, event):
@@ -117,7 +125,7 @@ async def test_limit_of_100_photos_holds_under_parallel_uploads(
     responses = await asyncio.gather(*(post_photo(client, event) for _ in range(4)))
 
     assert sorted(response.status_code for response in responses) == [201, 409, 409, 409]
-    assert count_stored_files(context) == 2
+    assert len(list_photo_files(context)) == 2
 
 
 async def test_deleted_photo_does_not_count_towards_the_limit(factory, client, member, event):

@@ -10,7 +10,7 @@ from sqlalchemy import select
 
 from centroid.models.photos import Photo, PhotoState
 from centroid.models.points import ALL_TIME_PERIOD, CheckIn, PointEvent, PointKind, PointTotal
-from tests.photos.helpers import count_stored_files, create_started_event, post_photo
+from tests.photos.helpers import create_started_event, list_photo_files, post_photo
 from tests.scans.helpers import create_attendee, scan_member
 
 BATCH_COUNT = 12
@@ -78,6 +78,6 @@ async def test_totals_equal_the_ledger_and_the_cap_holds(
 
         photos = await factory.fetch_all(select(Photo).where(Photo.state == PhotoState.VISIBLE))
         assert [response.text for response in responses if response.is_server_error] == []
-        assert count_stored_files(context) == 2 * len(photos)
+        assert len(list_photo_files(context)) == 2 * len(photos)
         await assert_totals_equal_the_ledger(factory)
         await assert_awards_match_activity(factory, photos)

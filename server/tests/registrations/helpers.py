@@ -49,15 +49,15 @@ async def raise_crash():
     raise SimulatedCrashError
 
 
-async def register(client, event):
+async def register_for_event(client, event):
     return await client.post(f"/events/{event.id}/register")
 
 
-async def cancel(client, event):
+async def cancel_registration(client, event):
     return await client.delete(f"/events/{event.id}/register")
 
 
-async def get_state(client, event):
+async def get_registration_state(client, event):
     return (await get_event(client, event))["registrationState"]
 
 

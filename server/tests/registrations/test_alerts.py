@@ -4,7 +4,7 @@ import pytest
 
 from centroid.registrations.alerts import send_availability_alerts
 from tests.events.helpers import get_date, get_event, list_notifications
-from tests.registrations.helpers import cancel, list_guests, register
+from tests.registrations.helpers import cancel_registration, list_guests, register_for_event
 
 NOTIFICATION = (
     "capacity_available",
@@ -71,8 +71,8 @@ async def test_withdrawn_alert_sends_nothing(factory, context, client, member, e
 
 async def test_registering_withdraws_the_alert(factory, context, client, member, event, pretix):
     get_date(pretix, event).capacity = 1
-    await register(client, event)
-    await cancel(client, event)
+    await register_for_event(client, event)
+    await cancel_registration(client, event)
 
     await send_availability_alerts(context)
 

@@ -7,29 +7,29 @@ from centroid.registrations.mirroring import mirror_bookings
 from tests.events.helpers import get_date, get_event
 from tests.registrations.helpers import (
     book_on_site,
-    cancel,
+    cancel_registration,
     get_attendee_count,
-    get_state,
+    get_registration_state,
     list_guests,
     raise_timeout,
-    register,
+    register_for_event,
     run_booking_jobs,
 )
 
 
 @pytest.fixture
 async def queued_cancellation(client, event, pretix):
-    await register(client, event)
+    await register_for_event(client, event)
     pretix.behaviour = "failing"
-    await cancel(client, event)
+    await cancel_registration(client, event)
     pretix.behaviour = "normal"
 
 
 async def test_cancelling_frees_the_spot(factory, client, pretix):
     event = await factory.create_event(capacity=1, spots_left=1)
-    await register(client, event)
+    await register_for_event(client, event)
 
-    response = await cancel(client, event)
+    response = await cancel_registration(client, event)
 
     assert response.json() == {"state": "cancelled"}
     assert list_guests(pretix, event) == []
@@ -38,16 +38,16 @@ async def test_cancelling_frees_the_spot(factory, client, pretix):
 
 
 async def test_repeated_cancellation_counts_once(client, event):
-    await register(client, event)
-    await cancel(client, event)
+    await register_for_event(client, event)
+    await cancel_registration(client, event)
 
-    await cancel(client, event)
+    await cancel_registration(client, event)
 
     assert await get_attendee_count(client, event) == 0
 
 
 async def test_cancelling_without_a_registration_succeeds(client, event):
-    assert (await cancel(client, event)).json() == {"state": "cancelled"}
+    assert (await cancel_registration(client, event)).json() == {"state": "cancelled"}
 
 
 async def test_cancelling_for_an_unknown_event_is_not_found(client):
@@ -56,7 +56,7 @@ async def test_cancelling_for_an_unknown_event_is_not_found(client):
 
 @pytest.mark.usefixtures("queued_cancellation")
 async def test_cancellation_takes_effect_while_the_platform_is_down(client, event):
-    assert await get_state(client, event) == "cancelled"
+    assert await get_registration_state(client, event) == "cancelled"
 
 
 @pytest.mark.usefixtures("queued_cancellation")
@@ -75,7 +75,7 @@ async def test_cancellation_is_retried_after_a_delay(
 async def test_mirror_does_not_restore_an_undelivered_cancellation(context, client, event):
     await mirror_bookings(context)
 
-    assert await get_state(client, event) == "cancelled"
+    assert await get_registration_state(client, event) == "cancelled"
 
 
 @pytest.mark.usefixtures("queued_cancellation")
@@ -83,11 +83,11 @@ async def test_queued_cancellation_spares_a_newer_booking_of_the_last_spot(
     context, client, member, event, pretix
 ):
     get_date(pretix, event).capacity = 1
-    await register(client, event)
+    await register_for_event(client, event)
 
     await run_booking_jobs(context)
 
-    assert await get_state(client, event) == "registered"
+    assert await get_registration_state(client, event) == "registered"
     assert list_guests(pretix, event) == [member.email]
 
 
@@ -99,51 +99,57 @@ async def test_queued_cancellation_spares_a_newer_booking_from_the_site(
 
     await run_booking_jobs(context)
 
-    assert await get_state(client, event) == "registered"
+    assert await get_registration_state(client, event) == "registered"
     assert list_guests(pretix, event) == [member.email]
 
 
 async def test_stale_mirror_response_does_not_restore(context, client, event, interceptor):
-    await register(client, event)
-    interceptor.run_after("list_bookings", lambda: cancel(client, event))
+    await register_for_event(client, event)
+    interceptor.run_after("list_bookings", lambda: cancel_registration(client, event))
 
     await mirror_bookings(context)
 
-    assert await get_state(client, event) == "cancelled"
+    assert await get_registration_state(client, event) == "cancelled"
 
 
 async def test_late_response_does_not_restore(context, client, event, pretix, interceptor):
-    interceptor.run_before("create_booking", lambda: cancel(client, event))
+    interceptor.run_before("create_booking", lambda: cancel_registration(client, event))
 
-    response = await register(client, event)
+    response = await register_for_event(client, event)
     await deliver_cancellations(context)
 
     assert response.json() == {"state": "cancelled"}
-    assert (await get_state(client, event), list_guests(pretix, event)) == ("cancelled", [])
+    assert (await get_registration_state(client, event), list_guests(pretix, event)) == (
+        "cancelled",
+        [],
+    )
 
 
 async def test_booking_accepted_unseen_after_the_cancellation_is_cancelled(
     context, client, event, pretix, interceptor
 ):
-    interceptor.run_before("create_booking", lambda: cancel(client, event))
+    interceptor.run_before("create_booking", lambda: cancel_registration(client, event))
     interceptor.run_after("create_booking", raise_timeout)
-    await register(client, event)
+    await register_for_event(client, event)
 
     await run_booking_jobs(context)
 
-    assert (await get_state(client, event), list_guests(pretix, event)) == ("cancelled", [])
+    assert (await get_registration_state(client, event), list_guests(pretix, event)) == (
+        "cancelled",
+        [],
+    )
 
 
 async def test_late_response_does_not_duplicate_a_newer_booking(
     context, client, member, event, pretix, interceptor
 ):
     async def cancel_and_register_again():
-        await cancel(client, event)
-        await register(client, event)
+        await cancel_registration(client, event)
+        await register_for_event(client, event)
 
     interceptor.run_before("create_booking", cancel_and_register_again)
 
-    await register(client, event)
+    await register_for_event(client, event)
     await deliver_cancellations(context)
 
     assert await get_attendee_count(client, event) == 1

@@ -5,9 +5,9 @@ import pytest
 from centroid.registrations.mirroring import mirror_bookings
 from tests.registrations.helpers import (
     book_on_site,
-    cancel,
+    cancel_registration,
     get_attendee_count,
-    get_state,
+    get_registration_state,
     list_guests,
     run_booking_jobs,
 )
@@ -29,17 +29,20 @@ async def test_member_stays_registered_while_a_booking_remains(
 
     await mirror_bookings(context)
 
-    assert await get_state(client, event) == "registered"
+    assert await get_registration_state(client, event) == "registered"
     assert await get_attendee_count(client, event) == 1
 
 
 @pytest.mark.usefixtures("orders")
 async def test_cancelling_frees_every_booking(context, client, event, pretix):
-    await cancel(client, event)
+    await cancel_registration(client, event)
 
     await run_booking_jobs(context)
 
-    assert (await get_state(client, event), list_guests(pretix, event)) == ("cancelled", [])
+    assert (await get_registration_state(client, event), list_guests(pretix, event)) == (
+        "cancelled",
+        [],
+    )
 
 
 @pytest.mark.usefixtures("orders")
@@ -58,7 +61,7 @@ async def test_cancelling_spares_a_booking_that_moved_to_another_address(
     pretix.change_email(orders[order_index], FRIEND_EMAIL)
     await mirror_bookings(context)
 
-    await cancel(client, event)
+    await cancel_registration(client, event)
 
     assert list_guests(pretix, event) == [FRIEND_EMAIL]
 
@@ -73,5 +76,5 @@ async def test_registration_follows_a_booking_to_its_new_address(
 
     await mirror_bookings(context)
 
-    assert await get_state(client, event) == "cancelled"
-    assert await get_state(friend_client, event) == "registered"
+    assert await get_registration_state(client, event) == "cancelled"
+    assert await get_registration_state(friend_client, event) == "registered"

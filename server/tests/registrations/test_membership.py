@@ -11,9 +11,9 @@ from centroid.registrations.membership import (
 )
 from tests.registrations.helpers import (
     get_attendee_count,
-    get_state,
+    get_registration_state,
     list_guests,
-    register,
+    register_for_event,
     run_booking_jobs,
 )
 
@@ -51,7 +51,7 @@ async def past_event(factory, member):
 async def test_only_future_bookings_are_freed(
     context, client, member, event, past_event, pretix, remove_member
 ):
-    await register(client, event)
+    await register_for_event(client, event)
 
     await remove_member()
     await run_booking_jobs(context)
@@ -62,7 +62,7 @@ async def test_only_future_bookings_are_freed(
 async def test_member_leaves_every_attendee_count(
     client, organizer_client, event, past_event, remove_member
 ):
-    await register(client, event)
+    await register_for_event(client, event)
 
     await remove_member()
 
@@ -75,7 +75,7 @@ async def test_booking_in_flight_is_freed(
 ):
     interceptor.run_before("create_booking", remove_member)
 
-    await register(client, event)
+    await register_for_event(client, event)
     await run_booking_jobs(context)
 
     assert list_guests(pretix, event) == []
@@ -84,7 +84,7 @@ async def test_booking_in_flight_is_freed(
 async def test_reinstated_member_counts_at_past_events_only(
     context, client, member, event, past_event
 ):
-    await register(client, event)
+    await register_for_event(client, event)
     await suspend_member(context, member)
 
     await change_member(context, member, MemberStatus.ACTIVE, reinstate_registrations)
@@ -97,10 +97,10 @@ async def test_reinstated_member_counts_at_past_events_only(
 async def test_new_account_does_not_inherit_a_booking_of_the_deleted_one(
     factory, context, client, member, event
 ):
-    await register(client, event)
+    await register_for_event(client, event)
     await delete_member(context, member)
     new_client = await factory.create_client(await factory.create_member(email=member.email))
 
     await run_booking_jobs(context)
 
-    assert await get_state(new_client, event) is None
+    assert await get_registration_state(new_client, event) is None

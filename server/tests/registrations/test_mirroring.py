@@ -9,16 +9,16 @@ from centroid.events.sync import sync_events
 from centroid.gateways.booking_platform import BookingPlatformError
 from centroid.models.members import MemberStatus
 from centroid.models.registrations import BookingCancellation, Registration
-from centroid.registrations.membership import queue_booking_import
 from centroid.registrations.mirroring import mirror_bookings
+from tests.auth.helpers import sign_in
 from tests.events.helpers import list_titles
 from tests.gateways.pretix.helpers import create_intercepted_platform, fail_second_page
 from tests.registrations.helpers import (
     book_on_site,
-    cancel,
+    cancel_registration,
     get_attendee_count,
-    get_state,
-    register,
+    get_registration_state,
+    register_for_event,
 )
 
 
@@ -35,7 +35,7 @@ async def test_site_booking_registers_the_member_whatever_the_case(
 
     await mirror_bookings(context)
 
-    assert await get_state(client, event) == "registered"
+    assert await get_registration_state(client, event) == "registered"
     assert await get_attendee_count(client, event) == 1
 
 
@@ -47,7 +47,7 @@ async def test_site_cancellation_cancels_the_registration(
 
     await mirror_bookings(context)
 
-    assert await get_state(client, event) == "cancelled"
+    assert await get_registration_state(client, event) == "cancelled"
     assert await get_attendee_count(client, event) == 0
 
 
@@ -83,22 +83,20 @@ async def test_cancellation_after_the_event_is_not_mirrored(
 
     await mirror_bookings(context)
 
-    assert await get_state(client, event) == "registered"
+    assert await get_registration_state(client, event) == "registered"
 
 
 async def test_booking_made_before_the_first_sign_in_is_imported(
-    factory, context, clock, event, pretix
+    context, anonymous_client, mailer, event, pretix
 ):
     book_on_site(pretix, "new@example.com", event)
     await mirror_bookings(context)
-    member = await factory.create_member(email="new@example.com")
-    async with context.database.open_session() as session:
-        await queue_booking_import(session, member.id, clock.now())
-        await session.commit()
+    token = (await sign_in(anonymous_client, mailer, "new@example.com")).json()["token"]
+    anonymous_client.headers["Authorization"] = f"Bearer {token}"
 
     await mirror_bookings(context)
 
-    assert await get_state(await factory.create_client(member), event) == "registered"
+    assert await get_registration_state(anonymous_client, event) == "registered"
 
 
 async def test_booking_made_before_its_event_was_synced_is_imported(
@@ -123,11 +121,14 @@ async def test_feed_whose_second_page_fails_is_applied_by_the_next_run(
     platform = create_intercepted_platform(pretix_app, fail_second_page)
     with pytest.raises(BookingPlatformError):
         await mirror_bookings(replace(context, booking_platform=platform))
-    state_after_failure = await get_state(client, event)
+    state_after_failure = await get_registration_state(client, event)
 
     await mirror_bookings(context)
 
-    assert (state_after_failure, await get_state(client, event)) == (None, "registered")
+    assert (state_after_failure, await get_registration_state(client, event)) == (
+        None,
+        "registered",
+    )
 
 
 async def test_concurrent_runs_count_a_booking_once(context, client, member, event, pretix):
@@ -141,8 +142,8 @@ async def test_concurrent_runs_count_a_booking_once(context, client, member, eve
 async def test_delivered_cancellation_is_deleted_after_an_hour(
     factory, context, clock, client, event
 ):
-    await register(client, event)
-    await cancel(client, event)
+    await register_for_event(client, event)
+    await cancel_registration(client, event)
     clock.advance(hours=1, seconds=1)
 
     await mirror_bookings(context)

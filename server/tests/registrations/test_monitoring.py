@@ -1,7 +1,7 @@
 import pytest
 
 from centroid.registrations.monitoring import count_stuck_bookings
-from tests.registrations.helpers import cancel, register
+from tests.registrations.helpers import cancel_registration, register_for_event
 
 
 @pytest.mark.parametrize(("minutes", "expected_count"), [(5, 0), (6, 2)])
@@ -9,10 +9,10 @@ async def test_booking_or_cancellation_is_stuck_after_five_minutes(
     factory, database, clock, client, event, pretix, minutes, expected_count
 ):
     other_event = await factory.create_event()
-    await register(client, other_event)
+    await register_for_event(client, other_event)
     pretix.behaviour = "busy"
-    await register(client, event)
-    await cancel(client, other_event)
+    await register_for_event(client, event)
+    await cancel_registration(client, other_event)
     clock.advance(minutes=minutes)
 
     async with database.open_session() as session:

@@ -2,10 +2,10 @@ from centroid.registrations import booking
 from tests.events.helpers import get_date
 from tests.registrations.helpers import (
     get_attendee_count,
-    get_state,
+    get_registration_state,
     list_guests,
     raise_timeout,
-    register,
+    register_for_event,
     run_booking_jobs,
 )
 
@@ -13,28 +13,28 @@ from tests.registrations.helpers import (
 async def test_platform_error_fails_the_registration(client, event, pretix):
     pretix.behaviour = "failing"
 
-    response = await register(client, event)
+    response = await register_for_event(client, event)
 
     assert response.status_code == 502
     assert response.json()["message"] == "Couldn't book your spot, try again."
-    assert await get_state(client, event) == "failed"
+    assert await get_registration_state(client, event) == "failed"
 
 
 async def test_slow_platform_times_out(client, event, pretix, monkeypatch):
     monkeypatch.setattr(booking, "BOOKING_TIMEOUT_SECONDS", 0.05)
     pretix.behaviour = "slow"
 
-    response = await register(client, event)
+    response = await register_for_event(client, event)
 
     assert (response.status_code, response.json()["code"]) == (502, "booking_failed")
 
 
 async def test_retry_after_a_failure_books(client, member, event, pretix):
     pretix.behaviour = "failing"
-    await register(client, event)
+    await register_for_event(client, event)
     pretix.behaviour = "normal"
 
-    response = await register(client, event)
+    response = await register_for_event(client, event)
 
     assert response.json() == {"state": "registered"}
     assert list_guests(pretix, event) == [member.email]
@@ -45,9 +45,9 @@ async def test_retry_adopts_the_booking_that_took_the_last_spot(
 ):
     get_date(pretix, event).capacity = 1
     interceptor.run_after("create_booking", raise_timeout)
-    await register(client, event)
+    await register_for_event(client, event)
 
-    response = await register(client, event)
+    response = await register_for_event(client, event)
 
     assert response.json() == {"state": "registered"}
     assert list_guests(pretix, event) == [member.email]
@@ -57,11 +57,11 @@ async def test_mirror_adopts_a_booking_accepted_after_the_timeout(
     context, client, member, event, pretix, interceptor
 ):
     interceptor.run_after("create_booking", raise_timeout)
-    await register(client, event)
+    await register_for_event(client, event)
 
     await run_booking_jobs(context)
 
-    assert await get_state(client, event) == "registered"
+    assert await get_registration_state(client, event) == "registered"
     assert list_guests(pretix, event) == [member.email]
 
 
@@ -71,17 +71,17 @@ async def test_attempt_that_arrives_during_its_retry_makes_no_duplicate(
     booking_ids = iter(["ATTEMPT2", "ATTEMPT3"])
     monkeypatch.setattr(context.booking_platform, "generate_booking_id", lambda: next(booking_ids))
     interceptor.run_before("create_booking", raise_timeout)
-    await register(client, event)
+    await register_for_event(client, event)
 
     async def accept_first_attempt():
         pretix.add_order(code="ATTEMPT2", email=member.email, date_ids=[int(event.external_id)])
 
     interceptor.run_before("create_booking", accept_first_attempt)
 
-    await register(client, event)
+    await register_for_event(client, event)
     await run_booking_jobs(context)
 
-    assert await get_state(client, event) == "registered"
+    assert await get_registration_state(client, event) == "registered"
     assert list_guests(pretix, event) == [member.email]
 
 
@@ -90,7 +90,7 @@ async def test_booking_mirrored_before_its_response_counts_once(
 ):
     interceptor.run_after("create_booking", lambda: run_booking_jobs(context))
 
-    response = await register(client, event)
+    response = await register_for_event(client, event)
     await run_booking_jobs(context)
 
     assert response.json() == {"state": "registered"}

@@ -11,17 +11,17 @@ from tests.events.helpers import get_date, list_notifications
 from tests.registrations.helpers import (
     SimulatedCrashError,
     create_clients,
-    get_state,
+    get_registration_state,
     list_guests,
     raise_crash,
-    register,
+    register_for_event,
 )
 
 
 @pytest.fixture
 async def deferred_response(client, event, pretix):
     pretix.behaviour = "busy"
-    response = await register(client, event)
+    response = await register_for_event(client, event)
     pretix.behaviour = "normal"
     return response
 
@@ -39,7 +39,7 @@ async def test_deferred_booking_completes_after_retry_after(
 
     await settle_pending_registrations(context)
 
-    assert await get_state(client, event) == expected_state
+    assert await get_registration_state(client, event) == expected_state
 
 
 @pytest.mark.usefixtures("deferred_response")
@@ -64,14 +64,17 @@ async def test_deferred_booking_for_a_cancelled_event_is_not_made(
 
     await settle_pending_registrations(context)
 
-    assert (await get_state(client, event), list_guests(pretix, event)) == ("failed", [])
+    assert (await get_registration_state(client, event), list_guests(pretix, event)) == (
+        "failed",
+        [],
+    )
 
 
 async def test_rate_limited_rush_settles_once_with_two_job_runners(factory, context, clock, pretix):
     event = await factory.create_event(capacity=5)
     clients = await create_clients(factory, 12)
     pretix.behaviour = "busy"
-    await asyncio.gather(*(register(client, event) for client in clients))
+    await asyncio.gather(*(register_for_event(client, event) for client in clients))
     pretix.behaviour = "normal"
     clock.advance(seconds=5)
 
@@ -88,12 +91,12 @@ async def test_registration_left_pending_by_a_crash_ends_with_one_booking(
 ):
     getattr(interceptor, crash_point)("create_booking", raise_crash)
     with contextlib.suppress(SimulatedCrashError):
-        await register(client, event)
+        await register_for_event(client, event)
     clock.advance(seconds=30)
 
     await settle_pending_registrations(context)
 
-    assert await get_state(client, event) == "registered"
+    assert await get_registration_state(client, event) == "registered"
     assert list_guests(pretix, event) == [member.email]
 
 
@@ -111,7 +114,7 @@ def guests_after_concurrent_job(context, event, pretix, interceptor):
 
 
 async def test_job_skips_an_attempt_leased_by_a_request(client, event, guests_after_concurrent_job):
-    await register(client, event)
+    await register_for_event(client, event)
 
     assert guests_after_concurrent_job == [[]]
 

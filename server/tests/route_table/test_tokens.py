@@ -36,6 +36,16 @@ async def test_only_public_routes_admit_a_revoked_token(organizer_client):
     assert await list_admitted_operations(create_client, "unauthenticated") == PUBLIC_OPERATION_IDS
 
 
+async def test_member_without_a_profile_may_do_nothing_that_others_see(factory):
+    async def create_client():
+        return await factory.create_client(await factory.create_member(profile_completed_at=None))
+
+    operation_ids = await list_admitted_operations(create_client, "profile_incomplete")
+
+    refused_ids = {operation.id for operation in OPERATIONS} - operation_ids
+    assert refused_ids == {"registerForEvent", "scanMember", "uploadPhoto", "createReport"}
+
+
 async def test_suspended_member_may_only_sign_out_and_delete_the_account(factory):
     async def create_client():
         suspended = await factory.create_member(status=MemberStatus.SUSPENDED, is_organizer=True)

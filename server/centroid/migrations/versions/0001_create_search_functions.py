@@ -24,7 +24,7 @@ def upgrade() -> None:
         RETURN normalize_search_text(array_to_string(tags, ' '))
         """
     )
-    # Escaping follows normalisation, which turns full-width characters into LIKE wildcards.
+    # Escaping follows normalization, which turns full-width characters into LIKE wildcards.
     op.execute(
         r"""
         CREATE FUNCTION build_search_pattern(word text) RETURNS text
