@@ -1,8 +1,11 @@
 """The `centroid` command."""
 
 import asyncio
+from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import NoReturn, TypeVar
 
+import psycopg
 import typer
 import uvicorn
 from pydantic import ValidationError
@@ -39,6 +42,15 @@ def exit_with_error(message: str) -> NoReturn:
     raise typer.Exit(1)
 
 
+@contextmanager
+def _exit_on_database_error() -> Iterator[None]:
+    try:
+        yield
+    except (OperationalError, psycopg.OperationalError) as error:
+        # SQLAlchemy's error wraps the driver's, whose message is the useful one.
+        exit_with_error(f"Cannot use the database at DATABASE_URL: {error.__cause__ or error}")
+
+
 def _load_settings(settings_class: type[SettingsT]) -> SettingsT:
     try:
         return settings_class()
@@ -73,10 +85,8 @@ def serve(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
 @cli.command()
 def migrate() -> None:
     """Bring the database's schema up to date."""
-    try:
+    with _exit_on_database_error():
         migrate_database(_load_settings(DatabaseSettings).database_url)
-    except OperationalError as error:
-        exit_with_error(f"Cannot migrate the database at DATABASE_URL: {error.orig}")
     typer.echo("The schema is up to date.")
 
 
@@ -85,7 +95,9 @@ def sync_events_now() -> None:
     """Import the events from pretix once."""
     context = create_production_context(_load_settings(Settings))
     configure_logging()
-    if error_text := asyncio.run(run_job(context, sync_events)):
+    with _exit_on_database_error():
+        error_text = asyncio.run(run_job(context, sync_events))
+    if error_text:
         exit_with_error(f"The sync failed: {error_text}")
     typer.echo("The events are up to date.")
 
@@ -129,6 +141,7 @@ def revoke_organizer(email: str) -> None:
 def _change_organizer_flag(email: str, *, is_organizer: bool) -> None:
     database = Database(_load_settings(DatabaseSettings))
     try:
-        asyncio.run(set_organizer_flag(database, email, is_organizer=is_organizer))
+        with _exit_on_database_error():
+            asyncio.run(set_organizer_flag(database, email, is_organizer=is_organizer))
     except NotFoundError:
         exit_with_error(f"No member has the email address {email}. They must sign in once first.")

@@ -8,7 +8,7 @@ Only recorded keys are ever deleted, so an empty or wrong database cannot cause 
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import delete, select, union_all
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.context import AppContext
@@ -43,14 +43,14 @@ async def commit_and_delete_images(
 async def delete_orphaned_images(context: AppContext) -> None:
     is_due = OrphanCandidate.created_at <= context.clock.now() - ORPHAN_CHECK_DELAY
     due_keys = select(OrphanCandidate.storage_key).where(is_due)
-    keys_in_use = union_all(
-        select(Photo.storage_key).where(
-            Photo.storage_key.in_(due_keys), Photo.state == PhotoState.VISIBLE
-        ),
-        select(Member.photo_key).where(Member.photo_key.in_(due_keys)),
+    event_photo_keys = select(Photo.storage_key).where(
+        Photo.storage_key.in_(due_keys), Photo.state == PhotoState.VISIBLE
     )
+    profile_photo_keys = select(Member.photo_key).where(Member.photo_key.in_(due_keys))
     async with context.database.open_session() as session:
-        orphaned_keys = await session.scalars(due_keys.except_(keys_in_use))
+        orphaned_keys = await session.scalars(
+            due_keys.except_(event_photo_keys, profile_photo_keys)
+        )
         await delete_images(context.settings.photo_directory, orphaned_keys)
         await session.execute(delete(OrphanCandidate).where(is_due))
         await session.commit()

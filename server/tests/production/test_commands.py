@@ -1,9 +1,11 @@
 from datetime import UTC, datetime, timedelta
 
+import pytest
 from sqlalchemy import select
 
 from centroid.models.events import Event
 from centroid.models.members import Member
+from dev.databases import generate_database_url
 
 
 async def test_missing_settings_stop_start_up_and_are_named(command, environment):
@@ -34,6 +36,17 @@ async def test_check_names_each_failing_service(command, environment, pretix, tm
 
     failed_names = [line.split(":")[0] for line in lines if "FAILED" in line]
     assert (exit_code, failed_names) == (1, ["pretix", "Photo directory"])
+
+
+@pytest.mark.parametrize(
+    "arguments", [["migrate"], ["sync-events"], ["grant-organizer", "mina@example.com"]]
+)
+async def test_missing_database_is_reported_without_a_traceback(command, environment, arguments):
+    environment["DATABASE_URL"] = generate_database_url("absent")
+
+    exit_code, lines = await command.run(*arguments)
+
+    assert (exit_code, lines[0].split(":")[0]) == (1, "Cannot use the database at DATABASE_URL")
 
 
 async def test_sync_events_imports_from_pretix(command, factory, pretix):
