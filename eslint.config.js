@@ -54,12 +54,10 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
+    // Parsing every imported package takes minutes, and tsc checks those imports already.
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
-      // tsc reports these already, and the rules parse every imported package to do so.
-      'import/namespace': 'off',
-      'import/no-named-as-default': 'off',
-      'import/no-named-as-default-member': 'off',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': [
         'error',
         { zones: [...layerZones, ...screenZones, productionZone] },
