@@ -13,7 +13,7 @@ export function GroupedRow({ index, count, children }: GroupedRowProps) {
   const styles = useStyles();
   const isLast = index === count - 1;
   return (
-    <View style={[styles.row, index === 0 && styles.first, isLast && styles.last]}>
+    <View style={[styles.row, index === 0 && styles.first, isLast ? styles.last : styles.overlap]}>
       {children}
       {!isLast && <View style={styles.divider} />}
     </View>
@@ -34,5 +34,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
+  // Extends under the next row, which hides the seam that fractional row offsets leave.
+  overlap: { paddingBottom: 1, marginBottom: -1 },
   divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
 }));
