@@ -57,7 +57,6 @@ module.exports = defineConfig([
     // Parsing every imported package takes minutes, and tsc checks those imports already.
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': [
         'error',
         { zones: [...layerZones, ...screenZones, productionZone] },

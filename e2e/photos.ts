@@ -9,7 +9,7 @@ const WIDTH = 400;
 const HEIGHT = 300;
 
 /** Returns a gradient whose colours depend on `index`. */
-export function createImageFile(index = 0) {
+function createImageFile(index = 0) {
   const png = new PNG({ width: WIDTH, height: HEIGHT });
   for (let pixel = 0; pixel < WIDTH * HEIGHT; pixel++) {
     const red = ((pixel % WIDTH) / WIDTH) * 255;

@@ -1,7 +1,7 @@
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
-export interface CalendarEntry {
+interface CalendarEntry {
   title: string;
   /** ISO 8601 instant. */
   startsAt: string;

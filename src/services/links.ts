@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
-export interface Venue {
+interface Venue {
   venueName: string;
   venueAddress: string;
   lat: number | null;

@@ -10,7 +10,7 @@ export interface DeviceCall {
 }
 
 /** What Playwright and the browser console reach as `window.previewDevice`. */
-export interface PreviewControls {
+interface PreviewControls {
   calls: DeviceCall[];
   setPermission(kind: PermissionKind, status: PermissionStatus): void;
   emitScan(payload: string): void;
