@@ -78,6 +78,40 @@ test('a failed write is reported and keeps the draft in memory', async () => {
   expect(listTexts(queue)).toEqual(['Follow up']);
 });
 
+describe('after a failed read', () => {
+  let queue: NoteQueue;
+
+  beforeEach(async () => {
+    (await loadQueue()).editDraft('member-mei', 'Stored', 7);
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Database is locked'));
+    queue = await loadQueue();
+  });
+
+  const waitForWrite = () => waitFor(() => expect(queue.getState().hasStorageError).toBe(false));
+
+  test('an edit keeps the stored drafts', async () => {
+    queue.editDraft('member-omar', 'New', 3);
+
+    await waitForWrite();
+    expect(listTexts(await loadQueue())).toEqual(['Stored', 'New']);
+  });
+
+  test("an edit of a stored draft's note keeps both texts", async () => {
+    queue.editDraft('member-mei', 'New', 7);
+
+    await waitForWrite();
+    expect(listTexts(await loadQueue())).toEqual(['Stored\n\nNew']);
+  });
+
+  test('nothing is written while storage stays unreadable', async () => {
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Database is locked'));
+
+    queue.editDraft('member-omar', 'New', 3);
+
+    expect(listTexts(await loadQueue())).toEqual(['Stored']);
+  });
+});
+
 test('clearing leaves nothing in storage, even when a late response follows', async () => {
   const queue = getNoteQueue('member-alex');
   await queue.loading;

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
@@ -102,6 +103,43 @@ test('a server error leaves the draft pending until a retry succeeds', async () 
 
   await waitUntilEmpty();
   expect(listPaths()).toEqual(['/saved/member-mei', '/saved/member-mei']);
+});
+
+test('a server error for one draft stalls no other', async () => {
+  server.on('PUT /saved/member-mei', createErrorReply(500, 'internal_error'));
+  queue.editDraft('member-mei', 'Failing', 7);
+  queue.editDraft('member-omar', 'Accepted', 3);
+
+  startSync();
+
+  await waitFor(() => expect(queue.getDraft('member-omar')).toBeUndefined());
+  expect(queue.getDraft('member-mei')).toMatchObject({ text: 'Failing', status: 'pending' });
+});
+
+test('newer text replaces a text that the server answers with 500', async () => {
+  server.on('PUT /saved/:id', ({ body }) =>
+    (body as { note: string }).note === 'Failing'
+      ? createErrorReply(500, 'internal_error')
+      : buildSavedPerson(),
+  );
+  queue.editDraft('member-mei', 'Corrected', 7);
+  queue.updateDraft('member-mei', { sentText: 'Failing' });
+
+  startSync();
+
+  await waitUntilEmpty();
+  expect(server.getBodies('PUT /saved/:id').at(-1)).toEqual({ note: 'Corrected', baseVersion: 7 });
+});
+
+test('stored drafts are sent once a failed read succeeds', async () => {
+  queue.editDraft('member-mei', 'Stored', 7);
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('Database is locked'));
+  queue = new NoteQueue('member-alex');
+
+  startSync();
+
+  await waitForRequest();
+  expect(server.getBodies('PUT /saved/:id')).toEqual([{ note: 'Stored', baseVersion: 7 }]);
 });
 
 test.each([

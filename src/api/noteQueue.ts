@@ -8,16 +8,29 @@ interface NoteQueueState {
   hasStorageError: boolean;
 }
 
+/** A note that was edited while its stored draft was unreadable keeps both texts. */
+function mergeDrafts(storedDrafts: NoteDraft[], newDrafts: NoteDraft[]): NoteDraft[] {
+  const draftsByMemberId = new Map(storedDrafts.map((draft) => [draft.memberId, draft]));
+  for (const draft of newDrafts) {
+    const stored = draftsByMemberId.get(draft.memberId);
+    const merged = stored ? { ...stored, text: `${stored.text}\n\n${draft.text}` } : draft;
+    draftsByMemberId.set(draft.memberId, merged);
+  }
+  return [...draftsByMemberId.values()];
+}
+
 /** Holds one member's unacknowledged note edits, and writes every change to storage at once. */
 export class NoteQueue {
   private state: NoteQueueState = { drafts: [], isLoaded: false, hasStorageError: false };
   private readonly listeners = new Set<() => void>();
-  /** Resolves once the stored drafts are in `state`. Edit no draft before then. */
+  /** Until this is true, a write would replace drafts that exist only in storage. */
+  private hasReadStorage = false;
+  /** Resolves after the first attempt to read the stored drafts. Edit no draft before then. */
   readonly loading: Promise<void>;
 
   constructor(private readonly ownerId: string) {
-    this.loading = readDrafts(ownerId).then(
-      (drafts) => this.setState({ drafts, isLoaded: true }),
+    this.loading = this.loadDrafts().then(
+      () => this.setState({ isLoaded: true }),
       () => this.setState({ isLoaded: true, hasStorageError: true }),
     );
   }
@@ -70,18 +83,39 @@ export class NoteQueue {
     this.setDrafts(this.state.drafts.filter((draft) => draft.memberId !== memberId));
   }
 
+  /** Repeats a storage operation that failed. Never rejects. */
+  async retryStorage(): Promise<void> {
+    if (this.state.hasStorageError) await this.storeDrafts();
+  }
+
   async clear(): Promise<void> {
     await this.loading;
+    this.hasReadStorage = true;
     this.setState({ drafts: [] });
     await deleteDrafts(this.ownerId);
   }
 
   private setDrafts(drafts: NoteDraft[]): void {
     this.setState({ drafts });
-    writeDrafts(this.ownerId, drafts).then(
-      () => this.setStorageError(false),
-      () => this.setStorageError(true),
-    );
+    void this.storeDrafts();
+  }
+
+  private async loadDrafts(): Promise<void> {
+    const storedDrafts = await readDrafts(this.ownerId);
+    // A concurrent call may have merged the same drafts already.
+    if (this.hasReadStorage) return;
+    this.hasReadStorage = true;
+    this.setState({ drafts: mergeDrafts(storedDrafts, this.state.drafts) });
+  }
+
+  private async storeDrafts(): Promise<void> {
+    try {
+      if (!this.hasReadStorage) await this.loadDrafts();
+      await writeDrafts(this.ownerId, this.state.drafts);
+      this.setStorageError(false);
+    } catch {
+      this.setStorageError(true);
+    }
   }
 
   private setStorageError(hasStorageError: boolean): void {

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
 import { createSerialQueue } from '../utils/serialQueue';
-import { getErrorCode, getErrorStatus } from './errors';
+import { getErrorCode, getErrorStatus, isNetworkError } from './errors';
 import { getMemberProfile, savePerson } from './generated';
 import type { NoteQueue } from './noteQueue';
 import type { DraftStatus, NoteDraft } from './noteStorage';
@@ -45,10 +45,16 @@ async function sendDraft(queue: NoteQueue, queryClient: QueryClient, draft: Note
     queue.acknowledgeDraft(memberId, note, entry.version);
   } catch (error) {
     const status = getRefusalStatus(error);
-    if (status === null) throw error;
-    await cacheRefusal(queryClient, memberId, status);
-    const hasNewerText = queue.getDraft(memberId)?.text !== note;
-    queue.updateDraft(memberId, { sentText: null, status: hasNewerText ? 'pending' : status });
+    if (status) await cacheRefusal(queryClient, memberId, status);
+    // After a refusal or an internal error the server has stored nothing, so newer text can follow.
+    const isRolledBack = status !== null || getErrorCode(error) === 'internal_error';
+    if (isRolledBack && queue.getDraft(memberId)?.text !== note) {
+      queue.updateDraft(memberId, { sentText: null });
+    } else if (status) {
+      queue.updateDraft(memberId, { sentText: null, status });
+    } else {
+      throw error;
+    }
   }
 }
 
@@ -59,15 +65,25 @@ export function startNoteSync(queue: NoteQueue, queryClient: QueryClient): () =>
   let isStopped = false;
 
   async function sendPendingDrafts() {
+    await queue.retryStorage();
+    let hasFailed = false;
     for (const { memberId } of queue.getState().drafts) {
       if (isStopped || !onlineManager.isOnline()) return;
       const draft = queue.getDraft(memberId);
-      if (draft?.status === 'pending') await sendDraft(queue, queryClient, draft);
+      if (draft?.status !== 'pending') continue;
+      try {
+        await sendDraft(queue, queryClient, draft);
+      } catch (error) {
+        hasFailed = true;
+        // An error response may concern one draft only; without a response, all would time out.
+        if (isNetworkError(error)) break;
+      }
     }
+    if (hasFailed) scheduleSync(RETRY_DELAY_MS);
   }
 
   function syncNow() {
-    enqueue(sendPendingDrafts).catch(() => scheduleSync(RETRY_DELAY_MS));
+    void enqueue(sendPendingDrafts);
   }
 
   function scheduleSync(delayMs: number) {
