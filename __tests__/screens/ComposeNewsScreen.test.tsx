@@ -57,8 +57,8 @@ test('confirmed news is sent trimmed and closes the form', async () => {
 test.each([
   { title: '   ', body: 'Hello', error: 'Add a title.' },
   { title: 'Hello', body: '', error: 'Add a message.' },
-  { title: 'a'.repeat(61), body: 'Hello', error: 'Use at most 60 characters.' },
-  { title: 'Hello', body: 'a'.repeat(201), error: 'Use at most 200 characters.' },
+  { title: 'a'.repeat(61), body: 'Hello', error: 'Use 60 characters or fewer.' },
+  { title: 'Hello', body: 'a'.repeat(201), error: 'Use 200 characters or fewer.' },
 ])('invalid text is refused with "$error"', async ({ title, body, error }) => {
   const pressButton = await composeNews(title, body);
 

@@ -17,7 +17,7 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
-  const isLargeVariant = variant === 'display' || variant === 'title';
+  const isLargeVariant = variant === 'display' || variant === 'title' || variant === 'heading';
   return (
     <Text
       maxFontSizeMultiplier={isLargeVariant ? 1.5 : 2}

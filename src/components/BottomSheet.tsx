@@ -63,7 +63,7 @@ export function BottomSheet({ isVisible, onClose, title, onDismiss, children }: 
           <View style={styles.header}>
             <View style={styles.title}>
               {title ? (
-                <AppText role="heading" variant="title" numberOfLines={3} style={styles.titleText}>
+                <AppText role="heading" variant="heading" numberOfLines={3}>
                   {title}
                 </AppText>
               ) : null}
@@ -109,6 +109,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingRight: spacing.sm,
   },
   title: { flex: 1, paddingVertical: 9 },
-  titleText: { fontSize: 20, lineHeight: 26 },
+
   content: { gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xs },
 }));

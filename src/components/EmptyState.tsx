@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { tones } from '../styles/colors';
-import { createThemedStyles, type Tone, useTheme } from '../styles/theme';
+import { createThemedStyles, type Tone } from '../styles/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -16,14 +16,10 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, tone = 'brand' }: EmptyStateProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { foreground, background } = tones[tone];
   return (
     <View style={styles.container}>
-      <View style={[styles.tile, { backgroundColor: colors[background] }]}>
-        <Icon name={icon} size={40} color={foreground} />
-      </View>
-      <AppText role="heading" variant="title" align="center" style={styles.title}>
+      <IconTile icon={icon} tone={tone} size={88} />
+      <AppText role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </AppText>
       {message ? (
@@ -52,15 +48,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  tile: {
-    width: 88,
-    height: 88,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacing.md,
-    borderRadius: 28,
-  },
-  title: { fontSize: 20, lineHeight: 26 },
+  title: { marginTop: spacing.md },
   message: { maxWidth: 300 },
   action: { marginTop: spacing.md },
 }));

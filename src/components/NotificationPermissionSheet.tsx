@@ -9,11 +9,12 @@ import { createThemedStyles } from '../styles/theme';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 
 const text = strings.inbox.permission;
 
-const REASONS: { icon: IconName; label: string }[] = [
+const benefits: { icon: IconName; label: string }[] = [
   { icon: 'alarm-outline', label: text.reminders },
   { icon: 'calendar-outline', label: text.changes },
   { icon: 'megaphone-outline', label: text.news },
@@ -44,7 +45,7 @@ export function NotificationPermissionSheet({
     if (shouldAsk) void claimPermissionPrompt().then(setIsVisible);
   }, [shouldAsk]);
 
-  function accept(): void {
+  function acceptPrompt(): void {
     setIsVisible(false);
     onRequest();
   }
@@ -52,32 +53,22 @@ export function NotificationPermissionSheet({
   return (
     <BottomSheet isVisible={isVisible} onClose={() => setIsVisible(false)} title={text.title}>
       <AppText color="textSecondary">{text.message}</AppText>
-      {REASONS.map(({ icon, label }) => (
-        <View key={icon} style={styles.reason}>
-          <View style={styles.tile}>
-            <Icon name={icon} color="brand" />
-          </View>
+      {benefits.map(({ icon, label }) => (
+        <View key={icon} style={styles.benefit}>
+          <IconTile icon={icon} />
           <AppText style={styles.label}>{label}</AppText>
         </View>
       ))}
       <View style={styles.buttons}>
-        <Button label={text.allow} onPress={accept} />
+        <Button label={text.allow} onPress={acceptPrompt} />
         <Button label={text.later} variant="secondary" onPress={() => setIsVisible(false)} />
       </View>
     </BottomSheet>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
-  reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  tile: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.card,
-    backgroundColor: colors.brandTint,
-  },
+const useStyles = createThemedStyles(({ spacing }) => ({
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
   buttons: { gap: spacing.sm, paddingTop: spacing.sm },
 }));

@@ -8,7 +8,7 @@ import type { ReportReason, ReportRequest } from '../api/generated';
 import { useCreateReport } from '../api/reports';
 import { strings } from '../i18n/en';
 import { createThemedStyles } from '../styles/theme';
-import { countCharacters } from '../utils/text';
+import { createTextSchema } from '../utils/textSchema';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -24,14 +24,7 @@ const MAX_TEXT_LENGTH = 500;
 
 const reportSchema = object({
   reason: string().oneOf(REASONS).required(strings.report.reasonRequired),
-  text: string()
-    .trim()
-    .defined()
-    .test(
-      'length',
-      strings.report.textTooLong(MAX_TEXT_LENGTH),
-      (text) => countCharacters(text) <= MAX_TEXT_LENGTH,
-    ),
+  text: createTextSchema(MAX_TEXT_LENGTH),
 });
 
 interface ReportSheetProps extends Pick<ReportRequest, 'targetType' | 'targetId'> {

@@ -1,10 +1,11 @@
-// Subpath imports keep the unused weights out of the bundle.
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { TextStyle } from 'react-native';
+
+// Subpath imports keep the unused weights out of the bundle.
 
 export const fontAssets = {
   Inter_400Regular,
@@ -26,6 +27,7 @@ const { regular, semiBold, bold, extraBold } = fontFamilies;
 export const typography = {
   display: { fontFamily: extraBold, fontSize: 30, lineHeight: 36, letterSpacing: -0.8 },
   title: { fontFamily: bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
+  heading: { fontFamily: bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },
   section: { fontFamily: bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   rowTitle: { fontFamily: semiBold, fontSize: 16, lineHeight: 21, letterSpacing: -0.1 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 23 },

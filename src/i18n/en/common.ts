@@ -18,6 +18,10 @@ export const common = {
   genericError: 'Something went wrong. Try again.',
   loadFailed: "Couldn't load this",
   loadMoreFailed: "Couldn't load more. Retry",
+  you: 'You',
+  noMatches: 'No matches.',
+  browseEvents: 'Browse events',
+  tooLong: (limit: number) => `Use ${limit} characters or fewer.`,
   characterCount: (count: number, limit: number) => `${count}/${limit}`,
   tabs: {
     Events: 'Events',

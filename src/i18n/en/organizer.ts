@@ -96,7 +96,6 @@ export const organizer = {
     bodyPlaceholder: 'What should members know?',
     titleRequired: 'Add a title.',
     bodyRequired: 'Add a message.',
-    tooLong: (limit: number) => `Use at most ${limit} characters.`,
     preview: 'Preview',
     previewTime: 'now',
     previewTitle: 'Your title',

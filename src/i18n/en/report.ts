@@ -11,7 +11,6 @@ export const report = {
   reasonRequired: 'Choose a reason.',
   textLabel: 'Details (optional)',
   textPlaceholder: 'What happened?',
-  textTooLong: (limit: number) => `Use ${limit} characters or fewer.`,
   submit: 'Send report',
   sent: 'Report sent. The organizers will review it.',
   errors: { not_found: 'This has already been removed, so there is nothing to report.' },

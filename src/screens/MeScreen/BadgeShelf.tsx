@@ -4,10 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import type { BadgeProgress, MemberProgress } from '../../api/generated';
 import { AppText } from '../../components/AppText';
 import { BadgeEmblem } from '../../components/BadgeEmblem';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Notice } from '../../components/Notice';
 import type { QueryState } from '../../components/QueryView';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Skeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { strings } from '../../i18n/en';
@@ -29,17 +28,9 @@ export function BadgeShelf({ progressQuery }: { progressQuery: QueryState<Member
   if (progressQuery.data) return <BadgeGrid badges={progressQuery.data.badges} />;
   if (progressQuery.isFetching) return <BadgeGridSkeleton />;
   return (
-    <Notice
-      icon="ribbon-outline"
+    <RetryNotice
       title={strings.me.badgesUnavailable}
-      trailing={
-        <Button
-          label={strings.common.retry}
-          variant="ghost"
-          isCompact
-          onPress={() => void progressQuery.refetch()}
-        />
-      }
+      onRetry={() => void progressQuery.refetch()}
     />
   );
 }

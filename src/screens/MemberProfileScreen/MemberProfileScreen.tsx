@@ -3,9 +3,9 @@ import { useMemberPreview, useMemberProfile } from '../../api/members';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryView } from '../../components/QueryView';
+import { RetryNotice } from '../../components/RetryNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { RootStackScreenProps } from '../../constants/routes';
@@ -69,18 +69,9 @@ export function MemberProfileScreen({ navigation, route }: RootStackScreenProps<
               </>
             )}
             {!profile && error && (
-              <Notice
-                tone="warning"
-                icon="alert-circle"
+              <RetryNotice
                 title={strings.memberProfile.detailsFailed}
-                trailing={
-                  <Button
-                    label={strings.common.retry}
-                    variant="secondary"
-                    isCompact
-                    onPress={() => void refetch()}
-                  />
-                }
+                onRetry={() => void refetch()}
               />
             )}
           </ScreenScrollView>
