@@ -1,7 +1,7 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type ColorName, useTheme } from '../styles/theme';
-import { type TextVariant, typography } from '../styles/typography';
+import { maxFontScales, type TextVariant, typography } from '../styles/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -20,7 +20,7 @@ export function AppText({
   const isLargeVariant = variant === 'display' || variant === 'title' || variant === 'heading';
   return (
     <Text
-      maxFontSizeMultiplier={isLargeVariant ? 1.5 : 2}
+      maxFontSizeMultiplier={isLargeVariant ? maxFontScales.title : maxFontScales.body}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

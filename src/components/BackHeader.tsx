@@ -4,8 +4,15 @@ import { View } from 'react-native';
 
 import { strings } from '../i18n/en';
 import { createThemedStyles } from '../styles/theme';
+import { maxFontScales } from '../styles/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+
+const titleProps = {
+  align: 'center',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: maxFontScales.header,
+} as const;
 
 interface BackHeaderProps {
   title?: string;
@@ -25,12 +32,12 @@ export function BackHeader({ title, subtitle, action }: BackHeaderProps) {
       />
       <View style={styles.titles}>
         {title ? (
-          <AppText role="heading" variant="section" align="center" numberOfLines={1}>
+          <AppText role="heading" variant="section" {...titleProps}>
             {title}
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary" {...titleProps}>
             {subtitle}
           </AppText>
         ) : null}
@@ -48,6 +55,6 @@ const useStyles = createThemedStyles(({ sizes, spacing }) => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: spacing.sm },
   action: { minWidth: sizes.touchTarget },
 }));

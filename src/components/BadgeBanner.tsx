@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BadgeProgress } from '../api/generated';
 import { useServices } from '../context/ServicesContext';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { strings } from '../i18n/en';
 import { createThemedStyles } from '../styles/theme';
 import { AppText } from './AppText';
@@ -23,13 +24,14 @@ export function BadgeBanner({ badge, onDismiss }: { badge: BadgeProgress; onDism
   const { haptics } = useServices();
   const dismiss = useEffectEvent(onDismiss);
   const label = strings.me.badgeEarnedLabel(badge.title);
+  useAnnouncement(label);
 
   useEffect(() => {
     haptics.playSuccess();
-    AccessibilityInfo.announceForAccessibility(label);
+
     const timeout = setTimeout(() => dismiss(), VISIBLE_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [haptics, label]);
+  }, [haptics]);
 
   return (
     <Animated.View
@@ -63,7 +65,7 @@ export function BadgeBanner({ badge, onDismiss }: { badge: BadgeProgress; onDism
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   banner: {
     position: 'absolute',
     left: spacing.md,
@@ -72,7 +74,7 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.sheet,
     padding: FRAME_WIDTH,
     backgroundColor: colors.white,
-    boxShadow: '0 8px 24px rgba(13, 11, 30, 0.35)',
+    boxShadow: shadows.floating,
   },
   cover: {
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useEffect, useEffectEvent, useRef } from 'react';
 import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -14,6 +14,7 @@ import { createThemedStyles, useTheme } from '../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+const SHEET_MARGIN = 20;
 const SLIDE_DISTANCE = 80;
 const SLIDE_DURATION_MS = 220;
 
@@ -70,16 +71,36 @@ export function BottomSheet({ isVisible, onClose, title, onDismiss, children }: 
             </View>
             <IconButton icon="close" label={strings.common.close} onPress={onClose} />
           </View>
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            {children}
-          </ScrollView>
+          <SheetContent>{children}</SheetContent>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+function SheetContent({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const scrollView = useRef<ScrollView>(null);
+
+  // The keyboard shortens the sheet, whose text field and submit button come last.
+  useEffect(() => {
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollView.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
@@ -105,10 +126,9 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   header: {
     flexDirection: 'row',
     paddingTop: spacing.md,
-    paddingLeft: 20,
+    paddingLeft: SHEET_MARGIN,
     paddingRight: spacing.sm,
   },
   title: { flex: 1, paddingVertical: 9 },
-
-  content: { gap: spacing.md, paddingHorizontal: 20, paddingTop: spacing.xs },
+  content: { gap: spacing.md, paddingHorizontal: SHEET_MARGIN, paddingTop: spacing.xs },
 }));

@@ -42,7 +42,7 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const labelColor = labelColors[variant];
+  const labelColor = isDisabled ? 'textSecondary' : labelColors[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -58,7 +58,9 @@ export function Button({
       ]}
     >
       <View style={[styles.content, isLoading && styles.hidden]}>
-        {icon && <Icon name={icon} size={isCompact ? 16 : 19} color={iconColor ?? labelColor} />}
+        {icon && (
+          <Icon name={icon} size={isCompact ? 16 : 19} color={iconColor ?? labelColor} isInline />
+        )}
         <AppText
           variant={isCompact ? 'label' : 'rowTitle'}
           color={labelColor}
@@ -92,7 +94,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },
-  disabled: { opacity: 0.45 },
+  disabled: { backgroundColor: colors.fill },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.fill },
   danger: { backgroundColor: colors.destructive },

@@ -6,9 +6,12 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+const OVERLAY_TONE = { foreground: 'white', background: 'scrim' } as const;
+
 interface ChipProps {
   label: string;
-  tone?: Tone;
+  /** `overlay` is for covers. */
+  tone?: Tone | 'overlay';
   icon?: IconName;
   size?: 'small' | 'large';
   /** A pressable chip is 44 points high with its padding, so rows of them need no row gap. */
@@ -26,12 +29,12 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { foreground, background } = tones[tone];
+  const { foreground, background } = tone === 'overlay' ? OVERLAY_TONE : tones[tone];
   const isSmall = size === 'small';
 
   const chip = (
     <View style={[styles.chip, styles[size], { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} size={isSmall ? 13 : 16} color={foreground} />}
+      {icon && <Icon name={icon} size={isSmall ? 13 : 16} color={foreground} isInline />}
       <AppText
         variant={isSmall ? 'chip' : 'label'}
         color={foreground}
@@ -57,6 +60,7 @@ const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
     maxWidth: '100%',

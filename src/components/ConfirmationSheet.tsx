@@ -5,7 +5,7 @@ import { createThemedStyles } from '../styles/theme';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { Notice } from './Notice';
+import { ErrorNotice } from './ErrorNotice';
 
 interface ConfirmationSheetProps {
   isVisible: boolean;
@@ -15,6 +15,7 @@ interface ConfirmationSheetProps {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
+  onDismiss?: () => void;
   isDestructive?: boolean;
   isLoading?: boolean;
   /** Shown in the sheet, because a toast would be drawn behind it. */
@@ -29,15 +30,16 @@ export function ConfirmationSheet({
   confirmLabel,
   cancelLabel = strings.common.cancel,
   onConfirm,
+  onDismiss,
   isDestructive = false,
   isLoading = false,
   error,
 }: ConfirmationSheetProps) {
   const styles = useStyles();
   return (
-    <BottomSheet isVisible={isVisible} onClose={onClose} title={title}>
+    <BottomSheet isVisible={isVisible} onClose={onClose} onDismiss={onDismiss} title={title}>
       <AppText color="textSecondary">{message}</AppText>
-      {error ? <Notice tone="danger" icon="alert-circle" title={error} /> : null}
+      {error ? <ErrorNotice message={error} /> : null}
       <View style={styles.buttons}>
         <Button
           label={confirmLabel}

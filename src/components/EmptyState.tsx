@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createThemedStyles, type Tone } from '../styles/theme';
 import { AppText } from './AppText';
@@ -16,8 +17,11 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, tone = 'brand' }: EmptyStateProps) {
   const styles = useStyles();
+  // Centred in the screen, the text would be behind the keyboard of a search field.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isKeyboardVisible && styles.topAligned]}>
       <IconTile icon={icon} tone={tone} size={88} />
       <AppText role="heading" variant="heading" align="center" style={styles.title}>
         {title}
@@ -48,7 +52,8 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  topAligned: { justifyContent: 'flex-start' },
   title: { marginTop: spacing.md },
   message: { maxWidth: 300 },
-  action: { marginTop: spacing.md },
+  action: { minWidth: 140, marginTop: spacing.md },
 }));

@@ -32,16 +32,20 @@ function getStatusChip(event: EventSummary, now: Date): ComponentProps<typeof Ch
 interface EventChipsProps extends PropsWithChildren {
   event: EventSummary;
   now: Date;
+  isOnCover?: boolean;
 }
 
 /** `children` precede the type chip and the status chip. */
-export function EventChips({ event, now, children }: EventChipsProps) {
+export function EventChips({ event, now, isOnCover = false, children }: EventChipsProps) {
   const statusChip = getStatusChip(event, now);
   return (
     <View style={styles.chips}>
       {children}
-      <Chip label={strings.events.types[event.type]} tone={typeTones[event.type]} />
-      {statusChip && <Chip {...statusChip} />}
+      <Chip
+        label={strings.events.types[event.type]}
+        tone={isOnCover ? 'overlay' : typeTones[event.type]}
+      />
+      {statusChip && <Chip {...statusChip} tone={isOnCover ? 'overlay' : statusChip.tone} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createThemedStyles } from '../styles/theme';
+import { type ColorName, createThemedStyles } from '../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -9,6 +9,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   variant?: 'plain' | 'filled' | 'overlay';
+  color?: ColorName;
   hasBadge?: boolean;
 }
 
@@ -17,6 +18,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'plain',
+  color = variant === 'overlay' ? 'white' : 'text',
   hasBadge = false,
 }: IconButtonProps) {
   const styles = useStyles();
@@ -26,7 +28,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, styles[variant]]}
     >
-      <Icon name={icon} color={variant === 'overlay' ? 'white' : 'text'} />
+      <Icon name={icon} color={color} />
       {hasBadge && <View style={styles.badge} />}
     </Touchable>
   );

@@ -23,7 +23,7 @@ export function IconLabel({
   const styles = useStyles();
   return (
     <View style={[styles.row, style]} {...viewProps}>
-      <Icon name={icon} size={14} color={color} />
+      <Icon name={icon} size={14} color={color} isInline />
       <AppText variant="caption" color={color} numberOfLines={numberOfLines} style={styles.label}>
         {label}
       </AppText>

@@ -71,5 +71,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: spacing.xxs },
 }));

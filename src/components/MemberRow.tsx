@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { formatMemberHeadline } from '../utils/text';
 import { Avatar, type AvatarMember } from './Avatar';
 import { ListRow } from './ListRow';
@@ -11,11 +12,12 @@ interface MemberRowProps extends PropsWithChildren {
 }
 
 export function MemberRow({ member, onPress, trailing = null, children }: MemberRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <ListRow
       title={member.name}
       subtitle={formatMemberHeadline(member)}
-      numberOfLines={1}
+      numberOfLines={isLargeText ? 2 : 1}
       leading={<Avatar member={member} />}
       trailing={trailing}
       onPress={onPress}

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { tones } from '../styles/colors';
 import { createThemedStyles, type Tone, useTheme } from '../styles/theme';
 import { AppText } from './AppText';
@@ -18,14 +20,22 @@ export function Notice({ tone = 'neutral', icon, title, message, trailing }: Not
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  const isLargeText = useIsLargeText();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? title : undefined);
+
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors[background] }]}
+      role={isAlert ? 'alert' : undefined}
+
+      style={[
+        styles.notice,
+        isLargeText && styles.wrapping,
+        { backgroundColor: colors[background] },
+      ]}
     >
       <Icon name={icon} color={foreground} />
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.wideText]}>
         <AppText variant={message ? 'rowTitle' : 'label'} color={foreground}>
           {title}
         </AppText>
@@ -49,5 +59,8 @@ const useStyles = createThemedStyles(({ radii, spacing }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.control,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: spacing.xxs },
+  // Together they move a wide `trailing` under the text.
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideText: { flexBasis: '60%' },
 }));

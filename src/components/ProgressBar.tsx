@@ -27,6 +27,6 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     backgroundColor: colors.border,
   },
   fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.accent },
-  scrimTrack: { backgroundColor: 'rgba(255, 255, 255, 0.3)' },
+  scrimTrack: { backgroundColor: colors.translucentWhite },
   scrimFill: { backgroundColor: colors.white },
 }));

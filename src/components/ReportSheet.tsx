@@ -12,8 +12,9 @@ import { createTextSchema } from '../utils/textSchema';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { ErrorNotice } from './ErrorNotice';
+import { FieldMessage } from './FieldMessage';
 import { Icon } from './Icon';
-import { Notice } from './Notice';
 import { RowGroup } from './RowGroup';
 import { TextField } from './TextField';
 import { showToast } from './Toast';
@@ -88,11 +89,7 @@ function ReportForm({ targetType, targetId, isVisible, onClose }: ReportSheetPro
         )}
       />
       {createReport.isError && (
-        <Notice
-          tone="danger"
-          icon="alert-circle"
-          title={getErrorMessage(createReport.error, strings.report.errors)}
-        />
+        <ErrorNotice message={getErrorMessage(createReport.error, strings.report.errors)} />
       )}
       <Button
         label={strings.report.submit}
@@ -130,11 +127,7 @@ function ReasonField({ value, onChange, error }: ReasonFieldProps) {
           </Touchable>
         ))}
       </RowGroup>
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="danger">
-          {error}
-        </AppText>
-      ) : null}
+      <FieldMessage error={error} />
     </View>
   );
 }

@@ -6,8 +6,8 @@ import { useContentPadding } from '../hooks/useContentPadding';
 import { type Refetch, useRefresh } from '../hooks/useRefresh';
 import { useTheme } from '../styles/theme';
 
-// Keeps the error text under a focused field above the keyboard.
-const KEYBOARD_CLEARANCE = 48;
+/** Leaves room under a focused field for its message and for a button or a `BottomBar`. */
+export const KEYBOARD_CLEARANCE = 116;
 
 interface ScreenScrollViewProps extends PropsWithChildren {
   onRefresh?: Refetch;

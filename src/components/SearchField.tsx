@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { strings } from '../i18n/en';
 import { createThemedStyles, useTheme } from '../styles/theme';
-import { fontFamilies } from '../styles/typography';
+import { inputTypography, maxFontScales } from '../styles/typography';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -64,14 +64,19 @@ export function SearchField({ placeholder, onSearch, query = '' }: SearchFieldPr
         onChangeText={changeText}
         onSubmitEditing={() => reportQuery(text)}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScales.header}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}
       />
       {text !== '' && (
-        <IconButton icon="close-circle" label={strings.common.clearSearch} onPress={clearText} />
+        <IconButton
+          icon="close-circle"
+          color="textSecondary"
+          label={strings.common.clearSearch}
+          onPress={clearText}
+        />
       )}
     </View>
   );
@@ -93,7 +98,6 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
     color: colors.text,
-    fontFamily: fontFamilies.regular,
-    fontSize: 16,
+    ...inputTypography,
   },
 }));

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../styles/theme';
+import { maxFontScales } from '../styles/typography';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -39,7 +40,7 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={maxFontScales.tab}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
@@ -53,10 +54,10 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows, sizes }) => ({
   track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.fill },
   segment: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: sizes.touchTarget, padding: 3 },
   fittedSegment: { flexBasis: 'auto' },
   thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.control - 3 },
-  selectedThumb: { backgroundColor: colors.raised, boxShadow: '0 1px 3px rgba(13, 11, 30, 0.14)' },
+  selectedThumb: { backgroundColor: colors.raised, boxShadow: shadows.raised },
 }));

@@ -80,5 +80,5 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   carousel: { marginHorizontal: -spacing.lg },
   cards: { gap: 10, paddingHorizontal: spacing.lg },
   card: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
-  text: { flexGrow: 1, alignSelf: 'stretch', gap: 2 },
+  text: { flexGrow: 1, alignSelf: 'stretch', gap: spacing.xxs },
 }));

@@ -13,17 +13,10 @@ interface SwitchRowProps {
   subtitle?: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the control, because a switch alone is smaller than a touch target. */
-export function SwitchRow({
-  title,
-  subtitle,
-  value,
-  onValueChange,
-  isDisabled = false,
-}: SwitchRowProps) {
+export function SwitchRow({ title, subtitle, value, onValueChange }: SwitchRowProps) {
   const styles = useStyles();
   const slideStyle = useAnimatedStyle(() => ({
     transform: [
@@ -37,14 +30,14 @@ export function SwitchRow({
       aria-label={title}
       aria-checked={value}
       accessibilityHint={subtitle}
-      disabled={isDisabled}
+
       onPress={() => onValueChange(!value)}
     >
       <ListRow
         title={title}
         subtitle={subtitle}
         trailing={
-          <View style={[styles.track, value && styles.activeTrack, isDisabled && styles.disabled]}>
+          <View style={[styles.track, value && styles.activeTrack]}>
             <Animated.View style={[styles.thumb, slideStyle]} />
           </View>
         }
@@ -56,6 +49,5 @@ export function SwitchRow({
 const useStyles = createThemedStyles(({ colors, radii }) => ({
   track: { width: 51, padding: 3, borderRadius: radii.pill, backgroundColor: colors.inputBorder },
   activeTrack: { backgroundColor: colors.primary },
-  disabled: { opacity: 0.45 },
   thumb: { width: 25, height: 25, borderRadius: radii.pill, backgroundColor: colors.white },
 }));

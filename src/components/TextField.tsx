@@ -3,9 +3,10 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { strings } from '../i18n/en';
 import { createThemedStyles, useTheme } from '../styles/theme';
-import { fontFamilies } from '../styles/typography';
+import { inputTypography, maxFontScales } from '../styles/typography';
 import { countCharacters } from '../utils/text';
 import { AppText } from './AppText';
+import { FieldMessage } from './FieldMessage';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -49,7 +50,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScales.body}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.brand}
         onFocus={(event) => {
@@ -69,16 +70,7 @@ export function TextField({
         ]}
         {...inputProps}
       />
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="secondary" color="danger">
-          {error}
-        </AppText>
-      ) : null}
-      {hint && !error ? (
-        <AppText variant="secondary" color="textSecondary">
-          {hint}
-        </AppText>
-      ) : null}
+      <FieldMessage error={error} hint={hint} />
     </View>
   );
 }
@@ -98,8 +90,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     outlineWidth: 0,
     backgroundColor: colors.surface,
     color: colors.text,
-    fontFamily: fontFamilies.regular,
-    fontSize: 16,
+    ...inputTypography,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
   focused: { borderColor: colors.brand, outlineColor: colors.brand, outlineWidth: 1 },

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -62,12 +63,21 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library's own keyboard avoidance runs on iOS only.
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const bottomOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
+
   return (
-    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={bottomOffset}
+    />
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
@@ -75,7 +85,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     marginHorizontal: spacing.lg,
     borderRadius: radii.control,
     backgroundColor: colors.toast,
-    boxShadow: '0 6px 20px rgba(13, 11, 30, 0.25)',
+    boxShadow: shadows.floating,
   },
   message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   action: {

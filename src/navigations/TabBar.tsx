@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { strings } from '../i18n/en';
 import { createThemedStyles } from '../styles/theme';
+import { maxFontScales } from '../styles/typography';
 
 type TabName = keyof typeof strings.common.tabs;
 
@@ -66,21 +67,21 @@ function Tab({ name, isSelected, onPress }: TabProps) {
           <Icon name={tabIcons[name][isSelected ? 'active' : 'inactive']} size={24} color={color} />
         </View>
       )}
-      <AppText variant="chip" color={color} maxFontSizeMultiplier={1.3} style={styles.label}>
+      <AppText variant="tabLabel" color={color} maxFontSizeMultiplier={maxFontScales.tab}>
         {label}
       </AppText>
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
+const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   bar: {
     flexDirection: 'row',
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 7, paddingBottom: 5 },
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingTop: 7, paddingBottom: 5 },
   icon: {
     width: 52,
     height: 34,
@@ -88,5 +89,4 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  label: { fontSize: 11 },
 }));

@@ -26,6 +26,7 @@ export const lightColors = {
   white: '#FFFFFF',
   navy: '#1D1283',
   scrim: 'rgba(13, 11, 30, 0.55)',
+  translucentWhite: 'rgba(255, 255, 255, 0.3)',
 };
 
 export type ColorName = keyof typeof lightColors;

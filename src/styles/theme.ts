@@ -6,9 +6,13 @@ export type { ColorName } from './colors';
 export type Tone = keyof typeof tones;
 
 const metrics = {
-  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
+  spacing: { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radii: { control: 12, card: 14, hero: 16, sheet: 24, pill: 999 },
   sizes: { touchTarget: 44, control: 50 },
+  shadows: {
+    raised: '0 1px 3px rgba(13, 11, 30, 0.14)',
+    floating: '0 6px 20px rgba(13, 11, 30, 0.28)',
+  },
 };
 
 const lightTheme = { ...metrics, colors: lightColors, isDark: false };

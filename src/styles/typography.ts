@@ -35,6 +35,13 @@ export const typography = {
   label: { fontFamily: semiBold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: regular, fontSize: 12, lineHeight: 16 },
   chip: { fontFamily: semiBold, fontSize: 12, lineHeight: 16 },
+  tabLabel: { fontFamily: semiBold, fontSize: 11, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
+
+/** Has no line height, which would push the text of a one-line iOS input off centre. */
+export const inputTypography = { fontFamily: regular, fontSize: 16 } satisfies TextStyle;
+
+/** Upper limits of the system's font scale. `header` is for text that never scrolls out of view. */
+export const maxFontScales = { body: 2, title: 1.7, header: 1.5, icon: 1.5, tab: 1.3 };
 
 export type TextVariant = keyof typeof typography;

@@ -11,7 +11,6 @@ import { BookingStatus } from './BookingStatus';
 import { CancellationSheet } from './CancellationSheet';
 import { RegisterControl } from './RegisterControl';
 import { StatusLine } from './StatusLine';
-import { useStyles } from './styles';
 import { useAddToCalendar } from './useAddToCalendar';
 import { useNewRegistration } from './useNewRegistration';
 
@@ -22,7 +21,7 @@ interface RegistrationBarProps {
 
 export function RegistrationBar({ event, now }: RegistrationBarProps) {
   const text = strings.registration;
-  const styles = useStyles();
+
   const [isCancelling, setIsCancelling] = useState(false);
   const isNewRegistration = useNewRegistration(event);
   const addToCalendar = useAddToCalendar(event);
@@ -39,7 +38,7 @@ export function RegistrationBar({ event, now }: RegistrationBarProps) {
   }
 
   return (
-    <BottomBar style={styles.bar}>
+    <BottomBar>
       {renderControl()}
       {isNewRegistration && (
         <Button

@@ -54,7 +54,6 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   speakerRows: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
   showAllButton: { marginBottom: spacing.md },
   skeleton: { gap: spacing.md, paddingTop: spacing.sm },
-  bar: { gap: 10 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stackedStatus: { gap: spacing.sm },
   statusText: { flexGrow: 1, flexShrink: 1, gap: 2 },
