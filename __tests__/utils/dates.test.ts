@@ -36,3 +36,18 @@ test.each([
 ])('the recent date %s reads "%s"', (instant, expectedText) => {
   expect(formatRecentDate(instant, new Date(2027, 0, 10, 9))).toBe(expectedText);
 });
+
+test('the hour 24 that Hermes reports on Android is formatted as 00', () => {
+  const { DateTimeFormat } = Intl;
+  const constructorSpy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation(
+      (locale, options) => new DateTimeFormat(locale, { ...options, hourCycle: 'h24' }),
+    );
+
+  // No other test uses this zone, so its formatter is not cached yet.
+  const time = formatTime('2027-03-24T23:15:00Z', 'Europe/Paris');
+  constructorSpy.mockRestore();
+
+  expect(time).toBe('00:15');
+});

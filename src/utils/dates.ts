@@ -8,6 +8,7 @@ import { strings } from '../i18n/en';
 type Instant = string | number | Date;
 
 const NOON = 12;
+const HOURS_PER_DAY = 24;
 
 // Constructing a DateTimeFormat is slow in Hermes, and lists format a date per row.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
@@ -42,7 +43,8 @@ function getLocalDateTime(instant: Instant, timeZone?: string) {
     Number(parts.find((part) => part.type === type)?.value);
   return {
     day: new Date(getPart('year'), getPart('month') - 1, getPart('day'), NOON),
-    hour: getPart('hour'),
+    // Hermes on Android formats the hour after midnight as 24, also with the h23 cycle.
+    hour: getPart('hour') % HOURS_PER_DAY,
     minute: getPart('minute'),
   };
 }
