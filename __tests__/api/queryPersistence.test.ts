@@ -87,6 +87,40 @@ test('the oldest optional queries are dropped beyond the size limit', async () =
   expect(restoredQueries.map(({ queryKey }) => queryKey)).toEqual([buildKey('attendees')]);
 });
 
+test('the oldest events are dropped beyond the size limit', async () => {
+  const queryClient = createQueryClient();
+  const [oldKey, newKey] = [buildKey('events', { id: 1 }), buildKey('events', { id: 2 })];
+  queryClient.setQueryData(oldKey, 'a'.repeat(300_000), { updatedAt: 1 });
+  queryClient.setQueryData(newKey, 'b'.repeat(300_000), { updatedAt: 2 });
+
+  await saveCache(queryClient);
+
+  const restoredQueries = (await restoreCache()).getQueryCache().getAll();
+  expect(restoredQueries.map(({ queryKey }) => queryKey)).toEqual([newKey]);
+});
+
+test('more recent optional queries do not evict an event', async () => {
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(buildKey('events'), 'a'.repeat(300_000), { updatedAt: 1 });
+  queryClient.setQueryData(buildKey('photos'), 'b'.repeat(300_000), { updatedAt: 2 });
+
+  await saveCache(queryClient);
+
+  expect((await restoreCache()).getQueryCache().getAll()).toHaveLength(2);
+});
+
+test('only the first three pages of a list are persisted', async () => {
+  const queryKey = buildKey('photos', { _infinite: true });
+  const data = { pages: ['a', 'b', 'c', 'd'], pageParams: [1, 2, 3, 4] };
+
+  await saveCache(createClientWith(queryKey, data));
+
+  expect((await restoreCache()).getQueryData(queryKey)).toEqual({
+    pages: ['a', 'b', 'c'],
+    pageParams: [1, 2, 3],
+  });
+});
+
 describe('after a failed refetch', () => {
   async function saveAfterRefetch() {
     const queryClient = createClientWith(getMeQueryKey(), buildMe());

@@ -2,16 +2,15 @@ import { onlineManager, useInfiniteQuery } from '@tanstack/react-query';
 
 import { listAttendeesInfiniteOptions } from './generated/@tanstack/react-query.gen';
 import { cursorPagination, selectItems } from './pagination';
-
-const SEARCH_CACHE_TIME_MS = 5 * 60_000;
+import { SEARCH_GC_TIME_MS } from './queryClient';
 
 export function useAttendees(eventId: string, searchQuery: string) {
   return useInfiniteQuery({
     ...listAttendeesInfiniteOptions({ path: { event_id: eventId }, query: { q: searchQuery } }),
     ...cursorPagination,
     select: selectItems,
-    gcTime: searchQuery ? SEARCH_CACHE_TIME_MS : Infinity,
-    // Offline, the previous rows would remain and pass for the result of the new search.
+    gcTime: searchQuery ? SEARCH_GC_TIME_MS : Infinity,
+    // Offline, the previous rows would remain and read as the new search's results.
     placeholderData: (previousData) => (onlineManager.isOnline() ? previousData : undefined),
   });
 }

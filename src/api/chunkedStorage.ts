@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createSerialQueue } from '../utils/serialQueue';
 
-// Android cannot read a value over 2 MB. With the `u` flag a chunk holds whole code points, each of
-// at most 4 bytes.
-const CHUNK_PATTERN = /[^]{1,100000}/gu;
+// Android cannot read a value over 2 MB. A code unit takes at most 3 bytes, and the optional low
+// surrogate keeps a pair in one chunk.
+const CHUNK_PATTERN = /[^]{1,100000}[\udc00-\udfff]?/g;
 
 const getChunkKey = (key: string, index: number) => `${key}/${index}`;
 

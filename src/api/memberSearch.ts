@@ -6,8 +6,9 @@ import {
   searchMemberGroupInfiniteOptions,
   searchMembersOptions,
 } from './generated/@tanstack/react-query.gen';
+import { SEARCH_GC_TIME_MS } from './queryClient';
 
-/** Keeps the later groups within reach when several have matches. */
+/** The rows per group when several groups have matches, so that the later ones stay visible. */
 const COLLAPSED_ROW_COUNT = 4;
 
 export interface SearchGroup {
@@ -37,8 +38,9 @@ function useSearchGroup(
     initialPageParam: cursor ?? null,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages,
+    gcTime: SEARCH_GC_TIME_MS,
     enabled: isExpanded && cursor !== undefined,
-    // Offline, the request fails and offers a retry instead of pausing unseen.
+    // Offline, the request fails and offers a retry instead of pausing.
     networkMode: 'always',
   });
   const laterPages = isExpanded ? (pagesQuery.data ?? []) : [];
@@ -61,10 +63,11 @@ function useSearchGroup(
 export function useMemberSearch(searchText: string) {
   const searchQuery = useQuery({
     ...searchMembersOptions({ query: { q: searchText } }),
+    gcTime: SEARCH_GC_TIME_MS,
     placeholderData: keepPreviousData,
   });
   const { error, isFetching, isPaused, isPlaceholderData, refetch } = searchQuery;
-  // The previous results bridge a request in flight; offline they would pass for the answer.
+  // The previous results show during a request. Offline they would read as the new text's results.
   const data = isPlaceholderData && isPaused ? undefined : searchQuery.data;
   const matchedGroupCount = Object.values(data ?? {}).filter(
     ({ items }) => items.length > 0,

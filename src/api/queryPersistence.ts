@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, Query } from '@tanstack/react-query';
+import type { DehydratedState, InfiniteData, Query } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 import { chunkedStorage } from './chunkedStorage';
@@ -11,9 +11,12 @@ type DehydratedQuery = DehydratedState['queries'][number];
 const STORAGE_KEY = 'queryCache';
 /** Increment when a persisted response changes shape. */
 const CACHE_VERSION = 1;
-/** Queries with these tags are always persisted. The most recent others share `MAX_OPTIONAL_LENGTH`. */
-const REQUIRED_TAGS: ApiTag[] = ['config', 'events', 'me', 'saved'];
-const MAX_OPTIONAL_LENGTH = 500_000;
+/** Queries with these tags are persisted whatever their size. */
+const REQUIRED_TAGS: ApiTag[] = ['config', 'me', 'saved'];
+/** Applies to the event queries and, separately, to all other optional queries. */
+const MAX_GROUP_LENGTH = 500_000;
+/** A refetch requests every cached page of a list, one after another. */
+const MAX_PAGE_COUNT = 3;
 
 function shouldDehydrateQuery({ queryKey, state }: Query): boolean {
   const [operation] = queryKey as [{ query?: { q?: string } }];
@@ -23,21 +26,38 @@ function shouldDehydrateQuery({ queryKey, state }: Query): boolean {
   return state.data !== undefined && !isGone && !isSearch && !hasAnyTag(queryKey, ['organizer']);
 }
 
-function toRestorableQuery(query: DehydratedQuery): DehydratedQuery {
-  // An axios error holds its request's headers, and so the session token.
-  const state = { ...query.state, error: null, fetchFailureReason: null, fetchFailureCount: 0 };
-  // A restored query is shown at once and refetched, however recent it is.
-  return { ...query, state: { ...state, status: 'success', isInvalidated: true } };
+function limitPages({ queryKey, state }: DehydratedQuery): unknown {
+  const [operation] = queryKey as [{ _infinite?: boolean }];
+  if (!operation._infinite) return state.data;
+  const { pages, pageParams } = state.data as InfiniteData<unknown>;
+  return { pages: pages.slice(0, MAX_PAGE_COUNT), pageParams: pageParams.slice(0, MAX_PAGE_COUNT) };
 }
 
+function toRestorableQuery(query: DehydratedQuery): DehydratedQuery {
+  const state: DehydratedQuery['state'] = {
+    ...query.state,
+    data: limitPages(query),
+    status: 'success',
+    // An axios error holds its request's headers, and so the session token.
+    error: null,
+    fetchFailureReason: null,
+    fetchFailureCount: 0,
+    // A restored query is shown at once and refetched, however recent it is.
+    isInvalidated: true,
+  };
+  return { ...query, state };
+}
+
+/** Keeps the required queries, and the most recent ones of each group up to `MAX_GROUP_LENGTH`. */
 function limitQueries(queries: DehydratedQuery[]): DehydratedQuery[] {
-  let remainingLength = MAX_OPTIONAL_LENGTH;
+  const remainingLengths = { events: MAX_GROUP_LENGTH, others: MAX_GROUP_LENGTH };
   return [...queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
     .filter((query) => {
       if (hasAnyTag(query.queryKey, REQUIRED_TAGS)) return true;
-      if (remainingLength > 0) remainingLength -= JSON.stringify(query).length;
-      return remainingLength > 0;
+      const group = hasAnyTag(query.queryKey, ['events']) ? 'events' : 'others';
+      if (remainingLengths[group] > 0) remainingLengths[group] -= JSON.stringify(query).length;
+      return remainingLengths[group] > 0;
     });
 }
 
