@@ -2,6 +2,7 @@ import {
   type InfiniteData,
   type QueryClient,
   useInfiniteQuery,
+  useQueries,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
@@ -22,12 +23,27 @@ const PENDING_POLL_INTERVAL_MS = 3000;
 // Without a scope, the key matches the list of every scope.
 const EVENT_LISTS_FILTER = { queryKey: listEventsInfiniteQueryKey() };
 
+/** Keeps the next registered event's description and speakers readable offline at the venue. */
+function useNextEventPrefetch(upcomingEvents: EventSummary[] = []): void {
+  useQueries({
+    queries: upcomingEvents
+      .filter((event) => event.registrationState === 'registered' && event.status !== 'cancelled')
+      .slice(0, 1)
+      .map(({ id }) => ({
+        ...getEventOptions({ path: { event_id: id } }),
+        notifyOnChangeProps: [],
+      })),
+  });
+}
+
 export function useEvents(scope: EventScope) {
-  return useInfiniteQuery({
+  const eventsQuery = useInfiniteQuery({
     ...listEventsInfiniteOptions({ query: { scope } }),
     ...cursorPagination,
     select: selectItems,
   });
+  useNextEventPrefetch(scope === 'upcoming' ? eventsQuery.data : []);
+  return eventsQuery;
 }
 
 function findListedEvent(queryClient: QueryClient, eventId: string): EventSummary | undefined {
