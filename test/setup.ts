@@ -21,15 +21,6 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
-// These components set state from timers of their own, which no test can wrap in act().
-const COMPONENTS_WITH_TIMERS = ['BottomTabView', 'ForwardRef(FlashList)'];
-const logError = console.error;
-console.error = (...args) => {
-  const isTimerWarning =
-    String(args[0]).includes('act(') && COMPONENTS_WITH_TIMERS.includes(args[1]);
-  if (!isTimerWarning) logError(...args);
-};
-
 // Node's FormData would turn a `{uri, name, type}` file part into a string.
 globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 
@@ -54,6 +45,9 @@ httpClient.interceptors.request.use(
 );
 
 beforeAll(async () => {
+  // Real responses and timers update the app at any time, so tests wait with `findBy` and
+  // `waitFor`. React requires act() around every update only while this flag is set.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   httpClient.defaults.proxy = false;
   setApiUrl(await server.start());
 });
