@@ -1,12 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 
+import { App } from '../../App';
 import { setSessionToken } from '../../src/api/client';
 import { getMe } from '../../src/api/generated';
 import { getNoteQueue } from '../../src/api/noteQueue';
+import { storeSession } from '../../src/api/session';
+import { setAppState } from '../../test/appState';
 import { createFakeServices } from '../../test/fakeServices';
 import { buildMe } from '../../test/fixtures/me';
 import { renderApp, SESSION_TOKEN } from '../../test/render';
-import { createErrorReply, NETWORK_FAILURE, server } from '../../test/server';
+import { createErrorReply, NETWORK_FAILURE, Reply, server } from '../../test/server';
 
 const UNAUTHENTICATED = createErrorReply(401, 'unauthenticated');
 const SUSPENDED = createErrorReply(403, 'account_suspended');
@@ -45,6 +48,38 @@ test('a network error signs nobody out', async () => {
   expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
 });
 
+test('a 401 from a proxy signs nobody out', async () => {
+  server.on('GET /me', new Reply(401));
+  await renderApp();
+
+  await act(() => expect(getMe()).rejects.toThrow());
+
+  expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
+});
+
+describe('an unreadable keychain', () => {
+  const services = createFakeServices();
+
+  beforeEach(() => services.tokenStore.getToken.mockRejectedValueOnce(new Error('Locked')));
+
+  test('at a background launch is read again in the foreground', async () => {
+    setAppState('background');
+    await storeSession(services.tokenStore, { token: SESSION_TOKEN, member: buildMe() });
+    render(<App services={services} />);
+    await waitFor(() => expect(services.tokenStore.getToken).toHaveBeenCalled());
+
+    setAppState('active');
+
+    expect(await screen.findByRole('tab', { name: 'Events' })).toBeSelected();
+  });
+
+  test('in the foreground opens Sign-in', async () => {
+    await renderApp({ services });
+
+    expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+  });
+});
+
 describe('expiry', () => {
   test('a 401 drops the token and shows the notice', async () => {
     server.on('GET /me', UNAUTHENTICATED);
@@ -57,8 +92,8 @@ describe('expiry', () => {
 
   test('unsynced notes are kept', async () => {
     const { id } = buildMe();
-    await getNoteQueue(id).loading;
     const queue = getNoteQueue(id);
+    await queue.loading;
     queue.editDraft('member-mei', 'Ask about evals', 1);
     server.on('GET /me', UNAUTHENTICATED);
 

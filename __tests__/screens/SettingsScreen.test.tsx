@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { useEffect } from 'react';
 
 import { getNoteQueue } from '../../src/api/noteQueue';
+import { AccountActions } from '../../src/components/AccountActions';
+import { PhotoUploadProvider } from '../../src/components/PhotoUploadProvider';
+import { usePhotoUploadQueue } from '../../src/context/PhotoUploadContext';
 import { createFakeServices } from '../../test/fakeServices';
 import { buildMe } from '../../test/fixtures/me';
-import { renderScreen, SESSION_TOKEN } from '../../test/render';
+import { renderComponent, renderScreen, SESSION_TOKEN } from '../../test/render';
 import { NETWORK_FAILURE, server } from '../../test/server';
 
 async function renderSettings(services = createFakeServices()) {
@@ -19,6 +23,12 @@ async function addUnsyncedNote() {
   const queue = getNoteQueue(buildMe().id);
   await queue.loading;
   queue.editDraft('member-mei', 'Ask about evals', 1);
+}
+
+function UploadOnMount() {
+  const queue = usePhotoUploadQueue();
+  useEffect(() => queue.addImages('event-1', [{ uri: 'file:///a' }]), [queue]);
+  return null;
 }
 
 describe('preferences', () => {
@@ -91,6 +101,32 @@ describe('sign-out', () => {
     await pressButton('Yes, sign out');
 
     expect(await screen.findByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+  });
+
+  test('a keychain error does not leave the notes or reminders behind', async () => {
+    await addUnsyncedNote();
+    const { services, pressButton } = await renderSettings();
+    services.tokenStore.clearToken.mockRejectedValue(new Error('Keychain unavailable'));
+
+    await pressButton(/^Sign out/);
+    await pressButton('Yes, sign out');
+
+    await waitFor(() => expect(services.pushGateway.unregister).toHaveBeenCalledTimes(1));
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+  });
+
+  test('the confirmation warns about unfinished photo uploads', async () => {
+    server.hold('POST /events/:id/photos');
+    const { user } = await renderComponent(
+      <PhotoUploadProvider>
+        <UploadOnMount />
+        <AccountActions />
+      </PhotoUploadProvider>,
+    );
+
+    await user.press(screen.getByRole('button', { name: /^Sign out/ }));
+
+    expect(screen.getByText(/1 photo hasn't finished uploading/)).toBeOnTheScreen();
   });
 
   test('the confirmation warns about unsynced notes', async () => {

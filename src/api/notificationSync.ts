@@ -2,11 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 import type { Services } from '../services/types';
-import { getErrorCode, getErrorStatus } from './errors';
 import { listNotifications, listReminders, registerDeviceToken } from './generated';
 import { scheduleReminders, showMissedNotifications } from './notificationDelivery';
 import { clearLedger } from './notificationLedger';
-import { restoreSession } from './session';
+import { getSessionRefusal, restoreSession } from './session';
 
 /** Repeating the call is harmless. It rejects when the server cannot be reached. */
 export async function startNotifications({
@@ -41,8 +40,7 @@ export async function syncNotificationsInBackground(services: Services): Promise
     await showMissedNotifications(services.localNotifications, inbox.data.items);
     await scheduleReminders(services.localNotifications, reminders.data.items);
   } catch (error) {
-    const isRefused = getErrorStatus(error) === 401 || getErrorCode(error) === 'account_suspended';
-    if (!isRefused) throw error;
+    if (!getSessionRefusal(error)) throw error;
     await stopNotifications(services);
   }
 }

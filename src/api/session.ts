@@ -3,13 +3,20 @@ import type { AxiosError } from 'axios';
 
 import type { TokenStore } from '../services/tokenStore';
 import { getAuthHeaders, httpClient, setSessionToken } from './client';
-import { getErrorCode, getErrorStatus } from './errors';
+import { getErrorCode } from './errors';
 import type { Me, SignInResult } from './generated';
 import { clearPersistedQueries } from './queryPersistence';
 
 const MEMBER_KEY = 'sessionMember';
 
-export type SessionRefusal = 'expired' | 'suspended';
+type SessionRefusal = 'expired' | 'suspended';
+
+/** Reads the error's code, because a proxy can also answer with 401 or 403. */
+export function getSessionRefusal(error: unknown): SessionRefusal | null {
+  const code = getErrorCode(error);
+  if (code === 'unauthenticated') return 'expired';
+  return code === 'account_suspended' ? 'suspended' : null;
+}
 
 /** Authenticates the API client from storage. Resolves to the member, or null when signed out. */
 export async function restoreSession(tokenStore: TokenStore): Promise<Me | null> {
@@ -36,9 +43,10 @@ export async function storeSession(
   setSessionToken(token);
 }
 
+/** Never rejects: without either the token or the member, no session can be restored. */
 export async function clearSession(tokenStore: TokenStore): Promise<void> {
   setSessionToken(null);
-  await Promise.all([
+  await Promise.allSettled([
     tokenStore.clearToken(),
     AsyncStorage.removeItem(MEMBER_KEY),
     clearPersistedQueries(),
@@ -49,11 +57,12 @@ export async function clearSession(tokenStore: TokenStore): Promise<void> {
 export function subscribeToSessionRefusal(listener: (refusal: SessionRefusal) => void): () => void {
   const interceptorId = httpClient.interceptors.response.use(null, (error: AxiosError) => {
     const sentAuthorization = error.config?.headers.Authorization;
-    // A late response to an earlier session says nothing about the current one.
-    if (sentAuthorization === getAuthHeaders().Authorization) {
-      if (getErrorCode(error) === 'account_suspended') listener('suspended');
-      if (sentAuthorization && getErrorStatus(error) === 401) listener('expired');
-    }
+    const refusal = getSessionRefusal(error);
+    // A late response to an earlier session does not apply to the current one.
+    const isCurrentSession = sentAuthorization === getAuthHeaders().Authorization;
+    // Only a suspension applies without a token, as the response to a sign-in.
+    const isApplicable = refusal === 'suspended' || sentAuthorization !== undefined;
+    if (refusal && isCurrentSession && isApplicable) listener(refusal);
     throw error;
   });
   return () => httpClient.interceptors.response.eject(interceptorId);

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useDeleteAccount } from '../api/auth';
 import { getErrorMessage } from '../api/errors';
 import { useCurrentMember } from '../context/AuthContext';
+import { useUnfinishedUploadCount } from '../context/PhotoUploadContext';
 import { useUnsyncedNoteCount } from '../hooks/useNoteQueue';
 import { useClearMemberData, useSignOut } from '../hooks/useSignOut';
 import { strings } from '../i18n/en';
@@ -19,19 +20,19 @@ interface SheetProps {
 function SignOutSheet(sheetProps: SheetProps) {
   const signOut = useSignOut();
   const unsyncedNoteCount = useUnsyncedNoteCount();
-  const hasUnsyncedNotes = unsyncedNoteCount > 0;
+  const uploadCount = useUnfinishedUploadCount();
+  const warnings = [
+    unsyncedNoteCount > 0 && strings.settings.unsyncedNotesMessage(unsyncedNoteCount),
+    uploadCount > 0 && strings.settings.unfinishedUploadsMessage(uploadCount),
+  ].filter(Boolean);
 
   return (
     <ConfirmationSheet
       {...sheetProps}
       title={strings.settings.signOutTitle}
-      message={
-        hasUnsyncedNotes
-          ? strings.settings.unsyncedNotesMessage(unsyncedNoteCount)
-          : strings.settings.signOutMessage
-      }
+      message={warnings.join(' ') || strings.settings.signOutMessage}
       confirmLabel={strings.settings.confirmSignOut}
-      isDestructive={hasUnsyncedNotes}
+      isDestructive={warnings.length > 0}
       onConfirm={signOut}
     />
   );

@@ -19,3 +19,8 @@ export function usePhotoUploads(eventId: string): PhotoUpload[] {
     [uploads, eventId],
   );
 }
+
+export function useUnfinishedUploadCount(): number {
+  const queue = usePhotoUploadQueue();
+  return useSyncExternalStore(queue.subscribe, () => queue.getUploads().length);
+}

@@ -1,11 +1,11 @@
 import { QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { createQueryClient } from '../api/queryClient';
 import { createPersistOptions } from '../api/queryPersistence';
 
-/** Holds the first render back for one storage read, so that a cached screen shows no skeleton. */
+/** Delays the first render by one storage read, so that a cached screen shows no skeleton. */
 function AfterRestore({ children }: PropsWithChildren) {
   return useIsRestoring() ? null : children;
 }
@@ -14,6 +14,9 @@ function AfterRestore({ children }: PropsWithChildren) {
 export function QueryProvider({ memberId, children }: PropsWithChildren<{ memberId?: string }>) {
   const [queryClient] = useState(createQueryClient);
   const [persistOptions] = useState(() => memberId && createPersistOptions(memberId));
+
+  // A queued mutation would otherwise start later, with the next member's token.
+  useEffect(() => () => queryClient.getMutationCache().clear(), [queryClient]);
 
   if (!persistOptions) {
     return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;

@@ -7,6 +7,7 @@ import {
   storeSession,
   subscribeToSessionRefusal,
 } from '../api/session';
+import { useIsAppActive } from '../hooks/useIsAppActive';
 import { useServices } from './ServicesContext';
 
 export interface SessionState {
@@ -21,13 +22,19 @@ const SIGNED_OUT: SessionState = { storedMember: null, expiredEmail: null, isSus
 export function useSession() {
   const { tokenStore } = useServices();
   const [state, setState] = useState<SessionState | null>(null);
+  const isAppActive = useIsAppActive();
+  const isRestored = state !== null;
 
   useEffect(() => {
-    void restoreSession(tokenStore)
-      // An unreadable store leaves signing in again as the only way forward.
-      .catch(() => null)
-      .then((storedMember) => setState({ ...SIGNED_OUT, storedMember }));
-  }, [tokenStore]);
+    if (isRestored) return;
+    const setStoredMember = (storedMember: Me | null) =>
+      setState((current) => current ?? { ...SIGNED_OUT, storedMember });
+    restoreSession(tokenStore).then(setStoredMember, () => {
+      // The system can launch the app in the background while the keychain is locked. That read
+      // is repeated in the foreground, where a failure requires a new sign-in.
+      if (isAppActive) setStoredMember(null);
+    });
+  }, [isAppActive, isRestored, tokenStore]);
 
   const startSession = useCallback(
     async (result: SignInResult) => {

@@ -14,7 +14,7 @@ export function useClearMemberData(): () => Promise<void> {
 
   return async () => {
     await endSession();
-    await Promise.all([
+    await Promise.allSettled([
       stopNotifications(services),
       clearNoteQueue(member.id),
       Image.clearDiskCache(),

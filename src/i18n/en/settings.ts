@@ -25,6 +25,10 @@ export const settings = {
     count === 1
       ? "1 note hasn't synced yet. If you sign out now, your changes to it are lost."
       : `${count} notes haven't synced yet. If you sign out now, your changes to them are lost.`,
+  unfinishedUploadsMessage: (count: number) =>
+    count === 1
+      ? "1 photo hasn't finished uploading and won't be added."
+      : `${count} photos haven't finished uploading and won't be added.`,
   confirmSignOut: 'Yes, sign out',
   deleteAccount: 'Delete account',
   deleteTitle: 'Delete your account?',
