@@ -1,7 +1,7 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import HTTPConnection
 
@@ -16,8 +16,10 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def open_request_session(context: Context) -> AsyncIterator[AsyncSession]:
-    async with context.database.open_session() as session:
+async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
+    database = (await get_context(request)).database
+    open_session = database.open_read_session if request.method == "GET" else database.open_session
+    async with open_session() as session:
         yield session
         await session.commit()
 

@@ -1,5 +1,6 @@
 """Builds the server from the environment's settings and the real gateways."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -48,6 +49,8 @@ def create_production_context(settings: Settings) -> AppContext:
 @asynccontextmanager
 async def _run_background_jobs(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
+    # Each full garbage collection would otherwise pause requests to revisit every imported object.
+    gc.freeze()
     async with schedule_jobs(context):
         yield
     await context.database.close()

@@ -2,6 +2,8 @@
 
 from datetime import timedelta
 from enum import StrEnum
+from functools import lru_cache
+from typing import Any
 from uuid import UUID
 
 import jwt
@@ -38,17 +40,7 @@ def issue_socket_token(context: AppContext, session_id: UUID) -> str:
 
 
 def read_session_id(context: AppContext, token: str, audience: Audience) -> UUID:
-    try:
-        claims = jwt.decode(
-            token,
-            context.settings.secret_key.get_secret_value(),
-            algorithms=[ALGORITHM],
-            audience=audience,
-            # PyJWT would compare with the system time instead of context.clock.
-            options={"verify_exp": False},
-        )
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError from error
+    claims = _decode_claims(context.settings.secret_key.get_secret_value(), token, audience)
     if "exp" in claims and claims["exp"] <= context.clock.now().timestamp():
         raise UnauthenticatedError
     return UUID(claims["sub"])
@@ -56,3 +48,19 @@ def read_session_id(context: AppContext, token: str, audience: Audience) -> UUID
 
 def _encode_claims(context: AppContext, claims: dict[str, object]) -> str:
     return jwt.encode(claims, context.settings.secret_key.get_secret_value(), ALGORITHM)
+
+
+# An app sends the same token with every request. The session row is still read each time.
+@lru_cache(maxsize=4096)
+def _decode_claims(secret_key: str, token: str, audience: Audience) -> dict[str, Any]:
+    try:
+        return jwt.decode(
+            token,
+            secret_key,
+            algorithms=[ALGORITHM],
+            audience=audience,
+            # PyJWT would compare with the system time instead of context.clock.
+            options={"verify_exp": False},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError from error

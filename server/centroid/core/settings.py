@@ -15,7 +15,8 @@ class DatabaseSettings(BaseSettings):
 
     database_url: Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
     database_pool_size: PositiveInt = 20
-    database_pool_timeout_seconds: Annotated[float, Field(gt=0)] = 5
+    # Long enough to queue a rush, and shorter than the app's request timeout of 15 s.
+    database_pool_timeout_seconds: Annotated[float, Field(gt=0)] = 10
 
 
 class Settings(DatabaseSettings):

@@ -72,4 +72,6 @@ async def get_event_detail(
         EventSpeaker(name=name, title=title, member=member and build_member_summary(member))
         for name, title, member in await session.execute(SPEAKERS, parameters)
     ]
-    return EventDetail.model_validate(build_summary_fields(row, now) | {"speakers": speakers})
+    return EventDetail(
+        **build_summary_fields(row, now), description=row.description, speakers=speakers
+    )

@@ -3,9 +3,10 @@
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import JSON, Row, and_, exists, func, literal_column, select
+from sqlalchemy import JSON, and_, exists, func, literal_column, select
 from sqlalchemy.orm import aliased
 
+from centroid.core.pagination import AnyRow
 from centroid.events.sales import is_registration_open
 from centroid.events.schemas import EventStatus
 from centroid.members.summary import build_profile_photo_url
@@ -61,12 +62,14 @@ EVENT_SUMMARIES = select(
     OwnRegistration,
     and_(OwnRegistration.event_id == Event.id, OwnRegistration.member_id == VIEWER_ID),
 )
+# Zipping with these is several times faster than `Row._asdict`.
+SUMMARY_COLUMN_NAMES = EVENT_SUMMARIES.selected_columns.keys()
 
 
-def build_summary_fields(row: Row[*tuple[Any, ...]], now: datetime) -> dict[str, Any]:
+def build_summary_fields(row: AnyRow, now: datetime) -> dict[str, Any]:
     """Return the columns of an `EVENT_SUMMARIES` row plus the derived fields of `EventSummary`."""
     live_until = row.ends_at + LIVE_WINDOW_MARGIN
-    return row._asdict() | {
+    return dict(zip(SUMMARY_COLUMN_NAMES, row, strict=False)) | {
         "status": _get_status(row.is_cancelled, live_until, now),
         "live_from": row.starts_at - LIVE_WINDOW_MARGIN,
         "live_until": live_until,

@@ -17,7 +17,7 @@ POINTS_LOOKUP = select(PointTotal.points).where(
 async def get_me(session: AsyncSession, member: Member) -> Me:
     points = await session.scalar(POINTS_LOOKUP, {"member_id": member.id})
     return Me(
-        **dict(build_member_details(member)),
+        **vars(build_member_details(member)),
         email=member.email,
         qr_token=member.qr_token,
         points=points or 0,

@@ -53,7 +53,7 @@ async def get_profile(session: AsyncSession, viewer_id: UUID, member_id: UUID) -
     member = await get_visible_member(session, viewer_id, member_id)
     events = await session.scalars(SHARED_EVENTS, {"viewer_id": viewer_id, "member_id": member_id})
     return MemberProfile(
-        **dict(member),
+        **vars(member),
         shared_events=[EventReference.model_validate(event) for event in events],
         saved_entry=await find_saved_entry(session, viewer_id, member_id),
     )

@@ -65,5 +65,5 @@ class MemberDiscovery(ApiSchema):
 def build_member_details(member: Member | AnyRow) -> MemberDetails:
     """Convert a model, or a row that holds `MEMBER_DETAILS_COLUMNS`."""
     return MemberDetails(
-        **dict(build_member_summary(member)), interests=member.interests, link_url=member.link_url
+        **vars(build_member_summary(member)), interests=member.interests, link_url=member.link_url
     )

@@ -1,8 +1,6 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row
-
+from centroid.core.pagination import AnyRow
 from centroid.core.schemas import ApiSchema
 from centroid.models.members import Member
 
@@ -23,8 +21,8 @@ def build_profile_photo_url(photo_key: str | None) -> str | None:
     return f"/profile-photos/{photo_key}" if photo_key else None
 
 
-def build_member_summary(member: Member | Row[*tuple[Any, ...]]) -> MemberSummary:
-    """`member` is a model or a row that holds MEMBER_SUMMARY_COLUMNS."""
+def build_member_summary(member: Member | AnyRow) -> MemberSummary:
+    """Convert a model, or a row that holds `MEMBER_SUMMARY_COLUMNS`."""
     return MemberSummary(
         id=member.id,
         name=member.name,

@@ -28,7 +28,7 @@ VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid)
 
 
 def select_block_partner_ids(viewer_id: ViewerId) -> CompoundSelect[UUID]:
-    """The members whom the viewer blocked, and those who blocked the viewer."""
+    """Select the members whom the viewer blocked, and those who blocked the viewer."""
     return union_all(
         select(Block.blocked_id).where(Block.blocker_id == viewer_id).correlate(None),
         select(Block.blocker_id).where(Block.blocked_id == viewer_id).correlate(None),
@@ -36,7 +36,7 @@ def select_block_partner_ids(viewer_id: ViewerId) -> CompoundSelect[UUID]:
 
 
 def is_visible_to(viewer_id: ViewerId) -> ColumnElement[bool]:
-    """The member is active, has a profile, and no block stands between them and the viewer."""
+    """Match active members with a profile and no block between them and the viewer."""
     return and_(
         Member.status == MemberStatus.ACTIVE,
         Member.profile_completed_at.is_not(None),
@@ -46,11 +46,11 @@ def is_visible_to(viewer_id: ViewerId) -> ColumnElement[bool]:
 
 
 def select_invisible_member_ids(viewer_id: ViewerId) -> CompoundSelect[UUID]:
-    """The few members with a profile who fail `is_visible_to`, for counts that skip the join."""
+    """Select the members with a profile who fail `is_visible_to`, for counts without a join."""
     suspended_ids = select(Member.id).where(Member.status == MemberStatus.SUSPENDED).correlate(None)
     return union_all(select_block_partner_ids(viewer_id), suspended_ids)
 
 
 def is_listed_for(viewer_id: ViewerId) -> ColumnElement[bool]:
-    """The member is visible and not hidden from lists. A hidden member still sees themself."""
+    """Match visible members who are not hidden from lists. A hidden member sees themself."""
     return and_(is_visible_to(viewer_id), or_(~Member.hidden_from_lists, Member.id == viewer_id))

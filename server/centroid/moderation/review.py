@@ -103,7 +103,7 @@ def _build_queued_report(row: AnyRow) -> QueuedReport:
 
 def _build_reported_member(member: Member) -> ReportedMember:
     return ReportedMember(
-        **dict(_build_review_summary(member)),
+        **vars(_build_review_summary(member)),
         interests=member.interests,
         link_url=member.link_url,
         is_organizer=member.is_organizer,

@@ -39,7 +39,7 @@ async def upload_photo(session: AsyncSession, context: AppContext, upload: Uploa
         await session.commit()
         photo_id = await _store_upload(session, context, upload)
     photo = await get_photo(session, upload.uploader_id, photo_id)
-    return UploadedPhoto(**dict(photo), points_awarded=await get_awarded_points(session, photo_id))
+    return UploadedPhoto(**vars(photo), points_awarded=await get_awarded_points(session, photo_id))
 
 
 async def _store_upload(session: AsyncSession, context: AppContext, upload: Upload) -> UUID:

@@ -65,7 +65,7 @@ VIEWER_RANK = _build_viewer_rank_query()
 
 
 async def get_leaderboard(session: AsyncSession, viewer: Member, period: str) -> Leaderboard:
-    """`period` is a season or ALL_TIME_PERIOD."""
+    """Return the top members of `period`, which is a season or `ALL_TIME_PERIOD`."""
     rows = await session.execute(TOP_MEMBERS, {"viewer_id": viewer.id, "period": period})
     items = [
         LeaderboardEntry(rank=rank, member=build_member_summary(row), points=row.points)

@@ -153,4 +153,4 @@ def _build_entry_values(
 
 
 def _build_saved_person(row: AnyRow) -> schemas.SavedPerson:
-    return schemas.SavedPerson(**dict(build_saved_entry(row)), member=build_member_details(row))
+    return schemas.SavedPerson(**vars(build_saved_entry(row)), member=build_member_details(row))

@@ -25,6 +25,14 @@ async def test_registering_books_the_member_on_the_platform(client, member, even
     assert list_guests(pretix, event) == [member.email]
 
 
+async def test_stale_estimate_of_a_full_event_does_not_refuse_a_booking(factory, client):
+    event = await factory.create_event(capacity=1, spots_left=0)
+
+    response = await register_for_event(client, event)
+
+    assert response.json() == {"state": "registered"}
+
+
 async def test_registering_updates_the_count_and_the_spots_left(factory, client):
     event = await factory.create_event(capacity=5, spots_left=5)
 
