@@ -10,11 +10,18 @@ const ES_MODULE_PACKAGES = [
   'react-error-boundary',
 ];
 
-const createProject = (platform) => ({
+// The tests of code that branches on the platform. All others run under the iOS preset only.
+const ANDROID_TESTS = [
+  'api/notifications/notificationSync.test.ts',
+  'components/ActionSheet.test.tsx',
+  'services/*.test.{ts,tsx}',
+];
+
+const createProject = (platform, testPatterns) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/test'],
-  testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
+  testMatch: testPatterns.map((pattern) => `<rootDir>/__tests__/${pattern}`),
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/mockNativeModules.ts', '<rootDir>/test/setup.ts'],
@@ -29,8 +36,9 @@ const createProject = (platform) => ({
 });
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [createProject('ios', ['**/*.test.{ts,tsx}']), createProject('android', ANDROID_TESTS)],
   // The default leaves one core unused, which halves the speed of a two-core machine.
   maxWorkers: process.env.CI ? '100%' : '50%',
-  testTimeout: 30_000,
+  // With an empty cache, a file's first test also waits for Babel to compile React Native.
+  testTimeout: 60_000,
 };
