@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { clearPersistedQueries } from './src/api/queryPersistence';
+import { clearPersistedQueries } from './src/api/cache/queryPersistence';
 import { ToastHost } from './src/components/Toast';
 import { AppProviders } from './src/context/AppProviders';
 import { AuthProvider } from './src/context/AuthProvider';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { App } from './App';
 import { setApiUrl } from './src/api/client';
 import { trackConnectivity } from './src/api/connectivity';
-import { syncNotificationsInBackground } from './src/api/notificationSync';
+import { syncNotificationsInBackground } from './src/api/notifications/notificationSync';
 import type { Services } from './src/services/types';
 
 interface StartOptions {

@@ -4,8 +4,8 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { httpClient, setApiUrl, setSessionToken } from '../src/api/client';
-import { clearNoteQueue } from '../src/api/noteQueue';
-import { clearPersistedQueries } from '../src/api/queryPersistence';
+import { clearNoteQueue } from '../src/api/notes/noteQueue';
+import { clearPersistedQueries } from '../src/api/cache/queryPersistence';
 import { buildMe } from './fixtures/me';
 import { server } from './server';
 

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { WebSocket, WebSocketServer } from 'ws';
 
-import type { SocketMessage } from '../src/api/socket';
+import type { SocketMessage } from '../src/api/realtime/socket';
 import { server } from './server';
 
 /** Accepts the app's socket on the in-memory server for each test of the calling file. */

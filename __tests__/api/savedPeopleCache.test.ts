@@ -1,7 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
-import { createQueryClient } from '../../src/api/queryClient';
+import { createQueryClient } from '../../src/api/cache/queryClient';
 import { savedPeopleOptions } from '../../src/api/savedPeople';
 import { cacheSavedEntry } from '../../src/api/savedPeopleCache';
 import { buildSavedEntry, buildSavedPerson } from '../../test/fixtures/savedPeople';

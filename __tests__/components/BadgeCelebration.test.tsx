@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import type { QueryClient } from '@tanstack/react-query';
 
-import { invalidateTags } from '../../src/api/invalidateTags';
+import { invalidateTags } from '../../src/api/cache/invalidateTags';
 import { BadgeCelebration } from '../../src/components/BadgeCelebration';
 import { setAppState } from '../../test/appState';
 import { buildBadges, buildProgress } from '../../test/fixtures/points';

@@ -3,7 +3,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { setSessionToken } from '../../src/api/client';
 import { getMe } from '../../src/api/generated';
-import { getNoteQueue } from '../../src/api/noteQueue';
+import { getNoteQueue } from '../../src/api/notes/noteQueue';
 import { storeSession } from '../../src/api/session';
 import { setAppState } from '../../test/appState';
 import { createFakeServices } from '../../test/fakeServices';

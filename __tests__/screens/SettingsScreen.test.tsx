@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 
-import { getNoteQueue } from '../../src/api/noteQueue';
+import { getNoteQueue } from '../../src/api/notes/noteQueue';
 import { AccountActions } from '../../src/components/AccountActions';
 import { PhotoUploadProvider } from '../../src/components/PhotoUploadProvider';
 import { usePhotoUploadQueue } from '../../src/context/PhotoUploadContext';

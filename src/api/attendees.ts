@@ -2,7 +2,7 @@ import { onlineManager, useInfiniteQuery } from '@tanstack/react-query';
 
 import { listAttendeesInfiniteOptions } from './generated/@tanstack/react-query.gen';
 import { cursorPagination, selectItems } from './pagination';
-import { SEARCH_GC_TIME_MS } from './queryClient';
+import { SEARCH_GC_TIME_MS } from './cache/queryClient';
 
 export function useAttendees(eventId: string, searchQuery: string) {
   return useInfiniteQuery({

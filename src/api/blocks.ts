@@ -7,8 +7,8 @@ import {
 
 import { blockMember, unblockMember } from './generated';
 import { listBlockedMembersInfiniteOptions } from './generated/@tanstack/react-query.gen';
-import { hasAnyTag, invalidateTags, type ApiTag } from './invalidateTags';
-import type { NoteQueue } from './noteQueue';
+import { hasAnyTag, invalidateTags, type ApiTag } from './cache/invalidateTags';
+import type { NoteQueue } from './notes/noteQueue';
 import { cursorPagination, selectItems } from './pagination';
 import { evictSavedPerson } from './savedPeopleCache';
 

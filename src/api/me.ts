@@ -10,7 +10,7 @@ import {
   type UpdateMeData,
 } from './generated';
 import { getMeOptions, getMeQueryKey } from './generated/@tanstack/react-query.gen';
-import { invalidateTags } from './invalidateTags';
+import { invalidateTags } from './cache/invalidateTags';
 import { createUploadOptions } from './multipart';
 
 export type ProfileChanges = UpdateMeData['body'];

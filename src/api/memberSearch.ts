@@ -6,7 +6,7 @@ import {
   searchMemberGroupInfiniteOptions,
   searchMembersOptions,
 } from './generated/@tanstack/react-query.gen';
-import { SEARCH_GC_TIME_MS } from './queryClient';
+import { SEARCH_GC_TIME_MS } from './cache/queryClient';
 
 /** The rows per group when several groups have matches, so that the later ones stay visible. */
 const COLLAPSED_ROW_COUNT = 4;

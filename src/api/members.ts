@@ -6,7 +6,7 @@ import {
   getMemberDiscoveryOptions,
   getMemberProfileOptions,
 } from './generated/@tanstack/react-query.gen';
-import { hasAnyTag, type ApiTag } from './invalidateTags';
+import { hasAnyTag, type ApiTag } from './cache/invalidateTags';
 
 /** The resources whose responses list members. `saved` is first, because it holds the most fields. */
 const MEMBER_LIST_TAGS: ApiTag[] = ['saved', 'members', 'suggestions', 'attendees', 'points'];

@@ -16,7 +16,7 @@ import {
   listReportsInfiniteOptions,
   listSuspendedMembersInfiniteOptions,
 } from './generated/@tanstack/react-query.gen';
-import { invalidateTags } from './invalidateTags';
+import { invalidateTags } from './cache/invalidateTags';
 import { cursorPagination, selectItems } from './pagination';
 
 export interface ModerationAction {

@@ -13,7 +13,7 @@ import {
   listPhotosInfiniteOptions,
   listPhotosInfiniteQueryKey,
 } from './generated/@tanstack/react-query.gen';
-import { invalidateTags } from './invalidateTags';
+import { invalidateTags } from './cache/invalidateTags';
 import { cursorPagination, selectItems } from './pagination';
 
 export function usePhotos(eventId: string) {

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import type { LeaderboardPeriod } from './generated';
 import { getLeaderboardOptions, getMyProgressOptions } from './generated/@tanstack/react-query.gen';
-import { invalidateTags } from './invalidateTags';
+import { invalidateTags } from './cache/invalidateTags';
 
 export function useMyProgress() {
   return useQuery(getMyProgressOptions());

@@ -10,7 +10,7 @@ import {
   type EventSummary,
   registerForEvent,
 } from './generated';
-import { invalidateTags } from './invalidateTags';
+import { invalidateTags } from './cache/invalidateTags';
 
 export const REGISTER_MUTATION_KEY = ['registerForEvent'];
 export const AVAILABILITY_ALERT_MUTATION_KEY = ['createAvailabilityAlert'];

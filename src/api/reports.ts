@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { createReport, type ReportRequest } from './generated';
-import { invalidateTags } from './invalidateTags';
+import { invalidateTags } from './cache/invalidateTags';
 
 export function useCreateReport() {
   const queryClient = useQueryClient();

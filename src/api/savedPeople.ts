@@ -12,9 +12,9 @@ import {
   getMemberProfileOptions,
   listSavedPeopleQueryKey,
 } from './generated/@tanstack/react-query.gen';
-import { invalidateTags } from './invalidateTags';
-import type { NoteQueue } from './noteQueue';
-import type { NoteDraft } from './noteStorage';
+import { invalidateTags } from './cache/invalidateTags';
+import type { NoteQueue } from './notes/noteQueue';
+import type { NoteDraft } from './notes/noteStorage';
 import { cacheSavedPerson, evictSavedPerson } from './savedPeopleCache';
 
 /** Everything that Undo needs to reverse an unsave. */

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { scanMember } from './generated';
-import { invalidateTags } from './invalidateTags';
+import { invalidateTags } from './cache/invalidateTags';
 
 export function useScanMember() {
   const queryClient = useQueryClient();

@@ -5,7 +5,7 @@ import type { TokenStore } from '../services/tokenStore';
 import { getAuthHeaders, httpClient, setSessionToken } from './client';
 import { getErrorCode } from './errors';
 import type { Me, SignInResult } from './generated';
-import { clearPersistedQueries } from './queryPersistence';
+import { clearPersistedQueries } from './cache/queryPersistence';
 
 const MEMBER_KEY = 'sessionMember';
 

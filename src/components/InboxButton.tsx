@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useInbox } from '../api/notifications';
+import { useInbox } from '../api/notifications/notifications';
 import { strings } from '../i18n/en';
 import { IconButton } from './IconButton';
 

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { startNoteSync } from '../api/noteSync';
+import { startNoteSync } from '../api/notes/noteSync';
 import { useSavedPeoplePrefetch } from '../api/savedPeople';
 import { useNoteQueue } from '../hooks/useNoteQueue';
 

@@ -2,10 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { invalidateTags } from '../api/invalidateTags';
-import { scheduleReminders, showMissedNotifications } from '../api/notificationDelivery';
-import { useInbox, useReminders } from '../api/notifications';
-import { startNotifications, stopNotifications } from '../api/notificationSync';
+import { invalidateTags } from '../api/cache/invalidateTags';
+import {
+  scheduleReminders,
+  showMissedNotifications,
+} from '../api/notifications/notificationDelivery';
+import { useInbox, useReminders } from '../api/notifications/notifications';
+import { startNotifications, stopNotifications } from '../api/notifications/notificationSync';
 import { subscribeToSessionRefusal } from '../api/session';
 import { useServices } from '../context/ServicesContext';
 import { useIsAppActive } from '../hooks/useIsAppActive';

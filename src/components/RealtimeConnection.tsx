@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { applySocketMessage, refetchLiveQueries } from '../api/liveUpdates';
-import { showNotification } from '../api/notificationDelivery';
-import { connectSocket } from '../api/socket';
+import { applySocketMessage, refetchLiveQueries } from '../api/realtime/liveUpdates';
+import { showNotification } from '../api/notifications/notificationDelivery';
+import { connectSocket } from '../api/realtime/socket';
 import { useServices } from '../context/ServicesContext';
 import { useIsAppActive } from '../hooks/useIsAppActive';
 import { useIsOnline } from '../hooks/useIsOnline';

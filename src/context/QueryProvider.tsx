@@ -2,8 +2,8 @@ import { QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 
-import { createQueryClient } from '../api/queryClient';
-import { createPersistOptions } from '../api/queryPersistence';
+import { createQueryClient } from '../api/cache/queryClient';
+import { createPersistOptions } from '../api/cache/queryPersistence';
 
 /** Delays the first render by one storage read, so that a cached screen shows no skeleton. */
 function AfterRestore({ children }: PropsWithChildren) {

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { getNoteQueue, type NoteQueue } from '../api/noteQueue';
+import { getNoteQueue, type NoteQueue } from '../api/notes/noteQueue';
 import { useCurrentMember } from '../context/AuthContext';
 
 const skipSubscription = () => () => {};

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 
 import { revokeSession } from '../api/auth';
-import { clearNoteQueue } from '../api/noteQueue';
-import { stopNotifications } from '../api/notificationSync';
+import { clearNoteQueue } from '../api/notes/noteQueue';
+import { stopNotifications } from '../api/notifications/notificationSync';
 import { useAuth, useCurrentMember } from '../context/AuthContext';
 import { useServices } from '../context/ServicesContext';
 

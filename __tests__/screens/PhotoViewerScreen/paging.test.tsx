@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { invalidateTags } from '../../../src/api/invalidateTags';
+import { invalidateTags } from '../../../src/api/cache/invalidateTags';
 import { buildPhoto } from '../../../test/fixtures/photos';
 import { renderScreen } from '../../../test/render';
 import { server } from '../../../test/server';

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { chunkedStorage } from '../../../src/api/chunkedStorage';
+import { chunkedStorage } from '../../../src/api/cache/chunkedStorage';
 import { NoteSync } from '../../../src/components/NoteSync';
 import { buildEventReference, buildMemberDetails } from '../../../test/fixtures/members';
 import { buildSavedPerson } from '../../../test/fixtures/savedPeople';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getNoteQueue } from '../../../src/api/noteQueue';
+import { getNoteQueue } from '../../../src/api/notes/noteQueue';
 import { buildEventReference } from '../../../test/fixtures/members';
 import { buildSavedPerson } from '../../../test/fixtures/savedPeople';
 import { renderScreen } from '../../../test/render';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useInbox } from '../../api/notifications';
+import { useInbox } from '../../api/notifications/notifications';
 import { BackHeader } from '../../components/BackHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import type { InboxNotification } from '../../api/generated';
-import { useMarkNotificationsRead } from '../../api/notifications';
+import { useMarkNotificationsRead } from '../../api/notifications/notifications';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 /** Marks `items` as read, and returns the ids that were unread at any time during this visit. */

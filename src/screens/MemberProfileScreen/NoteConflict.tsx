@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { SavedEntry } from '../../api/generated';
-import type { NoteDraft } from '../../api/noteStorage';
+import type { NoteDraft } from '../../api/notes/noteStorage';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';

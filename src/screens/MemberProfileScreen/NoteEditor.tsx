@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import type { SavedEntry } from '../../api/generated';
-import type { DraftStatus, NoteDraft } from '../../api/noteStorage';
+import type { DraftStatus, NoteDraft } from '../../api/notes/noteStorage';
 import { useSavedEntry } from '../../api/savedPeople';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 
-import type { DraftStatus } from '../../api/noteStorage';
+import type { DraftStatus } from '../../api/notes/noteStorage';
 import { AppText } from '../../components/AppText';
 import { IconLabel } from '../../components/IconLabel';
 import { useIsOnline } from '../../hooks/useIsOnline';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import type { NoteDraft } from '../../api/noteStorage';
+import type { NoteDraft } from '../../api/notes/noteStorage';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import type { SavedPerson } from '../../api/generated';
-import type { NoteDraft } from '../../api/noteStorage';
+import type { NoteDraft } from '../../api/notes/noteStorage';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { IconLabel } from '../../components/IconLabel';

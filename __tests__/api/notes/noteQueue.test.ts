@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
-import { clearNoteQueue, getNoteQueue, NoteQueue } from '../../src/api/noteQueue';
-import storedVersion1 from '../../test/fixtures/noteQueueVersion1.json';
+import { clearNoteQueue, getNoteQueue, NoteQueue } from '../../../src/api/notes/noteQueue';
+import storedVersion1 from '../../../test/fixtures/noteQueueVersion1.json';
 
 /** A new instance knows only what is in storage, as after a restart. */
 async function loadQueue(ownerId = 'member-alex') {

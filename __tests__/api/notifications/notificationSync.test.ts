@@ -1,16 +1,16 @@
 import { Platform } from 'react-native';
 
-import { setSessionToken } from '../../src/api/client';
+import { setSessionToken } from '../../../src/api/client';
 import {
   startNotifications,
   stopNotifications,
   syncNotificationsInBackground,
-} from '../../src/api/notificationSync';
-import { storeSession } from '../../src/api/session';
-import { createFakeServices } from '../../test/fakeServices';
-import { buildMe } from '../../test/fixtures/me';
-import { buildNotification, buildReminder } from '../../test/fixtures/notifications';
-import { createErrorReply, server } from '../../test/server';
+} from '../../../src/api/notifications/notificationSync';
+import { storeSession } from '../../../src/api/session';
+import { createFakeServices } from '../../../test/fakeServices';
+import { buildMe } from '../../../test/fixtures/me';
+import { buildNotification, buildReminder } from '../../../test/fixtures/notifications';
+import { createErrorReply, server } from '../../../test/server';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 

@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { getErrorStatus } from './errors';
+import { getErrorStatus } from '../errors';
 
 /** Every typed text makes a query, so search results are garbage collected. */
 export const SEARCH_GC_TIME_MS = 5 * 60_000;

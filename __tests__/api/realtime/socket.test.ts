@@ -1,8 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { connectSocket, getReconnectDelay } from '../../src/api/socket';
-import { createErrorReply, server } from '../../test/server';
-import { setUpSocketServer } from '../../test/socketServer';
+import { connectSocket, getReconnectDelay } from '../../../src/api/realtime/socket';
+import { createErrorReply, server } from '../../../test/server';
+import { setUpSocketServer } from '../../../test/socketServer';
 
 const socketServer = setUpSocketServer();
 const handlers = { onMessage: jest.fn(), onOpen: jest.fn(), onInterruption: jest.fn() };

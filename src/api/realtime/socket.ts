@@ -1,5 +1,5 @@
-import { buildApiUrl } from './client';
-import { createSocketToken, type InboxNotification } from './generated';
+import { buildApiUrl } from '../client';
+import { createSocketToken, type InboxNotification } from '../generated';
 
 export type SocketMessage =
   | { type: 'attendees.updated'; eventId: string; attendeeCount: number }

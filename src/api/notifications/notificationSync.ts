@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
-import type { Services } from '../services/types';
-import { listNotifications, listReminders, registerDeviceToken } from './generated';
+import type { Services } from '../../services/types';
+import { listNotifications, listReminders, registerDeviceToken } from '../generated';
 import { scheduleReminders, showMissedNotifications } from './notificationDelivery';
 import { clearLedger } from './notificationLedger';
-import { getSessionRefusal, restoreSession } from './session';
+import { getSessionRefusal, restoreSession } from '../session';
 
 /** Repeating the call is harmless. It rejects when the server cannot be reached. */
 export async function startNotifications({

@@ -1,11 +1,11 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
-import { createSerialQueue } from '../utils/serialQueue';
-import { getErrorCode, getErrorStatus, isNetworkError } from './errors';
-import { getMemberProfile, savePerson } from './generated';
+import { createSerialQueue } from '../../utils/serialQueue';
+import { getErrorCode, getErrorStatus, isNetworkError } from '../errors';
+import { getMemberProfile, savePerson } from '../generated';
 import type { NoteQueue } from './noteQueue';
 import type { DraftStatus, NoteDraft } from './noteStorage';
-import { cacheSavedEntry, evictSavedPerson } from './savedPeopleCache';
+import { cacheSavedEntry, evictSavedPerson } from '../savedPeopleCache';
 
 const DEBOUNCE_MS = 700;
 const RETRY_DELAY_MS = 15_000;

@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
-import { NoteQueue } from '../../src/api/noteQueue';
-import { startNoteSync } from '../../src/api/noteSync';
-import { createQueryClient } from '../../src/api/queryClient';
-import { buildSavedPerson } from '../../test/fixtures/savedPeople';
-import { createErrorReply, NETWORK_FAILURE, server } from '../../test/server';
+import { NoteQueue } from '../../../src/api/notes/noteQueue';
+import { startNoteSync } from '../../../src/api/notes/noteSync';
+import { createQueryClient } from '../../../src/api/cache/queryClient';
+import { buildSavedPerson } from '../../../test/fixtures/savedPeople';
+import { createErrorReply, NETWORK_FAILURE, server } from '../../../test/server';
 
 let queue: NoteQueue;
 let stopSync: () => void;

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createSerialQueue } from '../utils/serialQueue';
+import { createSerialQueue } from '../../utils/serialQueue';
 
 // Android cannot read a value over 2 MB. A code unit takes at most 3 bytes, and the optional low
 // surrogate keeps a pair in one chunk.

@@ -1,6 +1,6 @@
-import type { LocalNotifications } from '../services/localNotifications';
-import type { PushMessage } from '../services/pushMessage';
-import type { InboxNotification, Reminder } from './generated';
+import type { LocalNotifications } from '../../services/localNotifications';
+import type { PushMessage } from '../../services/pushMessage';
+import type { InboxNotification, Reminder } from '../generated';
 import { updateLedger, type NotificationLedger } from './notificationLedger';
 
 const HOUR_MS = 3_600_000;

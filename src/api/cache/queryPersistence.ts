@@ -3,7 +3,7 @@ import type { DehydratedState, InfiniteData, Query } from '@tanstack/react-query
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 import { chunkedStorage } from './chunkedStorage';
-import { getErrorStatus } from './errors';
+import { getErrorStatus } from '../errors';
 import { hasAnyTag, type ApiTag } from './invalidateTags';
 
 type DehydratedQuery = DehydratedState['queries'][number];

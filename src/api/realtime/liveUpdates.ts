@@ -1,8 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { updateCachedEvent } from './events';
-import { getLeaderboardQueryKey } from './generated/@tanstack/react-query.gen';
-import { hasAnyTag, invalidateTags, type ApiTag } from './invalidateTags';
+import { updateCachedEvent } from '../events';
+import { getLeaderboardQueryKey } from '../generated/@tanstack/react-query.gen';
+import { hasAnyTag, invalidateTags, type ApiTag } from '../cache/invalidateTags';
 import type { SocketMessage } from './socket';
 
 /** Marks queries stale without a request, because a broadcast reaches every member at once. */

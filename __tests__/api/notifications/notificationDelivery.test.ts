@@ -2,9 +2,9 @@ import {
   scheduleReminders,
   showMissedNotifications,
   showNotification,
-} from '../../src/api/notificationDelivery';
-import { createFakeServices } from '../../test/fakeServices';
-import { buildNotification, buildReminder } from '../../test/fixtures/notifications';
+} from '../../../src/api/notifications/notificationDelivery';
+import { createFakeServices } from '../../../test/fakeServices';
+import { buildNotification, buildReminder } from '../../../test/fixtures/notifications';
 
 const NOW = '2027-03-24T12:00:00Z';
 const DUE_AT = '2027-03-24T16:30:00Z';

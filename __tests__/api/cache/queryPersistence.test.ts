@@ -5,12 +5,15 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
-import { setSessionToken } from '../../src/api/client';
-import { getMeOptions, getMeQueryKey } from '../../src/api/generated/@tanstack/react-query.gen';
-import { createQueryClient } from '../../src/api/queryClient';
-import { clearPersistedQueries, createPersistOptions } from '../../src/api/queryPersistence';
-import { buildMe } from '../../test/fixtures/me';
-import { createErrorReply, NETWORK_FAILURE, server } from '../../test/server';
+import { setSessionToken } from '../../../src/api/client';
+import { getMeOptions, getMeQueryKey } from '../../../src/api/generated/@tanstack/react-query.gen';
+import { createQueryClient } from '../../../src/api/cache/queryClient';
+import {
+  clearPersistedQueries,
+  createPersistOptions,
+} from '../../../src/api/cache/queryPersistence';
+import { buildMe } from '../../../test/fixtures/me';
+import { createErrorReply, NETWORK_FAILURE, server } from '../../../test/server';
 
 const buildKey = (tag: string, details = {}) => [{ _id: 'operation', tags: [tag], ...details }];
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createSerialQueue } from '../utils/serialQueue';
+import { createSerialQueue } from '../../utils/serialQueue';
 
 /** What this device has shown and will show, so that no notification appears twice. */
 export interface NotificationLedger {

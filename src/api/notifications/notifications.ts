@@ -1,9 +1,9 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { listReminders, markNotificationsRead } from './generated';
-import { listNotificationsInfiniteOptions } from './generated/@tanstack/react-query.gen';
-import { invalidateTags } from './invalidateTags';
-import { cursorPagination, selectItems } from './pagination';
+import { listReminders, markNotificationsRead } from '../generated';
+import { listNotificationsInfiniteOptions } from '../generated/@tanstack/react-query.gen';
+import { invalidateTags } from '../cache/invalidateTags';
+import { cursorPagination, selectItems } from '../pagination';
 
 export function useInbox() {
   return useInfiniteQuery({
