@@ -148,6 +148,22 @@ describe('a tap', () => {
     expect(await screen.findByText('Bring a laptop.')).toBeOnTheScreen();
   });
 
+  test("while another event is open carries none of that event's state over", async () => {
+    server.on('GET /events/open', buildEvent({ id: 'open', description: 'Already open.' }));
+    const event = buildEvent({ id: 'event-1', registrationState: 'registered' });
+    server.on('GET /events', { items: [event], nextCursor: null });
+    server.on('GET /events/event-1', event);
+    const { services } = await renderApp();
+    await screen.findByText(event.title);
+    act(() => services.localNotifications.emitTap({ ...REMINDER, eventId: 'open' }));
+    await screen.findByText('Already open.');
+
+    act(() => services.localNotifications.emitTap(REMINDER));
+
+    await screen.findByText(event.description);
+    expect(services.haptics.playSuccess).not.toHaveBeenCalled();
+  });
+
   test('on news opens the inbox', async () => {
     const { services } = await renderApp();
 

@@ -27,7 +27,10 @@ export function EventDetailScreen({ navigation, route }: RootStackScreenProps<'E
       </Screen>
     );
   }
-  if (eventQuery.data) return <EventContent event={eventQuery.data} query={eventQuery} />;
+  if (eventQuery.data) {
+    // A notification tap can replace the `eventId` of a screen that is already open.
+    return <EventContent key={eventQuery.data.id} event={eventQuery.data} query={eventQuery} />;
+  }
   return (
     <Screen>
       <BackHeader />
