@@ -22,10 +22,10 @@ export function setUpSocketServer() {
     server.on('POST /ws/token', { token: 'socket-token' });
   });
 
-  async function send(message: SocketMessage): Promise<void> {
+  async function sendMessage(message: SocketMessage): Promise<void> {
     await waitForSocketCount(1);
     webSocketServer.clients.forEach((socket) => socket.send(JSON.stringify(message)));
   }
 
-  return { requestUrls, waitForSocketCount, dropSockets, send };
+  return { requestUrls, waitForSocketCount, dropSockets, sendMessage };
 }

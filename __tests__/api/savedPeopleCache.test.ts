@@ -7,7 +7,7 @@ import { cacheSavedEntry } from '../../src/api/savedPeopleCache';
 import { buildSavedEntry, buildSavedPerson } from '../../test/fixtures/savedPeople';
 import { server } from '../../test/server';
 
-test('a late note response does not bring back an unsaved person', async () => {
+test('a late note response does not restore an unsaved person', async () => {
   const queryClient = createQueryClient();
   queryClient.setQueryData(savedPeopleOptions.queryKey, []);
 

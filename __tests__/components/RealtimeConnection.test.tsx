@@ -43,7 +43,11 @@ async function renderConnected() {
 test("attendees.updated changes that event's count without a request", async () => {
   const { queryClient } = await renderConnected();
 
-  await socketServer.send({ type: 'attendees.updated', eventId: 'second', attendeeCount: 3 });
+  await socketServer.sendMessage({
+    type: 'attendees.updated',
+    eventId: 'second',
+    attendeeCount: 3,
+  });
 
   expect(await screen.findByText('1 and 3')).toBeOnTheScreen();
   expect(queryClient.isFetching()).toBe(0);
@@ -53,7 +57,7 @@ test("attendees.updated changes that event's count without a request", async () 
 test('points.updated refetches the open leaderboard and nothing else', async () => {
   await renderConnected();
 
-  await socketServer.send({ type: 'points.updated' });
+  await socketServer.sendMessage({ type: 'points.updated' });
 
   await waitFor(() => expect(server.getRequests('GET /leaderboard')).toHaveLength(2));
   expect(server.getRequests('GET /me/progress')).toHaveLength(1);
@@ -62,7 +66,7 @@ test('points.updated refetches the open leaderboard and nothing else', async () 
 test("member.updated refetches the member's progress", async () => {
   await renderConnected();
 
-  await socketServer.send({ type: 'member.updated' });
+  await socketServer.sendMessage({ type: 'member.updated' });
 
   await waitFor(() => expect(server.getRequests('GET /me/progress')).toHaveLength(2));
 });
@@ -71,7 +75,7 @@ test('notification.created is shown on the device', async () => {
   const { services } = await renderConnected();
   const notification = buildNotification();
 
-  await socketServer.send({ type: 'notification.created', notification });
+  await socketServer.sendMessage({ type: 'notification.created', notification });
 
   const { key, title, body } = notification;
   await waitFor(() =>
@@ -89,7 +93,7 @@ test('a change notice refetches the events', async () => {
   serveCounts(5, 2);
 
   const notification = buildNotification({ kind: 'event_changed', eventId: 'first' });
-  await socketServer.send({ type: 'notification.created', notification });
+  await socketServer.sendMessage({ type: 'notification.created', notification });
 
   expect(await screen.findByText('5 and 2')).toBeOnTheScreen();
 });

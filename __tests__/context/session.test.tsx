@@ -30,7 +30,7 @@ test('requests carry the stored token', async () => {
   );
 });
 
-test('a token that outlived an uninstall is not a session', async () => {
+test('a token left from an earlier installation is not a session', async () => {
   const services = createFakeServices();
   await services.tokenStore.setToken('old-token');
 
@@ -103,7 +103,7 @@ describe('expiry', () => {
     expect(getNoteQueue(id).getState().drafts).toMatchObject([{ text: 'Ask about evals' }]);
   });
 
-  test('a 401 for an earlier token leaves the current session alone', async () => {
+  test('a 401 for an earlier token does not end the current session', async () => {
     const releaseResponse = server.hold('GET /me');
     const { queryClient } = await renderApp();
     await waitFor(() => expect(server.getRequests('GET /me')).toHaveLength(1));

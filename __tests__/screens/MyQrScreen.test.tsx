@@ -78,7 +78,7 @@ test('a check-in appears with a haptic when the member is scanned', async () => 
   const { services } = await renderWithCheckIn(null);
   server.on('GET /me/progress', buildProgress({ latestCheckIn: buildCheckIn(0) }));
 
-  await socketServer.send({ type: 'member.updated' });
+  await socketServer.sendMessage({ type: 'member.updated' });
 
   expect(await screen.findByText('Checked in')).toBeOnTheScreen();
   expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);

@@ -42,7 +42,7 @@ test('restoring without raising changes nothing', async () => {
   expect(mockLevels).toEqual([SYSTEM_LEVEL]);
 });
 
-test('only Android hands brightness back to the system', async () => {
+test('only Android restores the system setting', async () => {
   await expoBrightness.raise();
 
   await expoBrightness.restore();

@@ -7,7 +7,7 @@ import {
 
 import { blockMember, unblockMember } from './generated';
 import { listBlockedMembersInfiniteOptions } from './generated/@tanstack/react-query.gen';
-import { hasAnyTag, invalidateTags, type ApiTag } from './cache/invalidateTags';
+import { createTagFilter, invalidateTags, type ApiTag } from './cache/invalidateTags';
 import type { NoteQueue } from './notes/noteQueue';
 import { cursorPagination, selectItems } from './pagination';
 import { evictSavedPerson } from './savedPeopleCache';
@@ -16,10 +16,7 @@ const VISIBILITY_TAGS: ApiTag[] = ['attendees', 'members', 'photos', 'points', '
 
 function refreshVisibleMembers(queryClient: QueryClient): void {
   // A closed screen would show its cached list, blocked member included, while it refetches.
-  queryClient.removeQueries({
-    type: 'inactive',
-    predicate: ({ queryKey }) => hasAnyTag(queryKey, VISIBILITY_TAGS),
-  });
+  queryClient.removeQueries({ ...createTagFilter(VISIBILITY_TAGS), type: 'inactive' });
   void invalidateTags(queryClient, [...VISIBILITY_TAGS, 'events', 'saved']);
 }
 

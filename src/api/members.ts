@@ -6,7 +6,7 @@ import {
   getMemberDiscoveryOptions,
   getMemberProfileOptions,
 } from './generated/@tanstack/react-query.gen';
-import { hasAnyTag, type ApiTag } from './cache/invalidateTags';
+import { createTagFilter, type ApiTag } from './cache/invalidateTags';
 
 /** The resources whose responses list members. `saved` is first, because it holds the most fields. */
 const MEMBER_LIST_TAGS: ApiTag[] = ['saved', 'members', 'suggestions', 'attendees', 'points'];
@@ -35,9 +35,7 @@ function findMember(value: unknown, memberId: string): MemberPreview | undefined
 
 function findCachedMember(queryClient: QueryClient, memberId: string): MemberPreview | undefined {
   const responses = MEMBER_LIST_TAGS.flatMap((tag) =>
-    queryClient
-      .getQueriesData({ predicate: ({ queryKey }) => hasAnyTag(queryKey, [tag]) })
-      .map(([, data]) => data),
+    queryClient.getQueriesData(createTagFilter([tag])).map(([, data]) => data),
   );
   return findMember(responses, memberId);
 }

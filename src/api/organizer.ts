@@ -26,7 +26,7 @@ export interface ModerationAction {
   memberName: string;
 }
 
-const moderationRequests: Record<ModerationActionKind, (id: string) => Promise<unknown>> = {
+const REQUESTS_BY_KIND: Record<ModerationActionKind, (id: string) => Promise<unknown>> = {
   remove_photo: (photoId) => removePhoto({ path: { photo_id: photoId } }),
   remove_profile_photo: (reportId) => removeReportedProfilePhoto({ path: { report_id: reportId } }),
   dismiss_report: (reportId) => dismissReport({ path: { report_id: reportId } }),
@@ -34,18 +34,22 @@ const moderationRequests: Record<ModerationActionKind, (id: string) => Promise<u
   reinstate_member: (memberId) => reinstateMember({ path: { member_id: memberId } }),
 };
 
-// Other organizers work on the same data, so it is refetched whenever it comes into view.
-const alwaysStale = { staleTime: 0 };
-const listOptions = { ...cursorPagination, ...alwaysStale };
+// Other organizers work on the same data, so it is refetched at every mount.
+const ALWAYS_STALE = { staleTime: 0 };
+const LIST_OPTIONS = { ...cursorPagination, ...ALWAYS_STALE };
 
 export function useReports() {
-  return useInfiniteQuery({ ...listReportsInfiniteOptions(), ...listOptions, select: selectItems });
+  return useInfiniteQuery({
+    ...listReportsInfiniteOptions(),
+    ...LIST_OPTIONS,
+    select: selectItems,
+  });
 }
 
 export function useSuspendedMembers() {
   return useInfiniteQuery({
     ...listSuspendedMembersInfiniteOptions(),
-    ...listOptions,
+    ...LIST_OPTIONS,
     select: selectItems,
   });
 }
@@ -53,19 +57,19 @@ export function useSuspendedMembers() {
 export function useAuditEntries() {
   return useInfiniteQuery({
     ...listAuditEntriesInfiniteOptions(),
-    ...listOptions,
+    ...LIST_OPTIONS,
     select: selectItems,
   });
 }
 
 export function useServerStatus() {
-  return useQuery({ ...getServerStatusOptions(), ...alwaysStale });
+  return useQuery({ ...getServerStatusOptions(), ...ALWAYS_STALE });
 }
 
 export function useModerationAction() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ kind, targetId }: ModerationAction) => moderationRequests[kind](targetId),
+    mutationFn: ({ kind, targetId }: ModerationAction) => REQUESTS_BY_KIND[kind](targetId),
     // A refusal usually means that another organizer acted first, so it refetches too.
     onSettled: () =>
       void invalidateTags(queryClient, [

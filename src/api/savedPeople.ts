@@ -12,10 +12,13 @@ import {
   getMemberProfileOptions,
   listSavedPeopleQueryKey,
 } from './generated/@tanstack/react-query.gen';
-import { invalidateTags } from './cache/invalidateTags';
+import { invalidateTags, type ApiTag } from './cache/invalidateTags';
 import type { NoteQueue } from './notes/noteQueue';
 import type { NoteDraft } from './notes/noteStorage';
 import { cacheSavedPerson, evictSavedPerson } from './savedPeopleCache';
+
+/** The resources whose responses depend on whom the member has saved. */
+const SAVED_STATE_TAGS: ApiTag[] = ['attendees', 'suggestions'];
 
 /** Everything that Undo needs to reverse an unsave. */
 export interface UnsavedPerson {
@@ -78,7 +81,7 @@ export function useSavePerson(queue: NoteQueue) {
       // A refused draft resumes. Over an existing note it keeps its version, and so conflicts.
       const newBase = person.note === '' && { baseVersion: person.version };
       queue.updateDraft(memberId, { status: 'pending', ...newBase });
-      void invalidateTags(queryClient, ['attendees', 'suggestions']);
+      void invalidateTags(queryClient, SAVED_STATE_TAGS);
     },
   });
 }
@@ -95,7 +98,7 @@ export function useUnsavePerson(queue: NoteQueue) {
       await evictSavedPerson(queryClient, memberId);
       return { memberId, entry, draft };
     },
-    onSuccess: () => void invalidateTags(queryClient, ['attendees', 'suggestions']),
+    onSuccess: () => void invalidateTags(queryClient, SAVED_STATE_TAGS),
   });
 }
 
@@ -114,7 +117,7 @@ export function useRestorePerson(queue: NoteQueue) {
         const isBasedOnEntry = draft.baseVersion === entry.version;
         queue.editDraft(memberId, draft.text, isBasedOnEntry ? person.version : draft.baseVersion);
       }
-      void invalidateTags(queryClient, ['attendees', 'suggestions']);
+      void invalidateTags(queryClient, SAVED_STATE_TAGS);
     },
   });
 }

@@ -57,7 +57,7 @@ export async function evictSavedPerson(queryClient: QueryClient, memberId: strin
   );
 }
 
-/** Replaces an existing entry only, so that a late response cannot bring back an unsaved person. */
+/** Replaces an existing entry only, so that a late response cannot restore an unsaved person. */
 export async function cacheSavedEntry(
   queryClient: QueryClient,
   memberId: string,

@@ -24,7 +24,7 @@ export async function restoreSession(tokenStore: TokenStore): Promise<Me | null>
     tokenStore.getToken(),
     AsyncStorage.getItem(MEMBER_KEY),
   ]);
-  // The iOS keychain outlives an uninstall, so a token alone is not a session.
+  // The iOS keychain persists after an uninstall, so a token alone is not a session.
   if (!token || !memberJson) return null;
   const member = JSON.parse(memberJson) as Me;
   setSessionToken(token);

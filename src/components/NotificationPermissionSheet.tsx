@@ -2,7 +2,7 @@ import { useMutationState } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { claimPermissionPrompt } from '../api/notifications/notificationLedger';
+import { claimPermissionPrompt } from '../api/notifications/deliveryState';
 import { AVAILABILITY_ALERT_MUTATION_KEY, REGISTER_MUTATION_KEY } from '../api/registrations';
 import { strings } from '../i18n/en';
 import { createThemedStyles } from '../styles/theme';

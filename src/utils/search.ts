@@ -1,6 +1,6 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
-/** Characters that PostgreSQL's unaccent replaces and Unicode decomposition leaves alone. */
+/** Characters that PostgreSQL's unaccent replaces and Unicode decomposition does not. */
 const REPLACEMENTS: Record<string, string> = {
   æ: 'ae',
   đ: 'd',

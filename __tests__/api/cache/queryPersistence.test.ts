@@ -49,7 +49,7 @@ describe('1,000 saved people with full notes', () => {
     expect(queryClient.getQueryData(buildKey('saved'))).toEqual(notes);
   });
 
-  test("no stored value comes near Android's 2 MB limit", async () => {
+  test("no stored value exceeds 400 kB, a fifth of Android's limit", async () => {
     const byteCounts = (await readStoredValues()).map((value) => Buffer.byteLength(value));
 
     expect(Math.max(...byteCounts)).toBeLessThanOrEqual(400_000);

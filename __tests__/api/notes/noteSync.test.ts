@@ -105,7 +105,7 @@ test('a server error leaves the draft pending until a retry succeeds', async () 
   expect(listPaths()).toEqual(['/saved/member-mei', '/saved/member-mei']);
 });
 
-test('a server error for one draft stalls no other', async () => {
+test('a server error for one draft blocks no other', async () => {
   server.on('PUT /saved/member-mei', createErrorReply(500, 'internal_error'));
   queue.editDraft('member-mei', 'Failing', 7);
   queue.editDraft('member-omar', 'Accepted', 3);
@@ -146,7 +146,7 @@ test.each([
   [404, 'not_saved', 'unsaved'],
   [404, 'member_not_found', 'memberMissing'],
   [422, 'invalid_input', 'invalid'],
-])('a draft refused with %i %s is marked and stalls no other', async (httpStatus, code, status) => {
+])('a draft refused with %i %s is marked and blocks no other', async (httpStatus, code, status) => {
   server.on('PUT /saved/member-mei', createErrorReply(httpStatus, code));
   queue.editDraft('member-mei', 'Refused', 7);
   queue.editDraft('member-omar', 'Accepted', 3);

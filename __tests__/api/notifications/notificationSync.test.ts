@@ -6,13 +6,11 @@ import {
   stopNotifications,
   syncNotificationsInBackground,
 } from '../../../src/api/notifications/notificationSync';
-import { storeSession } from '../../../src/api/session';
+import { clearSession, storeSession } from '../../../src/api/session';
 import { createFakeServices } from '../../../test/fakeServices';
 import { buildMe } from '../../../test/fixtures/me';
 import { buildNotification, buildReminder } from '../../../test/fixtures/notifications';
 import { createErrorReply, server } from '../../../test/server';
-
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 /** Leaves the session in storage only, as in a process that the system has just started. */
 async function createSignedInServices() {
@@ -79,6 +77,27 @@ describe('the background task', () => {
     await syncNotificationsInBackground(services);
 
     expect(services.localNotifications.show).toHaveBeenCalledTimes(1);
+  });
+
+  test('schedules nothing when the member signs out during its requests', async () => {
+    const services = await createSignedInServices();
+    server.on('GET /me/reminders', async () => {
+      await clearSession(services.tokenStore);
+      return { items: [buildReminder()] };
+    });
+
+    await syncNotificationsInBackground(services);
+
+    expect(services.localNotifications.schedule).not.toHaveBeenCalled();
+  });
+
+  test('keeps the notifications while the keychain is unreadable', async () => {
+    const services = await createSignedInServices();
+    services.tokenStore.getToken.mockRejectedValue(new Error('Locked'));
+
+    await expect(syncNotificationsInBackground(services)).rejects.toThrow('Locked');
+
+    expect(services.pushGateway.unregister).not.toHaveBeenCalled();
   });
 
   test('keeps the scheduled reminders when the server fails', async () => {

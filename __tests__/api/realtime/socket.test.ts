@@ -21,7 +21,7 @@ test('the URL carries the short-lived socket token', async () => {
 test('a message reaches the handler parsed', async () => {
   disconnect = connectSocket(handlers);
 
-  await socketServer.send({ type: 'points.updated' });
+  await socketServer.sendMessage({ type: 'points.updated' });
 
   await waitFor(() => expect(handlers.onMessage).toHaveBeenCalledWith({ type: 'points.updated' }));
 });

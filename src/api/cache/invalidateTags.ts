@@ -1,4 +1,4 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
 
 /** The OpenAPI tag of each router. The generated query keys carry their operation's tags. */
 export type ApiTag =
@@ -20,6 +20,10 @@ export function hasAnyTag(queryKey: QueryKey, tags: ApiTag[]): boolean {
   return tags.some((tag) => operation.tags?.includes(tag));
 }
 
+export function createTagFilter(tags: ApiTag[]): QueryFilters {
+  return { predicate: ({ queryKey }) => hasAnyTag(queryKey, tags) };
+}
+
 export function invalidateTags(queryClient: QueryClient, tags: ApiTag[]): Promise<void> {
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => hasAnyTag(queryKey, tags) });
+  return queryClient.invalidateQueries(createTagFilter(tags));
 }

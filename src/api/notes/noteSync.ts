@@ -18,7 +18,7 @@ function getRefusalStatus(error: unknown): DraftStatus | null {
   return [400, 413, 422].includes(getErrorStatus(error) ?? 0) ? 'invalid' : null;
 }
 
-/** Brings the cache up to date with what a refusal revealed about the server's entry. */
+/** Updates the cached entry to the server state that `status` implies. */
 async function cacheRefusal(queryClient: QueryClient, memberId: string, status: DraftStatus) {
   if (status === 'unsaved' || status === 'memberMissing') {
     await evictSavedPerson(queryClient, memberId);
@@ -61,7 +61,7 @@ async function sendDraft(queue: NoteQueue, queryClient: QueryClient, draft: Note
 /** Sends the pending drafts in order, one request at a time. Returns the function that stops it. */
 export function startNoteSync(queue: NoteQueue, queryClient: QueryClient): () => void {
   const enqueue = createSerialQueue();
-  let timeout: ReturnType<typeof setTimeout> | undefined;
+  let syncTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   async function sendPendingDrafts() {
@@ -82,26 +82,26 @@ export function startNoteSync(queue: NoteQueue, queryClient: QueryClient): () =>
     if (hasFailed) scheduleSync(RETRY_DELAY_MS);
   }
 
-  function syncNow() {
+  function syncDrafts() {
     void enqueue(sendPendingDrafts);
   }
 
   function scheduleSync(delayMs: number) {
-    clearTimeout(timeout);
-    if (!isStopped) timeout = setTimeout(syncNow, delayMs);
+    clearTimeout(syncTimer);
+    if (!isStopped) syncTimer = setTimeout(syncDrafts, delayMs);
   }
 
   const unsubscribeFunctions = [
     queue.subscribe(() => scheduleSync(DEBOUNCE_MS)),
-    onlineManager.subscribe(syncNow),
+    onlineManager.subscribe(syncDrafts),
     // Timers stop in the background, so leaving the app sends at once.
-    focusManager.subscribe(syncNow),
+    focusManager.subscribe(syncDrafts),
   ];
-  void queue.loading.then(syncNow);
+  void queue.loading.then(syncDrafts);
 
   return () => {
     isStopped = true;
-    clearTimeout(timeout);
+    clearTimeout(syncTimer);
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   };
 }

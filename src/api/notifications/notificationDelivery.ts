@@ -1,7 +1,7 @@
 import type { LocalNotifications } from '../../services/localNotifications';
 import type { PushMessage } from '../../services/pushMessage';
 import type { InboxNotification, Reminder } from '../generated';
-import { updateLedger, type NotificationLedger } from './notificationLedger';
+import { updateDeliveryState, type DeliveryState } from './deliveryState';
 
 const HOUR_MS = 3_600_000;
 /** The last reminder is due two hours before the start, and none may appear after the start. */
@@ -21,34 +21,34 @@ async function isPermissionGranted(notifications: LocalNotifications): Promise<b
 }
 
 /** The system has presented every reminder whose time has passed. */
-function recordFiredReminders(ledger: NotificationLedger): void {
-  for (const [key, dueTime] of Object.entries(ledger.dueTimesByKey)) {
+function recordFiredReminders(state: DeliveryState): void {
+  for (const [key, dueTime] of Object.entries(state.dueTimesByKey)) {
     if (dueTime > Date.now()) continue;
-    ledger.shownKeys.push(key);
-    delete ledger.dueTimesByKey[key];
+    state.shownKeys.push(key);
+    delete state.dueTimesByKey[key];
   }
 }
 
 async function cancelReminder(
   notifications: LocalNotifications,
-  ledger: NotificationLedger,
+  state: DeliveryState,
   key: string,
 ): Promise<void> {
   await notifications.cancel(key);
-  delete ledger.dueTimesByKey[key];
+  delete state.dueTimesByKey[key];
 }
 
-async function showOnce(
+async function showUnlessShown(
   notifications: LocalNotifications,
-  ledger: NotificationLedger,
+  state: DeliveryState,
   item: InboxNotification,
 ): Promise<void> {
-  recordFiredReminders(ledger);
-  if (ledger.shownKeys.includes(item.key)) return;
+  recordFiredReminders(state);
+  if (state.shownKeys.includes(item.key)) return;
   // The server's reminder arrives first when the phone's clock is behind.
-  if (item.key in ledger.dueTimesByKey) await cancelReminder(notifications, ledger, item.key);
+  if (item.key in state.dueTimesByKey) await cancelReminder(notifications, state, item.key);
   if (await isPermissionGranted(notifications)) await notifications.show(toMessage(item));
-  ledger.shownKeys.push(item.key);
+  state.shownKeys.push(item.key);
 }
 
 function isRecentAndUnread({ kind, createdAt, isRead }: InboxNotification): boolean {
@@ -60,7 +60,7 @@ export function showNotification(
   notifications: LocalNotifications,
   item: InboxNotification,
 ): Promise<void> {
-  return updateLedger((ledger) => showOnce(notifications, ledger, item));
+  return updateDeliveryState((state) => showUnlessShown(notifications, state, item));
 }
 
 /** `items` is newest first. What arrived before this device signed in stays in the inbox only. */
@@ -68,11 +68,11 @@ export function showMissedNotifications(
   notifications: LocalNotifications,
   items: InboxNotification[],
 ): Promise<void> {
-  return updateLedger(async (ledger) => {
+  return updateDeliveryState(async (state) => {
     const missedItems = items.filter(isRecentAndUnread).reverse();
-    if (!ledger.hasFetchedInbox) ledger.shownKeys.push(...missedItems.map(({ key }) => key));
-    ledger.hasFetchedInbox = true;
-    for (const item of missedItems) await showOnce(notifications, ledger, item);
+    if (!state.hasFetchedInbox) state.shownKeys.push(...missedItems.map(({ key }) => key));
+    state.hasFetchedInbox = true;
+    for (const item of missedItems) await showUnlessShown(notifications, state, item);
   });
 }
 
@@ -81,21 +81,23 @@ export function scheduleReminders(
   notifications: LocalNotifications,
   reminders: Reminder[],
 ): Promise<void> {
-  return updateLedger(async (ledger) => {
-    recordFiredReminders(ledger);
-    const limit = (await isPermissionGranted(notifications)) ? MAX_SCHEDULED_COUNT : 0;
-    const pending = reminders.filter(({ key }) => !ledger.shownKeys.includes(key)).slice(0, limit);
+  return updateDeliveryState(async (state) => {
+    recordFiredReminders(state);
+    const maxCount = (await isPermissionGranted(notifications)) ? MAX_SCHEDULED_COUNT : 0;
+    const pending = reminders
+      .filter(({ key }) => !state.shownKeys.includes(key))
+      .slice(0, maxCount);
 
-    for (const key of Object.keys(ledger.dueTimesByKey)) {
+    for (const key of Object.keys(state.dueTimesByKey)) {
       const isPending = pending.some((reminder) => reminder.key === key);
-      if (!isPending) await cancelReminder(notifications, ledger, key);
+      if (!isPending) await cancelReminder(notifications, state, key);
     }
-    // Scheduling a key again replaces it, which picks up a renamed event.
+    // Scheduling a key again replaces it, which applies a changed title.
     for (const reminder of pending) {
       const dueTime = Date.parse(reminder.dueAt);
       if (dueTime - Date.now() < MIN_LEAD_TIME_MS) continue;
       await notifications.schedule(toMessage(reminder), new Date(dueTime));
-      ledger.dueTimesByKey[reminder.key] = dueTime;
+      state.dueTimesByKey[reminder.key] = dueTime;
     }
   });
 }

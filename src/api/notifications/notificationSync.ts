@@ -2,9 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 import type { Services } from '../../services/types';
+import { getAuthHeaders } from '../client';
 import { listNotifications, listReminders, registerDeviceToken } from '../generated';
 import { scheduleReminders, showMissedNotifications } from './notificationDelivery';
-import { clearLedger } from './notificationLedger';
+import { clearDeliveryState } from './deliveryState';
 import { getSessionRefusal, restoreSession } from '../session';
 
 /** Repeating the call is harmless. It rejects when the server cannot be reached. */
@@ -26,8 +27,8 @@ export async function stopNotifications({
   backgroundRefresh,
 }: Services): Promise<void> {
   await Promise.allSettled([
-    // clearLedger waits for scheduling that is in progress, which `unregister` must follow.
-    clearLedger().finally(() => pushGateway.unregister()),
+    // clearDeliveryState waits for scheduling that is in progress, which `unregister` must follow.
+    clearDeliveryState().finally(() => pushGateway.unregister()),
     backgroundRefresh.disable(),
   ]);
 }
@@ -35,8 +36,11 @@ export async function stopNotifications({
 /** The background task. It can run without React, so it restores the session itself. */
 export async function syncNotificationsInBackground(services: Services): Promise<void> {
   if (!(await restoreSession(services.tokenStore))) return;
+  const { Authorization: authorization } = getAuthHeaders();
   try {
     const [inbox, reminders] = await Promise.all([listNotifications(), listReminders()]);
+    // The member may have opened the app and signed out during the requests.
+    if (getAuthHeaders().Authorization !== authorization) return;
     await showMissedNotifications(services.localNotifications, inbox.data.items);
     await scheduleReminders(services.localNotifications, reminders.data.items);
   } catch (error) {

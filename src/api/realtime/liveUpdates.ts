@@ -2,25 +2,22 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { updateCachedEvent } from '../events';
 import { getLeaderboardQueryKey } from '../generated/@tanstack/react-query.gen';
-import { hasAnyTag, invalidateTags, type ApiTag } from '../cache/invalidateTags';
+import { createTagFilter, invalidateTags, type ApiTag } from '../cache/invalidateTags';
 import type { SocketMessage } from './socket';
 
 /** Marks queries stale without a request, because a broadcast reaches every member at once. */
-function markStale(queryClient: QueryClient, tags: ApiTag[]): void {
-  void queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => hasAnyTag(queryKey, tags),
-    refetchType: 'none',
-  });
+function markTagsStale(queryClient: QueryClient, tags: ApiTag[]): void {
+  void queryClient.invalidateQueries({ ...createTagFilter(tags), refetchType: 'none' });
 }
 
 export function applySocketMessage(queryClient: QueryClient, message: SocketMessage): void {
   switch (message.type) {
     case 'attendees.updated':
       updateCachedEvent(queryClient, message.eventId, { attendeeCount: message.attendeeCount });
-      markStale(queryClient, ['attendees', 'events']);
+      markTagsStale(queryClient, ['attendees', 'events']);
       break;
     case 'points.updated':
-      markStale(queryClient, ['points']);
+      markTagsStale(queryClient, ['points']);
       void queryClient.refetchQueries(
         { queryKey: getLeaderboardQueryKey(), type: 'active' },
         { cancelRefetch: false },
@@ -45,8 +42,5 @@ export function applySocketMessage(queryClient: QueryClient, message: SocketMess
 export function refetchLiveQueries(queryClient: QueryClient): void {
   const tags: ApiTag[] = ['attendees', 'events', 'me', 'notifications', 'points'];
   // A return to the foreground has already started some of these requests.
-  void queryClient.invalidateQueries(
-    { predicate: ({ queryKey }) => hasAnyTag(queryKey, tags) },
-    { cancelRefetch: false },
-  );
+  void queryClient.invalidateQueries(createTagFilter(tags), { cancelRefetch: false });
 }

@@ -16,13 +16,13 @@ interface SocketHandlers {
 
 const BASE_DELAY_MS = 2_000;
 const MAX_DELAY_MS = 30_000;
-/** A shorter connection counts as a failed attempt, so a server that drops at once is not flooded. */
+/** A shorter connection counts as a failed attempt, so that immediate closes also back off. */
 const STABLE_CONNECTION_MS = 10_000;
 
-/** The jitter spreads out the phones that lost the same server at the same moment. */
+/** The jitter keeps clients that disconnected together from reconnecting together. */
 export function getReconnectDelay(failureCount: number): number {
-  const ceiling = Math.min(MAX_DELAY_MS, BASE_DELAY_MS * 2 ** failureCount);
-  return (ceiling * (1 + Math.random())) / 2;
+  const maxDelayMs = Math.min(MAX_DELAY_MS, BASE_DELAY_MS * 2 ** failureCount);
+  return (maxDelayMs * (1 + Math.random())) / 2;
 }
 
 async function fetchSocketUrl(signal: AbortSignal): Promise<string> {
