@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 
 import type { Me, SignInResult } from '../api/generated';
 import {
@@ -7,7 +8,6 @@ import {
   storeSession,
   subscribeToSessionRefusal,
 } from '../api/session';
-import { useIsAppActive } from '../hooks/useIsAppActive';
 import { useServices } from './ServicesContext';
 
 export interface SessionState {
@@ -22,19 +22,22 @@ const SIGNED_OUT: SessionState = { storedMember: null, expiredEmail: null, isSus
 export function useSession() {
   const { tokenStore } = useServices();
   const [state, setState] = useState<SessionState | null>(null);
-  const isAppActive = useIsAppActive();
   const isRestored = state !== null;
 
   useEffect(() => {
     if (isRestored) return;
     const setStoredMember = (storedMember: Me | null) =>
       setState((current) => current ?? { ...SIGNED_OUT, storedMember });
-    restoreSession(tokenStore).then(setStoredMember, () => {
-      // The system can launch the app in the background while the keychain is locked. That read
-      // is repeated in the foreground, where a failure requires a new sign-in.
-      if (isAppActive) setStoredMember(null);
-    });
-  }, [isAppActive, isRestored, tokenStore]);
+    const readSession = () =>
+      restoreSession(tokenStore).then(setStoredMember, () => {
+        // The system can launch the app in the background while the keychain is locked. That read
+        // is repeated in the foreground, where a failure requires a new sign-in.
+        if (AppState.currentState === 'active') setStoredMember(null);
+      });
+    void readSession();
+    const subscription = AppState.addEventListener('change', () => void readSession());
+    return () => subscription.remove();
+  }, [isRestored, tokenStore]);
 
   const startSession = useCallback(
     async (result: SignInResult) => {
