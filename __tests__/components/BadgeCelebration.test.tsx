@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
 import type { QueryClient } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 
 import { invalidateTags } from '../../src/api/cache/invalidateTags';
 import { BadgeCelebration } from '../../src/components/BadgeCelebration';
@@ -54,7 +54,7 @@ test('a dismissed badge is not celebrated again', async () => {
   expect(screen.queryByLabelText('Badge earned: First Check-in')).toBeNull();
 });
 
-test('two new badges are celebrated one after the other', async () => {
+test('two new badges are celebrated in sequence', async () => {
   const { queryClient, user } = await renderCelebration();
   await updateProgress(queryClient, { first_check_in: 1, photographer: 10 });
 

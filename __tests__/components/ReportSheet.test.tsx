@@ -65,3 +65,14 @@ test('a failed report keeps its text', async () => {
   expect(await screen.findByText('Needs a connection')).toBeVisible();
   expect(screen.getByLabelText('Details (optional)')).toHaveDisplayValue('Sells courses');
 });
+
+test('closing the sheet clears the error of a failed report', async () => {
+  const { user, sendReport } = await renderSheet();
+  server.on('POST /reports', NETWORK_FAILURE);
+  await sendReport('Sells courses');
+  await screen.findByText('Needs a connection');
+
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+
+  await waitFor(() => expect(screen.queryByText('Needs a connection')).not.toBeOnTheScreen());
+});

@@ -30,7 +30,7 @@ test('the podium is followed by the remaining ranks', async () => {
   ]);
 });
 
-test('a single entry stands on the podium alone', async () => {
+test('a single entry leaves the other podium ranks empty', async () => {
   server.on('GET /leaderboard', buildLeaderboard({ items: [mei] }));
 
   await renderScreen('Leaderboard');

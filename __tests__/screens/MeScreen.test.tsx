@@ -19,6 +19,14 @@ test('the hero card shows points, rank and check-ins', async () => {
   expect(screen.getByLabelText('Check-ins: 8')).toBeOnTheScreen();
 });
 
+test('one check-in has a singular label', async () => {
+  server.on('GET /me/progress', buildProgress({ checkInCount: 1 }));
+
+  await renderMe();
+
+  expect(await screen.findByLabelText('Check-in: 1')).toBeOnTheScreen();
+});
+
 test('a member without points is unranked', async () => {
   await renderMe();
 

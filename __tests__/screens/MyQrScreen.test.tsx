@@ -84,7 +84,7 @@ test('a check-in appears with a haptic when the member is scanned', async () => 
   expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 
-test('an earlier check-in of the evening is shown without a haptic', async () => {
+test('a recent check-in from before opening is shown without a haptic', async () => {
   const { services } = await renderWithCheckIn(buildCheckIn(1));
 
   expect(await screen.findByText('Demo night')).toBeOnTheScreen();

@@ -7,29 +7,32 @@ import type { BadgeProgress } from '../api/generated';
 import { useServices } from '../context/ServicesContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { strings } from '../i18n/en';
-import { createThemedStyles } from '../styles/theme';
+import { createThemedStyles, darkTheme } from '../styles/theme';
 import { AppText } from './AppText';
 import { BadgeEmblem } from './BadgeEmblem';
-import { Cover } from './Cover';
+import { Constellation } from './Constellation';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const VISIBLE_DURATION_MS = 5000;
 const EMBLEM_DELAY_MS = 200;
-const FRAME_WIDTH = 3;
+const EMBLEM_SIZE = 44;
+const ARTWORK_SIZE = 88;
+const ARTWORK_FOCUS = { x: 0.5, y: 0.5 };
 
 /** Sits at the top and is not modal, because a scan shows its result card at the same moment. */
 export function BadgeBanner({ badge, onDismiss }: { badge: BadgeProgress; onDismiss: () => void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { haptics } = useServices();
-  const dismiss = useEffectEvent(onDismiss);
+  const dismissBanner = useEffectEvent(onDismiss);
   const label = strings.me.badgeEarnedLabel(badge.title);
   useAnnouncement(label);
 
   useEffect(() => {
     haptics.playSuccess();
 
-    const timeout = setTimeout(() => dismiss(), VISIBLE_DURATION_MS);
+    const timeout = setTimeout(() => dismissBanner(), VISIBLE_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [haptics]);
 
@@ -39,27 +42,25 @@ export function BadgeBanner({ badge, onDismiss }: { badge: BadgeProgress; onDism
       exiting={FadeOutUp}
       style={[styles.banner, { top: insets.top }]}
     >
-      <Touchable aria-label={label} accessibilityHint={strings.me.dismissHint} onPress={onDismiss}>
-        <Cover
-          type="talk"
-          seed={badge.code}
-          focus={{ x: 0.88, y: 0.5 }}
-          spread={0.55}
-          hasScrim
-          style={styles.cover}
-        >
-          <Animated.View entering={ZoomIn.delay(EMBLEM_DELAY_MS)} style={styles.emblemRing}>
-            <BadgeEmblem badge={badge} />
-          </Animated.View>
-          <View style={styles.text}>
-            <AppText variant="label" color="white">
-              {strings.me.badgeEarned}
-            </AppText>
-            <AppText variant="title" color="white">
-              {badge.title}
-            </AppText>
-          </View>
-        </Cover>
+      <Touchable
+        aria-label={label}
+        accessibilityHint={strings.me.dismissHint}
+        onPress={onDismiss}
+        style={styles.content}
+      >
+        <Animated.View entering={ZoomIn.delay(EMBLEM_DELAY_MS)} style={styles.artwork}>
+          <Constellation seed={badge.code} focus={ARTWORK_FOCUS} spread={0.48} />
+          <BadgeEmblem badge={badge} size={EMBLEM_SIZE} />
+        </Animated.View>
+        <View style={styles.text}>
+          <AppText variant="label" color="toastAction">
+            {strings.me.badgeEarned}
+          </AppText>
+          <AppText variant="heading" color="white">
+            {badge.title}
+          </AppText>
+        </View>
+        <Icon name="close" size={20} color="white" />
       </Touchable>
     </Animated.View>
   );
@@ -68,21 +69,28 @@ export function BadgeBanner({ badge, onDismiss }: { badge: BadgeProgress; onDism
 const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
   banner: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: spacing.sm,
+    right: spacing.sm,
     marginTop: spacing.sm,
     borderRadius: radii.sheet,
-    padding: FRAME_WIDTH,
-    backgroundColor: colors.white,
+    // The border separates the banner from a dark camera image.
+    borderWidth: 1,
+    borderColor: darkTheme.colors.raised,
+    backgroundColor: colors.toast,
     boxShadow: shadows.floating,
   },
-  cover: {
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.sheet - FRAME_WIDTH,
+    gap: spacing.sm,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.lg,
   },
-  emblemRing: { padding: 2, borderRadius: 20, backgroundColor: colors.white },
-  text: { flex: 1 },
+  artwork: {
+    width: ARTWORK_SIZE,
+    height: ARTWORK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: { flex: 1, paddingVertical: spacing.md },
 }));

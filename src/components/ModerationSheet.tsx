@@ -2,9 +2,8 @@ import { getErrorMessage, getErrorStatus } from '../api/errors';
 import { type ModerationAction, useModerationAction } from '../api/organizer';
 import { strings } from '../i18n/en';
 import { ConfirmationSheet } from './ConfirmationSheet';
+import { moderationKinds } from './moderationKinds';
 import { showToast } from './Toast';
-
-const NON_DESTRUCTIVE_KINDS: ModerationAction['kind'][] = ['dismiss_report', 'reinstate_member'];
 
 interface ModerationSheetProps {
   action: ModerationAction;
@@ -15,24 +14,24 @@ interface ModerationSheetProps {
 
 /** Asks an organizer to confirm `action`, then performs it. */
 export function ModerationSheet({ action, isVisible, onClose, onComplete }: ModerationSheetProps) {
-  const mutation = useModerationAction();
+  const actionMutation = useModerationAction();
   const text = strings.organizer.actions[action.kind];
 
   function closeSheet() {
-    if (mutation.isPending) return;
-    mutation.reset();
+    if (actionMutation.isPending) return;
+    actionMutation.reset();
     onClose();
   }
 
   function completeAction(message: string) {
-    mutation.reset();
+    actionMutation.reset();
     onClose();
     showToast(message);
     onComplete?.();
   }
 
   function performAction() {
-    mutation.mutate(action, {
+    actionMutation.mutate(action, {
       onSuccess: () => completeAction(text.result),
       onError(error) {
         if (getErrorStatus(error) === 404) completeAction(strings.organizer.alreadyHandled);
@@ -47,9 +46,9 @@ export function ModerationSheet({ action, isVisible, onClose, onComplete }: Mode
       title={text.title(action.memberName)}
       message={text.message}
       confirmLabel={text.confirm}
-      isDestructive={!NON_DESTRUCTIVE_KINDS.includes(action.kind)}
-      isLoading={mutation.isPending}
-      error={mutation.isError ? getErrorMessage(mutation.error) : undefined}
+      isDestructive={moderationKinds[action.kind].isDestructive}
+      isLoading={actionMutation.isPending}
+      error={actionMutation.isError ? getErrorMessage(actionMutation.error) : undefined}
       onConfirm={performAction}
     />
   );

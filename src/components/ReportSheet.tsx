@@ -39,12 +39,17 @@ export function ReportSheet(props: ReportSheetProps) {
 }
 
 function ReportForm({ targetType, targetId, isVisible, onClose }: ReportSheetProps) {
-  const createReport = useCreateReport();
+  const reportMutation = useCreateReport();
   const { control, handleSubmit, reset } = useForm({
     resolver: yupResolver(reportSchema),
     defaultValues: { text: '' },
     mode: 'onChange',
   });
+
+  function closeSheet() {
+    if (reportMutation.isError) reportMutation.reset();
+    onClose();
+  }
 
   function finishReport() {
     onClose();
@@ -53,14 +58,18 @@ function ReportForm({ targetType, targetId, isVisible, onClose }: ReportSheetPro
   }
 
   const submitReport = handleSubmit(({ reason, text }) =>
-    createReport.mutate(
+    reportMutation.mutate(
       { targetType, targetId, reason, text: text || null },
       { onSuccess: finishReport },
     ),
   );
 
   return (
-    <BottomSheet isVisible={isVisible} onClose={onClose} title={strings.report.titles[targetType]}>
+    <BottomSheet
+      isVisible={isVisible}
+      onClose={closeSheet}
+      title={strings.report.titles[targetType]}
+    >
       <AppText color="textSecondary">{strings.report.message}</AppText>
       <Controller
         control={control}
@@ -88,12 +97,12 @@ function ReportForm({ targetType, targetId, isVisible, onClose }: ReportSheetPro
           />
         )}
       />
-      {createReport.isError && (
-        <ErrorNotice message={getErrorMessage(createReport.error, strings.report.errors)} />
+      {reportMutation.isError && (
+        <ErrorNotice message={getErrorMessage(reportMutation.error, strings.report.errors)} />
       )}
       <Button
         label={strings.report.submit}
-        isLoading={createReport.isPending}
+        isLoading={reportMutation.isPending}
         onPress={() => void submitReport()}
       />
     </BottomSheet>
@@ -108,6 +117,7 @@ interface ReasonFieldProps {
 
 function ReasonField({ value, onChange, error }: ReasonFieldProps) {
   const styles = useStyles();
+
   return (
     <View role="radiogroup" aria-label={strings.report.reasonLabel} style={styles.reasons}>
       <RowGroup>
@@ -133,7 +143,7 @@ function ReasonField({ value, onChange, error }: ReasonFieldProps) {
 }
 
 const useStyles = createThemedStyles(({ spacing }) => ({
-  reasons: { gap: 6 },
+  reasons: { gap: spacing.sm },
   reason: {
     flexDirection: 'row',
     alignItems: 'center',

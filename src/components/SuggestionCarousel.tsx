@@ -78,7 +78,7 @@ function SuggestionCard({ member, sharedInterests }: Suggestion) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   carousel: { marginHorizontal: -spacing.lg },
-  cards: { gap: 10, paddingHorizontal: spacing.lg },
+  cards: { gap: spacing.md, paddingHorizontal: spacing.lg },
   card: { flexGrow: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
   text: { flexGrow: 1, alignSelf: 'stretch', gap: spacing.xxs },
 }));

@@ -12,7 +12,7 @@ beforeEach(() => {
   server.on('GET /events/:id/photos', { items: [buildPhoto('photo-1')], nextCursor: null });
 });
 
-test('an empty gallery invites the first photo', async () => {
+test('an empty gallery prompts for the first photo', async () => {
   server.on('GET /events/:id/photos', { items: [], nextCursor: null });
 
   await renderGallery();

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { SavedPersonUpdate } from '../../../src/api/generated';
 import { NoteSync } from '../../../src/components/NoteSync';
 import * as search from '../../../src/utils/search';
+import { getAnnouncements } from '../../../test/announcements';
 import { buildMemberProfile } from '../../../test/fixtures/members';
 import { buildSavedEntry, buildSavedPerson } from '../../../test/fixtures/savedPeople';
 import { renderScreen, setOnline } from '../../../test/render';
@@ -156,4 +157,19 @@ test('a refused draft is discarded after a confirmation', async () => {
   await user.press(screen.getByRole('button', { name: 'Discard' }));
 
   expect(screen.queryByLabelText('Your note')).not.toBeOnTheScreen();
+});
+
+test('a conflict is announced', async () => {
+  await openConflict();
+
+  expect(getAnnouncements()).toContain('Not synced. Choose a version below');
+});
+
+test('syncing is not announced', async () => {
+  const user = await openNoteFromSaved();
+
+  await user.paste(getNoteInput(), 'Follow up');
+
+  await screen.findByText('Synced');
+  expect(getAnnouncements()).toEqual([]);
 });

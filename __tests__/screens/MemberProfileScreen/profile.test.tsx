@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { invalidateTags } from '../../../src/api/cache/invalidateTags';
 import type { MemberProfile } from '../../../src/api/generated';
 import { buildEventReference, buildMemberProfile } from '../../../test/fixtures/members';
 import { buildSavedEntry, buildSavedPerson } from '../../../test/fixtures/savedPeople';
@@ -83,10 +84,19 @@ test("the viewer's own profile offers editing instead of Save and the menu", asy
   expect(screen.queryByRole('button', { name: /^(Save|More options)$/ })).not.toBeOnTheScreen();
 });
 
-test('a member who is gone gets a calm message', async () => {
+test('a deleted member shows the not-found state', async () => {
   server.on('GET /members/member-mei', createErrorReply(404, 'member_not_found'));
 
   await renderScreen('MemberProfile', { memberId: 'member-mei' });
+
+  expect(await screen.findByText("This profile isn't available")).toBeVisible();
+});
+
+test('a member deleted while on screen shows the not-found state', async () => {
+  const { queryClient } = await renderProfile();
+  server.on('GET /members/member-mei', createErrorReply(404, 'member_not_found'));
+
+  await act(() => invalidateTags(queryClient, ['members']));
 
   expect(await screen.findByText("This profile isn't available")).toBeVisible();
 });

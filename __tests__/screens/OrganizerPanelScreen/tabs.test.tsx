@@ -30,7 +30,7 @@ test('a reinstated member leaves the suspended list', async () => {
   await user.press(await screen.findByRole('button', { name: 'Reinstate Tom Becker' }));
   await user.press(screen.getByRole('button', { name: 'Reinstate member' }));
 
-  expect(await screen.findByText('No one is suspended')).toBeOnTheScreen();
+  expect(await screen.findByText('Nobody is suspended')).toBeOnTheScreen();
 });
 
 test('the history names the organizer, also when the member is deleted', async () => {

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { EventPhoto } from '../../../src/api/generated';
 import { buildMe } from '../../../test/fixtures/me';
@@ -42,7 +43,7 @@ test.each([
 
 test.each([
   { outcome: 'succeeds', reply: null },
-  { outcome: 'finds it already gone', reply: createErrorReply(404, 'photo_not_found') },
+  { outcome: 'returns 404', reply: createErrorReply(404, 'photo_not_found') },
 ])('a photo leaves the gallery when its deletion $outcome', async ({ reply }) => {
   server.on('DELETE /photos/photo-1', reply);
   const { pressButton } = await openPhoto(ownPhoto);
@@ -93,7 +94,7 @@ test('an organizer removes a photo after confirming', async () => {
   expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
 });
 
-test('a photo that was removed while on screen gives a message', async () => {
+test('a photo that was removed while on screen shows the not-found state', async () => {
   await openPhoto(otherPhoto);
   servePhotos();
 
@@ -108,4 +109,13 @@ test('a photo that fails to load offers Retry', async () => {
   fireEvent(screen.getByTestId('full-size-photo'), 'error', { nativeEvent: { error: 'timeout' } });
 
   expect(await screen.findByRole('button', { name: /Retry$/ })).toBeOnTheScreen();
+});
+
+test('a downward drag closes the viewer', async () => {
+  await openPhoto(otherPhoto);
+  const drag = [{ translationY: 0 }, { translationY: 200 }];
+
+  await act(async () => fireGestureHandler(getByGestureTestId('photo-pan'), drag));
+
+  await waitFor(() => expect(screen.queryByText('1 of 1')).not.toBeOnTheScreen());
 });

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { invalidateTags } from '../../../src/api/cache/invalidateTags';
+import { getAnnouncements } from '../../../test/announcements';
 import { buildPhoto } from '../../../test/fixtures/photos';
 import { renderScreen } from '../../../test/render';
 import { server } from '../../../test/server';
@@ -55,6 +56,15 @@ test('the Next button works like a swipe', async () => {
   await user.press(screen.getByRole('button', { name: 'Next photo' }));
 
   expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
+});
+
+test('a page change is announced', async () => {
+  await renderViewer('photo-1');
+
+  await drag(-400);
+
+  await screen.findByText('2 of 3');
+  expect(getAnnouncements().at(-1)).toBe('2 of 3 · Photo by Mei Lin');
 });
 
 test('the current photo stays on screen when a newer one arrives', async () => {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { chunkedStorage } from '../../../src/api/cache/chunkedStorage';
 import { NoteSync } from '../../../src/components/NoteSync';
+import { getAnnouncements } from '../../../test/announcements';
 import { buildEventReference, buildMemberDetails } from '../../../test/fixtures/members';
 import { buildSavedPerson } from '../../../test/fixtures/savedPeople';
 import { renderComponent, renderScreen, setOnline } from '../../../test/render';
@@ -53,6 +54,16 @@ test('search matches profile fields and not notes', async () => {
 
   await waitFor(() => expect(screen.queryByText('Mei Lin')).not.toBeOnTheScreen());
   expect(screen.getByText('José Díaz')).toBeVisible();
+});
+
+test('a search without results is announced', async () => {
+  server.on('GET /saved', { items: [buildSavedPerson()], nextCursor: null });
+  const { user } = await renderSaved();
+
+  await user.paste(await screen.findByRole('searchbox'), 'nobody');
+
+  await screen.findByText('No matches.');
+  expect(getAnnouncements()).toEqual(['No matches.']);
 });
 
 test('a list of 1,000 people renders only the rows near the viewport', async () => {

@@ -1,16 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getNoteQueue } from '../../../src/api/notes/noteQueue';
-import { buildEventReference } from '../../../test/fixtures/members';
+import { buildEventReference, buildMemberDetails } from '../../../test/fixtures/members';
 import { buildSavedPerson } from '../../../test/fixtures/savedPeople';
 import { renderScreen } from '../../../test/render';
 import { NETWORK_FAILURE, server } from '../../../test/server';
 
 const person = buildSavedPerson({ source: 'scan', event: buildEventReference() });
 
-async function renderSaved() {
-  server.on('GET /saved', { items: [person], nextCursor: null });
-  server.on('DELETE /saved/member-mei', null);
+async function renderSaved(items = [person]) {
+  server.on('GET /saved', { items, nextCursor: null });
+  server.on('DELETE /saved/:id', null);
   server.on('POST /saved/member-mei/restore', { ...person, version: 20 });
   const { user } = await renderScreen('Tabs', { screen: 'Saved' });
   await screen.findByText('Mei Lin');
@@ -19,8 +19,8 @@ async function renderSaved() {
   return { pressToastAction, queue: getNoteQueue('member-alex') };
 }
 
-function unsaveMei() {
-  fireEvent(screen.getByRole('button', { name: /Mei Lin/ }), 'accessibilityAction', {
+function unsavePerson(name: string) {
+  fireEvent(screen.getByRole('button', { name: new RegExp(name) }), 'accessibilityAction', {
     nativeEvent: { actionName: 'unsave' },
   });
 }
@@ -28,7 +28,7 @@ function unsaveMei() {
 test('the accessibility action unsaves the person', async () => {
   await renderSaved();
 
-  unsaveMei();
+  unsavePerson('Mei Lin');
 
   expect(await screen.findByText('Removed Mei Lin')).toBeOnTheScreen();
   expect(await screen.findByText('Nobody saved yet')).toBeVisible();
@@ -36,7 +36,7 @@ test('the accessibility action unsaves the person', async () => {
 
 test('Undo restores the note, the event and the position', async () => {
   const { pressToastAction } = await renderSaved();
-  unsaveMei();
+  unsavePerson('Mei Lin');
 
   await pressToastAction('Undo');
 
@@ -50,7 +50,7 @@ test('unsaving drops the queued edit', async () => {
   const { queue } = await renderSaved();
   act(() => queue.editDraft('member-mei', 'Not sent yet', 7));
 
-  unsaveMei();
+  unsavePerson('Mei Lin');
 
   await screen.findByText('Removed Mei Lin');
   expect(queue.getState().drafts).toEqual([]);
@@ -59,7 +59,7 @@ test('unsaving drops the queued edit', async () => {
 test('Undo queues the dropped edit on the restored version', async () => {
   const { pressToastAction, queue } = await renderSaved();
   act(() => queue.editDraft('member-mei', 'Not sent yet', 7));
-  unsaveMei();
+  unsavePerson('Mei Lin');
 
   await pressToastAction('Undo');
 
@@ -71,7 +71,7 @@ test('Undo queues the dropped edit on the restored version', async () => {
 test('a failed Undo can be retried', async () => {
   const { pressToastAction } = await renderSaved();
   server.on('POST /saved/member-mei/restore', NETWORK_FAILURE);
-  unsaveMei();
+  unsavePerson('Mei Lin');
   await pressToastAction('Undo');
   await screen.findByText('Needs a connection');
   server.on('POST /saved/member-mei/restore', person);
@@ -86,8 +86,21 @@ test('a failed unsave keeps the person and the queued edit', async () => {
   act(() => queue.editDraft('member-mei', 'Not sent yet', 7));
   server.on('DELETE /saved/member-mei', NETWORK_FAILURE);
 
-  unsaveMei();
+  unsavePerson('Mei Lin');
 
   await screen.findByText('Needs a connection');
   expect(screen.getByRole('button', { name: /Mei Lin/ })).toHaveTextContent(/Not sent yet/);
+});
+
+test('the row that replaces an unsaved person can be unsaved too', async () => {
+  const omar = buildSavedPerson({
+    member: buildMemberDetails({ id: 'member-omar', name: 'Omar Haddad' }),
+  });
+  await renderSaved([person, omar]);
+  unsavePerson('Mei Lin');
+  await screen.findByText('Removed Mei Lin');
+
+  unsavePerson('Omar Haddad');
+
+  expect(await screen.findByText('Nobody saved yet')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { getAnnouncements } from '../../../test/announcements';
 import { buildScanEvent, buildScanResult } from '../../../test/fixtures/scans';
 import { createErrorReply, Reply, server } from '../../../test/server';
 import { renderViewfinder } from './helpers';
@@ -80,6 +81,7 @@ test('registering from the card checks in with the same code', async () => {
 
 test.each([
   [createErrorReply(409, 'event_full'), 'Event is full.'],
+  [createErrorReply(502, 'booking_failed'), "Couldn't book your spot, try again."],
   [
     new Reply(202, { state: 'pending' }),
     "We're still confirming your spot. Scan again in a moment.",
@@ -117,4 +119,13 @@ test("Add note opens the member's profile", async () => {
   await user.press(await screen.findByRole('button', { name: 'Add note' }));
 
   await waitFor(() => expect(server.getRequests('GET /members/member-mei')).toHaveLength(1));
+});
+
+test('a check-in is announced with its event and points', async () => {
+  await scanWithReply(buildScanResult());
+
+  await screen.findByText('Saved & checked in');
+  expect(getAnnouncements()).toEqual([
+    'Mei Lin · Saved & checked in · Demo night · 10 points earned',
+  ]);
 });

@@ -35,17 +35,17 @@ export const gallery = {
     position: (position: number, count: number, hasMore: boolean) =>
       `${position} of ${count}${hasMore ? '+' : ''}`,
     options: 'Photo options',
-    you: 'You',
+
     report: 'Report photo',
-    remove: 'Remove photo',
+
     delete: 'Delete photo',
     deleteTitle: 'Delete this photo?',
     deleteMessage: 'It leaves the gallery for everyone, and you lose any points it earned.',
     deleteConfirm: 'Delete',
     deleted: 'Photo deleted',
     loadFailed: "Couldn't load this photo. Retry",
-    goneTitle: 'This photo is no longer here',
-    goneMessage: 'It may have been deleted or removed.',
+    notFoundTitle: 'This photo is no longer here',
+    notFoundMessage: 'It may have been deleted or removed.',
     backToGallery: 'Back to the gallery',
   },
 };

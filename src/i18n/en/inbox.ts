@@ -3,8 +3,8 @@ export const inbox = {
   unreadButton: 'Notifications, new',
   unread: 'New',
   emptyTitle: 'Nothing here yet',
-  emptyMessage: 'Event reminders, changes and community news will appear here.',
-  emptyAction: 'Browse events',
+  emptyMessage: 'Event reminders, changes and community news appear here.',
+
   permission: {
     title: "Don't miss it",
     message: 'Turn on notifications to get:',

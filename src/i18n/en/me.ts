@@ -2,7 +2,7 @@ export const me = {
   title: 'Me',
   points: 'Points',
   rank: 'Rank',
-  checkIns: 'Check-ins',
+  checkIns: (count: number | undefined) => (count === 1 ? 'Check-in' : 'Check-ins'),
   unranked: 'Unranked',
   noValue: '–',
   rankValue: (rank: number) => `#${rank}`,

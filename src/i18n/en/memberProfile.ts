@@ -1,3 +1,5 @@
+
+
 export const memberProfile = {
   moreOptions: 'More options',
   save: 'Save',
@@ -12,8 +14,8 @@ export const memberProfile = {
   bothGoing: 'Both going',
   bothRegistered: 'Both registered',
   detailsFailed: "Couldn't load the full profile",
-  goneTitle: "This profile isn't available",
-  goneMessage: 'The member may have left the community.',
+  notFoundTitle: "This profile isn't available",
+  notFoundMessage: 'The member may have left the community.',
   goBack: 'Go back',
   report: 'Report',
   block: 'Block',
@@ -40,7 +42,7 @@ export const memberProfile = {
     discard: 'Discard note',
     confirmDiscard: 'Discard',
     discardTitle: 'Discard this note?',
-    discardMessage: 'It exists only on this phone, so it cannot be brought back.',
+    discardMessage: "It exists only on this phone, so it can't be brought back.",
     conflictTitle: 'Changed on another device',
     conflictEmpty: 'The note is empty there.',
     keepBoth: 'Keep both',

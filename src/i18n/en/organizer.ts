@@ -57,12 +57,12 @@ export const organizer = {
     suspended: 'Suspended',
     organizer: 'Organizer',
     emptyTitle: 'No open reports',
-    emptyMessage: 'Profiles and photos that members report show up here.',
+    emptyMessage: 'Profiles and photos that members report appear here.',
   },
   suspended: {
     reinstateLabel: (name: string) => `Reinstate ${name}`,
     suspendedBy: (name: string) => `by ${name}`,
-    emptyTitle: 'No one is suspended',
+    emptyTitle: 'Nobody is suspended',
     emptyMessage:
       'Members you suspend from a report are listed here, where you can reinstate them.',
   },
@@ -91,7 +91,7 @@ export const organizer = {
     offlineMessage: 'Sending news needs a connection',
     title: 'Community news',
     titleLabel: 'Title',
-    titlePlaceholder: 'Demo night is back',
+    titlePlaceholder: 'A short headline',
     bodyLabel: 'Message',
     bodyPlaceholder: 'What should members know?',
     titleRequired: 'Add a title.',

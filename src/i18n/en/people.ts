@@ -13,10 +13,10 @@ export const people = {
   newMembers: 'New members',
   emptyTitle: "You're one of the first",
   emptyMessage: 'Members appear here as they join. Register for an event to meet them.',
-  browseEvents: 'Browse events',
+
   groups: { name: 'By name', company: 'By company', interest: 'By interest' },
   showMore: 'Show more',
   showMoreOf: (group: string) => `Show more ${group.toLowerCase()}`,
-  noMatches: 'No matches.',
+
   noMatchesMessage: 'Check the spelling, or try a company or an interest.',
 };

@@ -5,7 +5,7 @@ export const saved = {
   emptyTitle: 'Nobody saved yet',
   emptyMessage: "Scan a member's code at an event, or save them from their profile.",
   findPeople: 'Find people',
-  noMatches: 'No matches.',
+
   noMatchesMessage: 'Search looks at names, roles, companies and interests.',
   metAt: (eventTitle: string) => `Met at ${eventTitle}`,
   notSynced: 'Not synced',

@@ -1,34 +1,31 @@
 import { useUnblockMember } from '../../api/blocks';
 import type { MemberSummary } from '../../api/generated';
-import { Button } from '../../components/Button';
-import { MemberRow } from '../../components/MemberRow';
+import { MemberActionRow } from '../../components/MemberActionRow';
 import { showErrorToast, showToast } from '../../components/Toast';
 import { useNoteQueue } from '../../hooks/useNoteQueue';
 import { strings } from '../../i18n/en';
+import { formatMemberHeadline } from '../../utils/text';
 
 export function BlockedMemberRow({ member }: { member: MemberSummary }) {
-  const unblockMember = useUnblockMember(useNoteQueue());
+  const unblockMutation = useUnblockMember(useNoteQueue());
 
-  function unblock() {
+  function unblockMember() {
     // The row unmounts on success, and `mutate` would then drop its callbacks.
-    unblockMember
+    unblockMutation
       .mutateAsync(member.id)
       .then(() => showToast(strings.blockedMembers.unblocked(member.name)), showErrorToast);
   }
 
   return (
-    <MemberRow
+    <MemberActionRow
       member={member}
-      trailing={
-        <Button
-          label={strings.blockedMembers.unblock}
-          accessibilityLabel={strings.blockedMembers.unblockMember(member.name)}
-          variant="secondary"
-          isCompact
-          isLoading={unblockMember.isPending}
-          onPress={unblock}
-        />
-      }
+      subtitle={formatMemberHeadline(member)}
+      action={{
+        label: strings.blockedMembers.unblock,
+        accessibilityLabel: strings.blockedMembers.unblockLabel(member.name),
+        isLoading: unblockMutation.isPending,
+        onPress: unblockMember,
+      }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '../../api/errors';
@@ -11,11 +11,11 @@ import { BackHeader } from '../../components/BackHeader';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { showToast } from '../../components/Toast';
+import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import type { RootStackScreenProps } from '../../constants/routes';
 import { strings } from '../../i18n/en';
 import { NewsFields } from './NewsFields';
@@ -25,30 +25,33 @@ import { type NewsDraft, newsSchema } from './newsSchema';
 const text = strings.organizer.news;
 
 export function ComposeNewsScreen({ navigation }: RootStackScreenProps<'ComposeNews'>) {
-  const sending = useSendNews();
+  const sendMutation = useSendNews();
   const form = useForm<NewsDraft>({
     resolver: yupResolver(newsSchema),
     defaultValues: { title: '', body: '' },
     mode: 'onChange',
   });
-  const [title, body] = useWatch({ control: form.control, name: ['title', 'body'] });
   const [request, setRequest] = useState<NewsRequest>();
   const [isConfirming, setIsConfirming] = useState(false);
 
   // An effect, so that the discard guard is off before the screen closes.
   useEffect(() => {
-    if (!sending.isSuccess) return;
+    if (!sendMutation.isSuccess) return;
     showToast(text.sent);
     navigation.goBack();
-  }, [sending.isSuccess, navigation]);
+  }, [sendMutation.isSuccess, navigation]);
 
   function confirmDraft(draft: NewsDraft) {
     // Unchanged text keeps its id, so that a retry after a lost response sends nothing twice.
     const isUnchanged = draft.title === request?.title && draft.body === request.body;
     if (!isUnchanged) setRequest({ ...draft, id: randomUUID() });
     Keyboard.dismiss();
-    sending.reset();
+    sendMutation.reset();
     setIsConfirming(true);
+  }
+
+  function closeConfirmation() {
+    if (!sendMutation.isPending) setIsConfirming(false);
   }
 
   return (
@@ -57,29 +60,29 @@ export function ComposeNewsScreen({ navigation }: RootStackScreenProps<'ComposeN
       <OfflineBanner message={text.offlineMessage} />
       <ScreenScrollView>
         <NewsFields form={form} />
-        <NewsPreview title={title.trim()} body={body.trim()} />
+        <NewsPreview control={form.control} />
       </ScreenScrollView>
       <BottomBar>
         <Button
           label={text.send}
-          isLoading={sending.isPending}
+          isLoading={sendMutation.isPending}
           onPress={() => void form.handleSubmit(confirmDraft)()}
         />
       </BottomBar>
       {request && (
         <ConfirmationSheet
-          isVisible={isConfirming && !sending.isSuccess}
-          onClose={() => setIsConfirming(sending.isPending)}
+          isVisible={isConfirming && !sendMutation.isSuccess}
+          onClose={closeConfirmation}
           title={text.confirmTitle}
           message={text.confirmMessage(request.title)}
           confirmLabel={text.confirm}
           cancelLabel={text.keepEditing}
-          isLoading={sending.isPending}
-          error={sending.isError ? getErrorMessage(sending.error) : undefined}
-          onConfirm={() => sending.mutate(request)}
+          isLoading={sendMutation.isPending}
+          error={sendMutation.isError ? getErrorMessage(sendMutation.error) : undefined}
+          onConfirm={() => sendMutation.mutate(request)}
         />
       )}
-      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !sending.isSuccess} />
+      <UnsavedChangesGuard hasChanges={form.formState.isDirty && !sendMutation.isSuccess} />
     </Screen>
   );
 }

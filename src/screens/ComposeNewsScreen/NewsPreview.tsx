@@ -1,3 +1,4 @@
+import { type Control, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -5,10 +6,13 @@ import { BrandGradient } from '../../components/BrandGradient';
 import { Icon } from '../../components/Icon';
 import { SectionTitle } from '../../components/SectionTitle';
 import { strings } from '../../i18n/en';
+import type { NewsDraft } from './newsSchema';
 import { useStyles } from './styles';
 
-export function NewsPreview({ title, body }: { title: string; body: string }) {
+export function NewsPreview({ control }: { control: Control<NewsDraft> }) {
   const styles = useStyles();
+  const title = useWatch({ control, name: 'title' }).trim();
+  const body = useWatch({ control, name: 'body' }).trim();
   const text = strings.organizer.news;
   return (
     <View>

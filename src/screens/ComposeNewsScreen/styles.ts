@@ -9,7 +9,13 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  icon: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
-  notificationText: { flex: 1, gap: 2 },
+  icon: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+  notificationText: { flex: 1, gap: spacing.xxs },
   audience: { paddingTop: spacing.sm },
 }));

@@ -8,6 +8,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Touchable } from '../../components/Touchable';
 import { usePhotoUploadQueue } from '../../context/PhotoUploadContext';
 import { strings } from '../../i18n/en';
+import { maxFontScales } from '../../styles/typography';
 import { useStyles } from './styles';
 
 const text = strings.gallery.upload;
@@ -33,7 +34,7 @@ export function UploadTile({ upload }: { upload: PhotoUpload }) {
           >
             <View style={styles.retryLabel}>
               <Icon name="refresh" size={16} color="white" />
-              <AppText variant="label" color="white" maxFontSizeMultiplier={1.2}>
+              <AppText variant="label" color="white" maxFontSizeMultiplier={maxFontScales.tab}>
                 {strings.common.retry}
               </AppText>
             </View>
@@ -68,7 +69,7 @@ function UploadProgress({ upload }: { upload: PhotoUpload }) {
       aria-valuenow={percent}
       style={styles.overlay}
     >
-      <AppText variant="label" color="white" maxFontSizeMultiplier={1.2}>
+      <AppText variant="label" color="white" maxFontSizeMultiplier={maxFontScales.tab}>
         {upload.status === 'queued' ? text.waiting : text.percent(percent)}
       </AppText>
       <ProgressBar fraction={upload.progress} isOnScrim />

@@ -5,15 +5,15 @@ import type { InboxNotification } from '../../api/generated';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Icon, type IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
 import { strings } from '../../i18n/en';
-import { tones } from '../../styles/colors';
-import { useTheme, type Tone } from '../../styles/theme';
+import type { Tone } from '../../styles/theme';
 import { formatRecentDate, formatTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { useStyles } from './styles';
 
-const KIND_APPEARANCES: Record<InboxNotification['kind'], { icon: IconName; tone: Tone }> = {
+const kindIcons: Record<InboxNotification['kind'], { icon: IconName; tone: Tone }> = {
   reminder: { icon: 'alarm-outline', tone: 'brand' },
   event_changed: { icon: 'calendar-outline', tone: 'warning' },
   event_cancelled: { icon: 'close-circle-outline', tone: 'danger' },
@@ -30,20 +30,15 @@ interface InboxRowProps {
 
 export function InboxRow({ item, isNew, now }: InboxRowProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+
   const navigation = useNavigation();
   const { eventId, createdAt } = item;
-  const { icon, tone } = KIND_APPEARANCES[item.kind];
 
   const content = (
     <>
-      <View style={[styles.tile, { backgroundColor: colors[tones[tone].background] }]}>
-        <Icon name={icon} color={tones[tone].foreground} />
-      </View>
+      <IconTile {...kindIcons[item.kind]} />
       <View style={styles.text}>
-        <AppText variant="rowTitle" numberOfLines={3}>
-          {item.title}
-        </AppText>
+        <AppText variant="rowTitle">{item.title}</AppText>
         <AppText variant="secondary" color="textSecondary">
           {item.body}
         </AppText>
@@ -57,12 +52,13 @@ export function InboxRow({ item, isNew, now }: InboxRowProps) {
     </>
   );
 
-  if (!eventId)
+  if (!eventId) {
     return (
       <View accessible style={styles.row}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable style={styles.row} onPress={() => navigation.navigate('EventDetail', { eventId })}>
       {content}

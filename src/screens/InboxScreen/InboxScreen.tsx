@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useInbox } from '../../api/notifications/notifications';
 import { BackHeader } from '../../components/BackHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
+import type { RootStackScreenProps } from '../../constants/routes';
 import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n/en';
 import { InboxRow } from './InboxRow';
 import { useNewItemIds } from './useNewItemIds';
 
-export function InboxScreen() {
-  const navigation = useNavigation();
+export function InboxScreen({ navigation }: RootStackScreenProps<'Inbox'>) {
   const inboxQuery = useInbox();
   const newItemIds = useNewItemIds(inboxQuery.data);
   const now = useNow();
@@ -35,8 +33,8 @@ export function InboxScreen() {
             title={strings.inbox.emptyTitle}
             message={strings.inbox.emptyMessage}
             action={{
-              label: strings.inbox.emptyAction,
-              onPress: () => navigation.navigate('Tabs', { screen: 'Events' }, { pop: true }),
+              label: strings.common.browseEvents,
+              onPress: () => navigation.popTo('Tabs', { screen: 'Events' }),
             }}
           />
         }

@@ -1,20 +1,12 @@
 import { createThemedStyles } from '../../styles/theme';
 
-export const useStyles = createThemedStyles(({ radii, sizes, spacing }) => ({
+export const useStyles = createThemedStyles(({ spacing }) => ({
   row: {
     flexDirection: 'row',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 14,
+    padding: spacing.lg,
   },
-  tile: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.card,
-  },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: spacing.xxs },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -17,7 +17,7 @@ interface EntryButtonProps {
 export function EntryButton({ entry, style, children }: EntryButtonProps) {
   const navigation = useNavigation();
   const isViewer = useCurrentMember().id === entry.member.id;
-  const name = isViewer ? strings.leaderboard.you : entry.member.name;
+  const name = isViewer ? strings.common.you : entry.member.name;
   const label = strings.leaderboard.entryLabel(entry.rank, name, entry.points);
   const content = children({ name, isViewer });
 

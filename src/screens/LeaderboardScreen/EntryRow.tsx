@@ -18,7 +18,7 @@ export function EntryRow({ entry }: { entry: LeaderboardEntry }) {
             {entry.rank}
           </AppText>
           <Avatar member={entry.member} size={38} />
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.rowText}>
+          <AppText variant="rowTitle" numberOfLines={2} style={styles.rowText}>
             {name}
           </AppText>
           <AppText variant="section" color={isViewer ? 'accent' : 'text'} style={styles.points}>

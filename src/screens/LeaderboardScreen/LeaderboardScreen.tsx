@@ -36,7 +36,7 @@ export function LeaderboardScreen({ navigation }: RootStackScreenProps<'Leaderbo
       title={strings.leaderboard.emptyTitles[period]}
       message={strings.leaderboard.emptyMessage}
       action={{
-        label: strings.leaderboard.findEvent,
+        label: strings.common.browseEvents,
         onPress: () => navigation.popTo('Tabs', { screen: 'Events' }),
       }}
     />

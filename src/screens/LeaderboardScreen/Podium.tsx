@@ -7,14 +7,15 @@ import { Avatar } from '../../components/Avatar';
 import { strings } from '../../i18n/en';
 import { coverGradients } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { EntryButton } from './EntryButton';
 import { useStyles } from './styles';
 
-/** In display order, from left to right. */
+/** From left to right. Heights differ by more than a line, so a wrapped name keeps the order. */
 export const podiumSteps = [
-  { rank: 2, height: 84, avatarSize: 56 },
-  { rank: 1, height: 108, avatarSize: 72 },
-  { rank: 3, height: 68, avatarSize: 56 },
+  { rank: 2, height: 90, avatarSize: 56 },
+  { rank: 1, height: 114, avatarSize: 72 },
+  { rank: 3, height: 66, avatarSize: 56 },
 ];
 
 export const PODIUM_SIZE = podiumSteps.length;
@@ -54,7 +55,7 @@ function OccupiedStep({ step, entry }: { step: Step; entry: LeaderboardEntry }) 
             color={isViewer ? 'accent' : 'text'}
             align="center"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={maxFontScales.tab}
           >
             {name}
           </AppText>
@@ -65,7 +66,7 @@ function OccupiedStep({ step, entry }: { step: Step; entry: LeaderboardEntry }) 
             <AppText variant="title" color={textColor}>
               {entry.rank}
             </AppText>
-            <AppText variant="label" color={textColor} maxFontSizeMultiplier={1.3}>
+            <AppText variant="label" color={textColor} maxFontSizeMultiplier={maxFontScales.tab}>
               {strings.leaderboard.shortPoints(entry.points)}
             </AppText>
           </LinearGradient>

@@ -1,6 +1,6 @@
 import { createThemedStyles } from '../../styles/theme';
 
-export const useStyles = createThemedStyles(({ colors, radii, spacing }) => {
+export const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => {
   const stepShape = {
     alignSelf: 'stretch',
     overflow: 'hidden',
@@ -42,7 +42,7 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => {
       borderTopWidth: 1,
       borderColor: colors.border,
       backgroundColor: colors.surface,
-      boxShadow: '0 -4px 16px rgba(13, 11, 30, 0.12)',
+      boxShadow: shadows.floating,
     },
   };
 });

@@ -8,13 +8,12 @@ import { strings } from '../../i18n/en';
 import { formatMemberHeadline } from '../../utils/text';
 import { useStyles } from './styles';
 
-export function HeroCard({
-  member,
-  progress,
-}: {
+interface HeroCardProps {
   member: Me;
   progress: MemberProgress | undefined;
-}) {
+}
+
+export function HeroCard({ member, progress }: HeroCardProps) {
   const styles = useStyles();
   const headline = formatMemberHeadline(member);
   const rank = progress?.rank;
@@ -31,7 +30,7 @@ export function HeroCard({
       <View style={styles.identity}>
         <Avatar member={member} size={60} ringColor="white" />
         <View style={styles.identityText}>
-          <AppText variant="title" color="white" numberOfLines={2} style={styles.name}>
+          <AppText variant="heading" color="white" numberOfLines={2}>
             {member.name}
           </AppText>
           {headline ? (
@@ -47,7 +46,10 @@ export function HeroCard({
           label={rank === null ? strings.me.unranked : strings.me.rank}
           value={rank ? strings.me.rankValue(rank) : undefined}
         />
-        <Stat label={strings.me.checkIns} value={progress && String(progress.checkInCount)} />
+        <Stat
+          label={strings.me.checkIns(progress?.checkInCount)}
+          value={progress && String(progress.checkInCount)}
+        />
       </View>
     </Cover>
   );

@@ -8,24 +8,24 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { TabHeader } from '../../components/TabHeader';
 import { useCurrentMember } from '../../context/AuthContext';
 import { strings } from '../../i18n/en';
-import { BadgeShelf } from './BadgeShelf';
+import { BadgeSection } from './BadgeSection';
 import { HeroCard } from './HeroCard';
 import { MeLinks } from './MeLinks';
 
 export function MeScreen() {
   const member = useCurrentMember();
   const progressQuery = useMyProgress();
-  const refresh = useRefreshProgress();
+  const refreshProgress = useRefreshProgress();
 
   return (
     <Screen>
       <TabHeader title={strings.me.title} />
       <OfflineBanner />
-      <ScreenScrollView onRefresh={refresh}>
+      <ScreenScrollView onRefresh={refreshProgress}>
         <HeroCard member={member} progress={progressQuery.data} />
         <View>
           <SectionTitle title={strings.me.badges} />
-          <BadgeShelf progressQuery={progressQuery} />
+          <BadgeSection progressQuery={progressQuery} />
         </View>
         <MeLinks isOrganizer={member.isOrganizer} />
       </ScreenScrollView>

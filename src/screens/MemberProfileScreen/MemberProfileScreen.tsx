@@ -33,8 +33,8 @@ export function MemberProfileScreen({ navigation, route }: RootStackScreenProps<
         <ScreenScrollView>
           <EmptyState
             icon="person-outline"
-            title={strings.memberProfile.goneTitle}
-            message={strings.memberProfile.goneMessage}
+            title={strings.memberProfile.notFoundTitle}
+            message={strings.memberProfile.notFoundMessage}
             action={{ label: strings.memberProfile.goBack, onPress: navigation.goBack }}
           />
           <NoteEditor memberId={memberId} isMemberMissing />

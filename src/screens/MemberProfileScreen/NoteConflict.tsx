@@ -28,8 +28,8 @@ export function NoteConflict({ draft, entry }: NoteConflictProps) {
   return (
     <Card style={styles.conflict}>
       <View style={styles.conflictHeader}>
-        <Icon name="git-compare-outline" size={19} color="warning" />
-        <AppText role="alert" variant="rowTitle" color="warning" style={styles.shrinkable}>
+        <Icon name="git-compare-outline" size={19} color="warning" isInline />
+        <AppText role="heading" variant="rowTitle" color="warning" style={styles.shrinkable}>
           {note.conflictTitle}
         </AppText>
       </View>

@@ -10,6 +10,7 @@ import { IconLabel } from '../../components/IconLabel';
 import { useNoteQueue, useNoteQueueState } from '../../hooks/useNoteQueue';
 import { strings } from '../../i18n/en';
 import { useTheme } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { DiscardNoteButton } from './DiscardNoteButton';
 import { NoteConflict } from './NoteConflict';
 import { NoteStatus } from './NoteStatus';
@@ -58,7 +59,7 @@ export function NoteEditor({ memberId, autoFocus, isMemberMissing = false }: Not
           cursorColor={colors.brand}
           multiline
           autoFocus={autoFocus}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScales.body}
           value={note.text}
           onChangeText={(text) => queue.editDraft(memberId, text, note.baseVersion)}
           onFocus={() => setIsFocused(true)}

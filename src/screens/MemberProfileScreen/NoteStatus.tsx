@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { DraftStatus } from '../../api/notes/noteStorage';
 import { AppText } from '../../components/AppText';
 import { IconLabel } from '../../components/IconLabel';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNoteQueueState } from '../../hooks/useNoteQueue';
 import { strings } from '../../i18n/en';
@@ -40,10 +41,16 @@ export function NoteStatus({ text, status }: NoteStatusProps) {
     return { icon: 'sync-outline', label: note.syncing };
   }
 
+  const statusLabel = describeStatus();
+  // Syncing and Synced alternate with every pause in typing, and the excess changes with every key.
+  useAnnouncement(
+    statusLabel.color === 'warning' || hasStorageError ? statusLabel.label : undefined,
+  );
+
   if (!status && text === '') return null;
   return (
     <View style={styles.noteFooter}>
-      <IconLabel aria-live="polite" style={styles.shrinkable} {...describeStatus()} />
+      <IconLabel style={styles.shrinkable} {...statusLabel} />
       {characterCount >= MIN_LENGTH_FOR_COUNTER && (
         <AppText variant="caption" color={excessCount > 0 ? 'danger' : 'textSecondary'}>
           {strings.common.characterCount(characterCount, MAX_NOTE_LENGTH)}

@@ -47,7 +47,7 @@ function ProfileLink({ url }: { url: string }) {
       onPress={() => openUrl(url)}
       style={styles.link}
     >
-      <Icon name="link" size={17} color="brand" />
+      <Icon name="link" size={17} color="brand" isInline />
       {/* Never truncated: the end of a host names its owner. */}
       <AppText variant="label" color="brand" style={styles.shrinkable}>
         {host}

@@ -13,12 +13,12 @@ import { strings } from '../../i18n/en';
 
 export function ProfileMenu({ member }: { member: MemberSummary }) {
   const navigation = useNavigation();
-  const blockMember = useBlockMember();
+  const blockMutation = useBlockMember();
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | 'block' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   function openBlockConfirmation() {
-    blockMember.reset();
+    blockMutation.reset();
     setOpenSheet('block');
   }
 
@@ -65,10 +65,10 @@ export function ProfileMenu({ member }: { member: MemberSummary }) {
         title={strings.memberProfile.blockTitle(member.name)}
         message={strings.memberProfile.blockMessage}
         confirmLabel={strings.memberProfile.block}
-        onConfirm={() => blockMember.mutate(member.id, { onSuccess: leaveBlockedProfile })}
+        onConfirm={() => blockMutation.mutate(member.id, { onSuccess: leaveBlockedProfile })}
         isDestructive
-        isLoading={blockMember.isPending}
-        error={blockMember.isError ? getErrorMessage(blockMember.error) : undefined}
+        isLoading={blockMutation.isPending}
+        error={blockMutation.isError ? getErrorMessage(blockMutation.error) : undefined}
       />
     </>
   );

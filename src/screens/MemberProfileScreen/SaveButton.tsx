@@ -14,7 +14,7 @@ import { useStyles } from './styles';
 export function SaveButton({ member }: { member: MemberSummary }) {
   const styles = useStyles();
   const entry = useSavedEntry(member.id);
-  const savePerson = useSavePerson(useNoteQueue());
+  const saveMutation = useSavePerson(useNoteQueue());
   const unsaveWithUndo = useUnsaveWithUndo();
   const [isUnsaving, setIsUnsaving] = useState(false);
 
@@ -42,8 +42,8 @@ export function SaveButton({ member }: { member: MemberSummary }) {
       <Button
         label={strings.memberProfile.save}
         icon="bookmark-outline"
-        isLoading={savePerson.isPending}
-        onPress={() => savePerson.mutate(member.id, { onError: showErrorToast })}
+        isLoading={saveMutation.isPending}
+        onPress={() => saveMutation.mutate(member.id, { onError: showErrorToast })}
       />
       <IconLabel icon="lock-closed" label={strings.memberProfile.saveHint} style={styles.hint} />
     </View>

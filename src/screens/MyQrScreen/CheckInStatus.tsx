@@ -49,7 +49,7 @@ export function CheckInStatus() {
         <AppText variant="rowTitle" color="white">
           {strings.myQr.checkedIn}
         </AppText>
-        <AppText variant="secondary" color="white" numberOfLines={1}>
+        <AppText variant="secondary" color="white" numberOfLines={2}>
           {checkIn.eventTitle}
         </AppText>
       </View>

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { useCurrentMember } from '../../context/AuthContext';
 import { strings } from '../../i18n/en';
+import { useTheme } from '../../styles/theme';
 import { NewCodeButton } from './NewCodeButton';
 import { QrCard } from './QrCard';
 import { useStyles } from './styles';
@@ -14,6 +15,7 @@ import { useRaisedBrightness } from './useRaisedBrightness';
 
 export function MyQrScreen() {
   const styles = useStyles();
+  const { spacing } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const member = useCurrentMember();
@@ -23,8 +25,9 @@ export function MyQrScreen() {
     <Cover type="talk" seed={member.id} spread={0.85} style={styles.screen}>
       <LightStatusBar />
       <ScrollView
+        onAccessibilityEscape={() => navigation.goBack()}
         style={{ marginTop: insets.top }}
-        contentContainerStyle={[styles.content, { marginBottom: insets.bottom }]}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <View style={styles.cardArea}>
           <QrCard member={member} />

@@ -8,16 +8,16 @@ import { showToast } from '../../components/Toast';
 import { strings } from '../../i18n/en';
 
 export function NewCodeButton() {
-  const rotation = useRotateQrToken();
+  const rotateMutation = useRotateQrToken();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function openConfirmation(): void {
-    rotation.reset();
+    rotateMutation.reset();
     setIsConfirming(true);
   }
 
   function replaceCode(): void {
-    rotation.mutate(undefined, {
+    rotateMutation.mutate(undefined, {
       onSuccess: () => {
         setIsConfirming(false);
         showToast(strings.myQr.replaced);
@@ -40,8 +40,8 @@ export function NewCodeButton() {
         message={strings.myQr.confirmMessage}
         confirmLabel={strings.myQr.confirm}
         onConfirm={replaceCode}
-        isLoading={rotation.isPending}
-        error={rotation.isError ? getErrorMessage(rotation.error) : undefined}
+        isLoading={rotateMutation.isPending}
+        error={rotateMutation.isError ? getErrorMessage(rotateMutation.error) : undefined}
       />
     </>
   );

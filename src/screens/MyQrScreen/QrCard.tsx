@@ -12,12 +12,16 @@ import { AVATAR_SIZE, useStyles } from './styles';
 
 /** The payload makes a symbol of 29 modules, and scanners need 4 white modules around it. */
 const QUIET_ZONE_RATIO = 4 / 29;
+const CODE_WIDTH_RATIO = 0.78;
+const CODE_HEIGHT_RATIO = 0.4;
 const MAX_CODE_SIZE = 320;
 
 export function QrCard({ member }: { member: Me }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const codeSize = Math.floor(Math.min(width * 0.78, height * 0.4, MAX_CODE_SIZE));
+  const codeSize = Math.floor(
+    Math.min(width * CODE_WIDTH_RATIO, height * CODE_HEIGHT_RATIO, MAX_CODE_SIZE),
+  );
   const headline = formatMemberHeadline(member);
 
   return (

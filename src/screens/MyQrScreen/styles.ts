@@ -12,7 +12,7 @@ export const useStyles = createThemedStyles(({ radii, spacing }) => ({
     alignItems: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.lg,
+    paddingTop: spacing.lg,
   },
   cardArea: { flexGrow: 1, width: '100%', maxWidth: 380, justifyContent: 'center' },
   card: {
@@ -32,8 +32,7 @@ export const useStyles = createThemedStyles(({ radii, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
+    padding: spacing.md,
     borderRadius: radii.control,
     backgroundColor: lightColors.success,
   },

@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import type { QueuedReport } from '../../api/generated';
 import type { ModerationAction } from '../../api/organizer';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { ListRow } from '../../components/ListRow';
+import { moderationKinds } from '../../components/moderationKinds';
+import { RowGroup } from '../../components/RowGroup';
 import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n/en';
 import { formatRecentDate } from '../../utils/dates';
@@ -28,30 +29,33 @@ export function ReportCard({ report, onAction }: ReportCardProps) {
     : text.reportedAnonymously;
 
   return (
-    <Card style={styles.reportCard}>
-      <View style={styles.chips}>
-        <Chip tone="danger" icon="flag" label={strings.report.reasons[report.reason]} />
-        <Chip label={text.targets[report.targetType]} />
-      </View>
-      <ReportedContent report={report} />
-      <View style={styles.reportNote}>
-        {report.text ? <AppText>{report.text}</AppText> : null}
-        <AppText variant="secondary" color="textSecondary">
-          {joinDetails(reporter, formatRecentDate(report.createdAt, now))}
-        </AppText>
-      </View>
-      <View style={styles.reportActions}>
+    <View style={styles.reportCard}>
+      <RowGroup>
+        <View style={styles.reportDetails}>
+          <View style={styles.chips}>
+            <Chip tone="danger" icon="flag" label={strings.report.reasons[report.reason]} />
+            <Chip label={text.targets[report.targetType]} />
+          </View>
+          <ReportedContent report={report} />
+          {report.text ? (
+            <View style={styles.reportText}>
+              <AppText>{report.text}</AppText>
+            </View>
+          ) : null}
+          <AppText variant="caption" color="textSecondary">
+            {joinDetails(reporter, formatRecentDate(report.createdAt, now))}
+          </AppText>
+        </View>
         {getReportActions(report).map((action) => (
-          <Button
+          <ListRow
             key={action.kind}
-            label={strings.organizer.actions[action.kind].label}
-            variant="secondary"
-            isCompact
+            title={strings.organizer.actions[action.kind].label}
+            {...moderationKinds[action.kind]}
+            trailing={null}
             onPress={() => onAction(action)}
-            style={styles.reportAction}
           />
         ))}
-      </View>
-    </Card>
+      </RowGroup>
+    </View>
   );
 }

@@ -5,11 +5,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { QueryList } from '../../components/QueryList';
 import { Skeleton } from '../../components/Skeleton';
 import { strings } from '../../i18n/en';
+import { useTheme } from '../../styles/theme';
 import { ReportCard } from './ReportCard';
 import { useStyles } from './styles';
 
 export function ReportQueue({ onAction }: { onAction: (action: ModerationAction) => void }) {
   const styles = useStyles();
+  const { radii } = useTheme();
   const reportsQuery = useReports();
   return (
     <QueryList
@@ -20,8 +22,8 @@ export function ReportQueue({ onAction }: { onAction: (action: ModerationAction)
       renderItem={({ item }) => <ReportCard report={item} onAction={onAction} />}
       skeleton={
         <View style={styles.skeletonCards}>
-          <Skeleton height={260} radius={14} />
-          <Skeleton height={260} radius={14} />
+          <Skeleton height={260} radius={radii.card} />
+          <Skeleton height={260} radius={radii.card} />
         </View>
       }
       empty={

@@ -33,13 +33,13 @@ export function StatusTab() {
               icon="ticket-outline"
               title={text.stuckBookings}
               subtitle={text.stuckBookingsHint}
-              trailing={<ProblemCount count={status.stuckBookingCount} />}
+              trailing={<FailureCount count={status.stuckBookingCount} />}
             />
             <ListRow
               icon="notifications-off-outline"
               title={text.failedDeliveries}
               subtitle={text.failedDeliveriesHint}
-              trailing={<ProblemCount count={status.failedDeliveryCount} />}
+              trailing={<FailureCount count={status.failedDeliveryCount} />}
             />
           </RowGroup>
         </ScreenScrollView>
@@ -70,7 +70,7 @@ function SyncRow({ status }: { status: ServerStatus }) {
   );
 }
 
-function ProblemCount({ count }: { count: number }) {
+function FailureCount({ count }: { count: number }) {
   if (count === 0) return <Chip tone="success" label={text.none} />;
   return <Chip tone="warning" label={String(count)} />;
 }

@@ -1,9 +1,7 @@
 import type { SuspendedMember } from '../../api/generated';
 import { type ModerationAction, useSuspendedMembers } from '../../api/organizer';
-import { Avatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
+import { MemberActionRow } from '../../components/MemberActionRow';
 import { QueryList } from '../../components/QueryList';
 import { strings } from '../../i18n/en';
 import { formatDayMonth } from '../../utils/dates';
@@ -11,35 +9,28 @@ import { joinDetails } from '../../utils/text';
 
 const text = strings.organizer.suspended;
 
-export function SuspendedMemberList({
-  onAction,
-}: {
+interface SuspendedMemberListProps {
   onAction: (action: ModerationAction) => void;
-}) {
+}
+
+export function SuspendedMemberList({ onAction }: SuspendedMemberListProps) {
   const suspendedQuery = useSuspendedMembers();
 
   function renderItem({ item }: { item: SuspendedMember }) {
     const { member, suspendedAt, suspendedByName } = item;
     return (
-      <ListRow
-        title={member.name}
+      <MemberActionRow
+        member={member}
         subtitle={joinDetails(
           suspendedAt && formatDayMonth(suspendedAt),
           suspendedByName && text.suspendedBy(suspendedByName),
         )}
-        numberOfLines={2}
-        leading={<Avatar member={member} size={44} />}
-        trailing={
-          <Button
-            label={strings.organizer.actions.reinstate_member.label}
-            accessibilityLabel={text.reinstateLabel(member.name)}
-            variant="secondary"
-            isCompact
-            onPress={() =>
-              onAction({ kind: 'reinstate_member', targetId: member.id, memberName: member.name })
-            }
-          />
-        }
+        action={{
+          label: strings.organizer.actions.reinstate_member.label,
+          accessibilityLabel: text.reinstateLabel(member.name),
+          onPress: () =>
+            onAction({ kind: 'reinstate_member', targetId: member.id, memberName: member.name }),
+        }}
       />
     );
   }

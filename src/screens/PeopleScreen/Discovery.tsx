@@ -79,7 +79,7 @@ function NewMembers({ members }: { members: MemberSummary[] }) {
         title={strings.people.emptyTitle}
         message={strings.people.emptyMessage}
         action={{
-          label: strings.people.browseEvents,
+          label: strings.common.browseEvents,
           onPress: () => navigation.navigate('Tabs', { screen: 'Events' }),
         }}
       />

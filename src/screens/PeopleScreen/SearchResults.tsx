@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import type { MemberSummary } from '../../api/generated';
 import { useMemberSearch, type SearchGroup } from '../../api/memberSearch';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { GroupedRow } from '../../components/GroupedRow';
 import { MemberRow } from '../../components/MemberRow';
+import { NoMatches } from '../../components/NoMatches';
 import { QueryList } from '../../components/QueryList';
 import { SectionTitle } from '../../components/SectionTitle';
 import { strings } from '../../i18n/en';
@@ -59,13 +59,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}
-      empty={
-        <EmptyState
-          icon="search-outline"
-          title={strings.people.noMatches}
-          message={strings.people.noMatchesMessage}
-        />
-      }
+      empty={<NoMatches message={strings.people.noMatchesMessage} />}
     />
   );
 }

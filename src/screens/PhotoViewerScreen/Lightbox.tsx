@@ -3,11 +3,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { EventPhoto } from '../../api/generated';
 import { AppText } from '../../components/AppText';
-import { Icon, type IconName } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
-import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../i18n/en';
+import { joinDetails } from '../../utils/text';
+import { LightboxButton } from './LightboxButton';
 import { PhotoActions } from './PhotoActions';
 import { PhotoPager } from './PhotoPager';
 import { styles } from './styles';
@@ -26,6 +26,8 @@ export function Lightbox({ photos, photo, hasMore, onSelect, ...pagerProps }: Li
   const insets = useSafeAreaInsets();
   const index = photos.indexOf(photo);
   const text = strings.gallery.viewer;
+  const positionLabel = text.position(index + 1, photos.length, hasMore);
+  useAnnouncement(joinDetails(positionLabel, strings.gallery.photoLabel(photo.uploader.name)));
 
   function selectIndex(nextIndex: number) {
     const nextPhoto = photos[nextIndex];
@@ -33,30 +35,33 @@ export function Lightbox({ photos, photo, hasMore, onSelect, ...pagerProps }: Li
   }
 
   return (
-    <View style={[styles.lightbox, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View
+      onAccessibilityEscape={pagerProps.onClose}
+      style={[styles.lightbox, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
       <LightStatusBar />
       <View style={styles.header}>
-        <IconButton
+        <LightboxButton
           icon="close"
           label={strings.common.close}
-          variant="overlay"
+
           onPress={pagerProps.onClose}
         />
-        <AppText role="heading" aria-live="polite" variant="rowTitle" color="white">
-          {text.position(index + 1, photos.length, hasMore)}
+        <AppText role="heading" variant="rowTitle" color="white">
+          {positionLabel}
         </AppText>
         <PhotoActions photo={photo} onPhotoRemoved={pagerProps.onClose} />
       </View>
       <PhotoPager photos={photos} photo={photo} onIndexChange={selectIndex} {...pagerProps} />
       <View style={styles.footer}>
         <UploaderCredit photo={photo} />
-        <StepButton
+        <LightboxButton
           icon="chevron-back"
           label={text.previous}
           isDisabled={index === 0}
           onPress={() => selectIndex(index - 1)}
         />
-        <StepButton
+        <LightboxButton
           icon="chevron-forward"
           label={text.next}
           isDisabled={index === photos.length - 1}
@@ -64,25 +69,5 @@ export function Lightbox({ photos, photo, hasMore, onSelect, ...pagerProps }: Li
         />
       </View>
     </View>
-  );
-}
-
-interface StepButtonProps {
-  icon: IconName;
-  label: string;
-  isDisabled: boolean;
-  onPress: () => void;
-}
-
-function StepButton({ icon, label, isDisabled, onPress }: StepButtonProps) {
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[styles.stepButton, isDisabled && styles.disabled]}
-    >
-      <Icon name={icon} size={20} color="white" />
-    </Touchable>
   );
 }

@@ -5,12 +5,13 @@ import type { EventPhoto } from '../../api/generated';
 import { useDeletePhoto } from '../../api/photos';
 import { ActionSheet } from '../../components/ActionSheet';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { IconButton } from '../../components/IconButton';
+import { moderationKinds } from '../../components/moderationKinds';
 import { ModerationSheet } from '../../components/ModerationSheet';
 import { ReportSheet } from '../../components/ReportSheet';
 import { showToast } from '../../components/Toast';
 import { useCurrentMember } from '../../context/AuthContext';
 import { strings } from '../../i18n/en';
+import { LightboxButton } from './LightboxButton';
 
 type SheetName = 'options' | 'delete' | 'report' | 'remove';
 
@@ -19,7 +20,7 @@ const text = strings.gallery.viewer;
 const actionsBySheet = {
   delete: { label: text.delete, icon: 'trash-outline', isDestructive: true },
   report: { label: text.report, icon: 'flag-outline' },
-  remove: { label: text.remove, icon: 'shield-outline', isDestructive: true },
+  remove: { label: strings.organizer.actions.remove_photo.label, ...moderationKinds.remove_photo },
 } as const;
 
 function getAvailableSheets(isUploader: boolean, isOrganizer: boolean) {
@@ -34,7 +35,7 @@ interface PhotoActionsProps {
 
 export function PhotoActions({ photo, onPhotoRemoved }: PhotoActionsProps) {
   const member = useCurrentMember();
-  const deletion = useDeletePhoto();
+  const deleteMutation = useDeletePhoto();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const actions = getAvailableSheets(member.id === photo.uploader.id, member.isOrganizer).map(
     (sheet) => ({ ...actionsBySheet[sheet], onPress: () => setOpenSheet(sheet) }),
@@ -45,12 +46,12 @@ export function PhotoActions({ photo, onPhotoRemoved }: PhotoActionsProps) {
   }
 
   function openOptions() {
-    deletion.reset();
+    deleteMutation.reset();
     setOpenSheet('options');
   }
 
   function deletePhoto() {
-    deletion.mutate(photo.id, {
+    deleteMutation.mutate(photo.id, {
       onSuccess() {
         setOpenSheet(null);
         showToast(text.deleted);
@@ -61,10 +62,10 @@ export function PhotoActions({ photo, onPhotoRemoved }: PhotoActionsProps) {
 
   return (
     <>
-      <IconButton
+      <LightboxButton
         icon="ellipsis-horizontal"
         label={text.options}
-        variant="overlay"
+
         onPress={openOptions}
       />
       <ActionSheet {...getSheetProps('options')} title={text.options} actions={actions} />
@@ -80,8 +81,8 @@ export function PhotoActions({ photo, onPhotoRemoved }: PhotoActionsProps) {
         message={text.deleteMessage}
         confirmLabel={text.deleteConfirm}
         isDestructive
-        isLoading={deletion.isPending}
-        error={deletion.isError ? getErrorMessage(deletion.error) : undefined}
+        isLoading={deleteMutation.isPending}
+        error={deleteMutation.isError ? getErrorMessage(deleteMutation.error) : undefined}
         onConfirm={deletePhoto}
       />
     </>

@@ -9,6 +9,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Skeleton } from '../../components/Skeleton';
 import type { RootStackScreenProps } from '../../constants/routes';
 import { strings } from '../../i18n/en';
+import { useTheme } from '../../styles/theme';
 import { Lightbox } from './Lightbox';
 
 /** The next page loads while this many photos, or fewer, follow the current one. */
@@ -16,6 +17,7 @@ const PREFETCH_DISTANCE = 5;
 
 export function PhotoViewerScreen({ route, navigation }: RootStackScreenProps<'PhotoViewer'>) {
   const { eventId, photoId } = route.params;
+  const { radii } = useTheme();
   const photosQuery = usePhotos(eventId);
   const { data: photos = [], hasNextPage, isFetching, isError, fetchNextPage } = photosQuery;
   const index = photos.findIndex(({ id }) => id === photoId);
@@ -43,13 +45,13 @@ export function PhotoViewerScreen({ route, navigation }: RootStackScreenProps<'P
   return (
     <Screen>
       <BackHeader />
-      <QueryView query={photosQuery} skeleton={<Skeleton height={320} radius={14} />}>
+      <QueryView query={photosQuery} skeleton={<Skeleton height={320} radius={radii.card} />}>
         {() => (
           <ScreenScrollView>
             <EmptyState
               icon="image-outline"
-              title={text.goneTitle}
-              message={text.goneMessage}
+              title={text.notFoundTitle}
+              message={text.notFoundMessage}
               action={{ label: text.backToGallery, onPress: () => navigation.goBack() }}
             />
           </ScreenScrollView>

@@ -14,18 +14,18 @@ import { styles } from './styles';
 export function UploaderCredit({ photo: { uploader, createdAt } }: { photo: EventPhoto }) {
   const navigation = useNavigation();
   const now = useNow();
-  const isViewer = useCurrentMember().id === uploader.id;
+  const isOwnPhoto = useCurrentMember().id === uploader.id;
 
   return (
     <Touchable
-      disabled={isViewer}
+      disabled={isOwnPhoto}
       onPress={() => navigation.navigate('MemberProfile', { memberId: uploader.id })}
       style={styles.credit}
     >
       <Avatar member={uploader} size={44} />
       <View style={styles.creditText}>
         <AppText variant="rowTitle" color="white" numberOfLines={1}>
-          {isViewer ? strings.gallery.viewer.you : uploader.name}
+          {isOwnPhoto ? strings.common.you : uploader.name}
         </AppText>
         <AppText variant="secondary" style={styles.creditDate}>
           {formatRecentDate(createdAt, now)}

@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
   pager: { flex: 1, overflow: 'hidden' },
@@ -26,7 +26,7 @@ export const styles = StyleSheet.create({
   credit: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   creditText: { flex: 1 },
   creditDate: { color: colors.textSecondary },
-  stepButton: {
+  button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',

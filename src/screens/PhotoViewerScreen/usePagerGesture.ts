@@ -7,7 +7,10 @@ import { clampOffset, getOffsetAfterZoom, getSwipeStep, type Point, type Size } 
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+const DOUBLE_TAP_MAX_DISTANCE = 24;
 const CLOSE_DISTANCE = 120;
+/** The fraction of a page that a drag may pass the first or the last photo by. */
+const OVERSCROLL = 0.1;
 const ORIGIN = { x: 0, y: 0 };
 
 export interface PagerTransform {
@@ -58,7 +61,7 @@ export function usePagerGesture(options: PagerGestureOptions) {
   const doubleTap = Gesture.Tap()
     .withTestId('photo-double-tap')
     .numberOfTaps(2)
-    .maxDistance(24)
+    .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
     .onStart(({ x, y }) => {
       const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
       offset.set(withTiming(getZoomedOffset({ x, y }, nextScale)));
@@ -68,12 +71,16 @@ export function usePagerGesture(options: PagerGestureOptions) {
   const pan = Gesture.Pan()
     .withTestId('photo-pan')
     .maxPointers(1)
-    .onChange(({ changeX, changeY, translationX }) => {
+    .onChange(({ changeX, changeY, translationX, translationY }) => {
       if (scale.get() > 1) {
         const { x, y } = offset.get();
         offset.set(clampOffset({ x: x + changeX, y: y + changeY }, scale.get(), content, viewport));
       } else {
-        position.set(clamp(index - translationX / viewport.width, -0.1, count - 0.9));
+        position.set(
+          clamp(index - translationX / viewport.width, -OVERSCROLL, count - 1 + OVERSCROLL),
+        );
+        // Continuous in the drag's angle, and zero for a mostly horizontal drag.
+        offset.set({ x: 0, y: Math.max(0, translationY - Math.abs(translationX)) });
       }
     })
     .onEnd(({ translationX, translationY, velocityX }, isCompleted) => {
@@ -82,6 +89,7 @@ export function usePagerGesture(options: PagerGestureOptions) {
       const step = isSwipe && !isClosing ? getSwipeStep(translationX, velocityX, viewport) : 0;
       const nextIndex = clamp(index + step, 0, count - 1);
       position.set(withTiming(nextIndex));
+      if (scale.get() === 1 && !isClosing) offset.set(withTiming(ORIGIN));
       if (isClosing) scheduleOnRN(onClose);
       if (nextIndex !== index) scheduleOnRN(onIndexChange, nextIndex);
     });

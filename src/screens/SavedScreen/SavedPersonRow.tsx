@@ -6,6 +6,7 @@ import type { NoteDraft } from '../../api/notes/noteStorage';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { IconLabel } from '../../components/IconLabel';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { strings } from '../../i18n/en';
 import { formatRecentDate } from '../../utils/dates';
 import { formatMemberHeadline } from '../../utils/text';
@@ -22,21 +23,21 @@ interface SavedPersonRowProps {
 export function SavedPersonRow({ person, draft, now, onUnsave }: SavedPersonRowProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const lineCount = useIsLargeText() ? 2 : 1;
   const { member, event } = person;
   const headline = formatMemberHeadline(member);
   const notePreview = (draft?.text ?? person.note).replace(/\s+/g, ' ').trim();
 
   return (
-    // The key keeps a recycled row from inheriting another person's open swipe.
     <SwipeableRow
-      key={member.id}
+      memberId={member.id}
       onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
       onUnsave={onUnsave}
     >
       <Avatar member={member} />
       <View style={styles.rowText}>
         <View style={styles.rowHeader}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.name}>
+          <AppText variant="rowTitle" numberOfLines={lineCount} style={styles.name}>
             {member.name}
           </AppText>
           <AppText variant="caption" color="textSecondary">
@@ -44,12 +45,12 @@ export function SavedPersonRow({ person, draft, now, onUnsave }: SavedPersonRowP
           </AppText>
         </View>
         {headline ? (
-          <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+          <AppText variant="secondary" color="textSecondary" numberOfLines={lineCount}>
             {headline}
           </AppText>
         ) : null}
         {notePreview ? (
-          <AppText variant="secondary" numberOfLines={1} style={styles.detail}>
+          <AppText variant="secondary" numberOfLines={lineCount} style={styles.detail}>
             {notePreview}
           </AppText>
         ) : null}
@@ -57,7 +58,7 @@ export function SavedPersonRow({ person, draft, now, onUnsave }: SavedPersonRowP
           <IconLabel
             icon="location-outline"
             label={strings.saved.metAt(event.title)}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             style={styles.detail}
           />
         )}

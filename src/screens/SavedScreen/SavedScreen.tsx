@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { SavedPerson } from '../../api/generated';
 import { useSavedPeople } from '../../api/savedPeople';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatches } from '../../components/NoMatches';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -70,11 +71,7 @@ export function SavedScreen({ navigation }: TabScreenProps<'Saved'>) {
         )}
         empty={
           people.length > 0 ? (
-            <EmptyState
-              icon="search-outline"
-              title={strings.saved.noMatches}
-              message={strings.saved.noMatchesMessage}
-            />
+            <NoMatches message={strings.saved.noMatchesMessage} />
           ) : (
             <EmptyState
               icon="bookmark-outline"

@@ -1,4 +1,5 @@
-import { useRef, useState, type PropsWithChildren } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { type PropsWithChildren, useLayoutEffect, useRef } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -7,22 +8,29 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { strings } from '../../i18n/en';
 import { useTheme } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { SWIPE_ACTION_WIDTH, useStyles } from './styles';
 
-const UNSAVE_ACTIONS = [{ name: 'unsave', label: strings.saved.unsave }];
+const UNSAVE_THRESHOLD = SWIPE_ACTION_WIDTH * 0.75;
+
+const accessibilityActions = [{ name: 'unsave', label: strings.saved.unsave }];
 
 interface SwipeableRowProps extends PropsWithChildren {
+  memberId: string;
   onPress: () => void;
   onUnsave: () => Promise<void>;
 }
 
 /** A swipe unsaves. The row stays open during the request, and closes again if it fails. */
-export function SwipeableRow({ onPress, onUnsave, children }: SwipeableRowProps) {
+export function SwipeableRow({ memberId, onPress, onUnsave, children }: SwipeableRowProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
-  const [isSwiped, setIsSwiped] = useState(false);
-  const [isUnsaving, setIsUnsaving] = useState(false);
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [memberId]);
+  const [isUnsaving, setIsUnsaving] = useRecyclingState(false, [memberId]);
+
+  // A recycled row must not inherit the open swipe of the person that it showed before.
+  useLayoutEffect(() => swipeable.current?.reset(), [memberId]);
 
   async function unsavePerson() {
     if (isUnsaving) return;
@@ -39,7 +47,7 @@ export function SwipeableRow({ onPress, onUnsave, children }: SwipeableRowProps)
       ) : (
         <>
           <Icon name="bookmark-outline" color="white" />
-          <AppText variant="chip" color="white" maxFontSizeMultiplier={1.5}>
+          <AppText variant="chip" color="white" maxFontSizeMultiplier={maxFontScales.header}>
             {strings.saved.unsave}
           </AppText>
         </>
@@ -50,7 +58,7 @@ export function SwipeableRow({ onPress, onUnsave, children }: SwipeableRowProps)
   return (
     <Swipeable
       ref={swipeable}
-      rightThreshold={SWIPE_ACTION_WIDTH * 0.75}
+      rightThreshold={UNSAVE_THRESHOLD}
       overshootRight={false}
       renderRightActions={renderAction}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
@@ -62,7 +70,7 @@ export function SwipeableRow({ onPress, onUnsave, children }: SwipeableRowProps)
         // The release that ends a swipe must not count as a press.
         disabled={isSwiped}
         onPress={onPress}
-        accessibilityActions={UNSAVE_ACTIONS}
+        accessibilityActions={accessibilityActions}
         onAccessibilityAction={() => void unsavePerson()}
         style={styles.row}
       >

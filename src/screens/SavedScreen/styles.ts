@@ -11,10 +11,10 @@ export const useStyles = createThemedStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  rowText: { flex: 1, justifyContent: 'center', gap: 2 },
+  rowText: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
   rowHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { flex: 1 },
-  detail: { marginTop: 3 },
+  detail: { marginTop: spacing.xs },
   swipeContent: { backgroundColor: colors.surface },
   swipeAction: {
     width: SWIPE_ACTION_WIDTH,

@@ -1,6 +1,8 @@
 import { getRegistrationErrorMessage, useRegisterForEvent } from '../../api/registrations';
 import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../i18n/en';
 
 interface RegisterOfferProps {
@@ -9,29 +11,31 @@ interface RegisterOfferProps {
 }
 
 export function RegisterOffer({ eventId, onRegistered }: RegisterOfferProps) {
-  const registration = useRegisterForEvent();
+  const registerMutation = useRegisterForEvent();
+  const isBookingPending = registerMutation.data?.state === 'pending';
+  useAnnouncement(isBookingPending ? strings.scan.registrationPending : undefined);
 
-  function register(): void {
-    registration.mutate(eventId, {
+  function registerForEvent(): void {
+    registerMutation.mutate(eventId, {
       onSuccess: ({ state }) => {
         if (state === 'registered') onRegistered();
       },
     });
   }
 
-  if (registration.data?.state === 'pending') {
+  if (isBookingPending) {
     return <Notice tone="warning" icon="time-outline" title={strings.scan.registrationPending} />;
   }
   return (
     <>
-      {registration.isError && (
-        <Notice
-          tone="danger"
-          icon="alert-circle"
-          title={getRegistrationErrorMessage(registration.error)}
-        />
+      {registerMutation.isError && (
+        <ErrorNotice message={getRegistrationErrorMessage(registerMutation.error)} />
       )}
-      <Button label={strings.scan.register} isLoading={registration.isPending} onPress={register} />
+      <Button
+        label={strings.scan.register}
+        isLoading={registerMutation.isPending}
+        onPress={registerForEvent}
+      />
     </>
   );
 }

@@ -1,10 +1,17 @@
 import { getErrorMessage, isNetworkError } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { strings } from '../../i18n/en';
-import { ProblemCard } from './ProblemCard';
+import { ErrorCard } from './ErrorCard';
 import { ScannedMemberCard } from './ScannedMemberCard';
 import { useStyles } from './styles';
 import type { ScanState } from './useScanSession';
+
+const text = strings.scan;
+
+const refusals = {
+  unrecognised: { icon: 'help', title: text.notRecognised, message: text.notRecognisedMessage },
+  ownCode: { icon: 'person-outline', title: text.ownCode, message: text.ownCodeMessage },
+} as const;
 
 interface ScanCardProps {
   state: ScanState;
@@ -14,10 +21,6 @@ interface ScanCardProps {
 
 export function ScanCard({ state, onRetry, onDismiss }: ScanCardProps) {
   const styles = useStyles();
-  const text = strings.scan;
-  const scanAgainButton = (
-    <Button label={text.scanAgain} style={styles.action} onPress={onDismiss} />
-  );
 
   switch (state.status) {
     case 'idle':
@@ -26,30 +29,15 @@ export function ScanCard({ state, onRetry, onDismiss }: ScanCardProps) {
     case 'scanned':
       return <ScannedMemberCard result={state.result} onRescan={onRetry} onDismiss={onDismiss} />;
     case 'unrecognised':
-      return (
-        <ProblemCard
-          icon="help"
-          tone="danger"
-          title={text.notRecognised}
-          message={text.notRecognisedMessage}
-        >
-          {scanAgainButton}
-        </ProblemCard>
-      );
     case 'ownCode':
       return (
-        <ProblemCard
-          icon="person-outline"
-          tone="danger"
-          title={text.ownCode}
-          message={text.ownCodeMessage}
-        >
-          {scanAgainButton}
-        </ProblemCard>
+        <ErrorCard tone="danger" {...refusals[state.status]}>
+          <Button label={text.scanAgain} style={styles.action} onPress={onDismiss} />
+        </ErrorCard>
       );
     case 'failed':
       return (
-        <ProblemCard
+        <ErrorCard
           icon={isNetworkError(state.error) ? 'cloud-offline-outline' : 'alert'}
           tone="warning"
           title={getErrorMessage(state.error)}
@@ -62,7 +50,7 @@ export function ScanCard({ state, onRetry, onDismiss }: ScanCardProps) {
             onPress={onDismiss}
           />
           <Button label={strings.common.retry} style={styles.action} onPress={onRetry} />
-        </ProblemCard>
+        </ErrorCard>
       );
   }
 }

@@ -8,7 +8,8 @@ import { usePermission } from '../../hooks/usePermission';
 import { strings } from '../../i18n/en';
 import { CameraPrompt } from './CameraPrompt';
 import { ScanCard } from './ScanCard';
-import { useStyles } from './styles';
+import { EMBLEM_SIZE, useStyles } from './styles';
+import { useAndroidBack } from './useAndroidBack';
 import { useScanSession } from './useScanSession';
 import { ViewfinderOverlay } from './ViewfinderOverlay';
 
@@ -20,7 +21,9 @@ export function ScanScreen() {
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const [cardAreaTop, setCardAreaTop] = useState(0);
   const text = strings.scan.permission;
+  useAndroidBack(session.hasResult, session.dismissResult);
 
   if (permission.status === 'requestable') {
     return (
@@ -63,8 +66,20 @@ export function ScanScreen() {
           onError={() => setHasCameraFailed(true)}
         />
       )}
-      <ViewfinderOverlay status={session.state.status} />
-      <ScanCard state={session.state} onRetry={session.retry} onDismiss={session.dismiss} />
+      <ViewfinderOverlay
+        status={session.state.status}
+        cardTop={session.hasResult ? cardAreaTop + EMBLEM_SIZE / 2 : null}
+      />
+      <View
+        style={styles.cardArea}
+        onLayout={(event) => setCardAreaTop(event.nativeEvent.layout.y)}
+      >
+        <ScanCard
+          state={session.state}
+          onRetry={session.retryScan}
+          onDismiss={session.dismissResult}
+        />
+      </View>
     </View>
   );
 }

@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ScanResult } from '../../api/generated';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { strings } from '../../i18n/en';
-import { formatMemberHeadline } from '../../utils/text';
+import { formatMemberHeadline, joinDetails } from '../../utils/text';
 import { AwardedPoints } from './AwardedPoints';
 import { RegisterOffer } from './RegisterOffer';
-import { RisingCard } from './RisingCard';
+import { ResultCard } from './ResultCard';
 import { EMBLEM_SIZE, useStyles } from './styles';
+
+/** In a shorter window, a wrapped name and headline push the buttons out of view. */
+const MIN_HEIGHT_FOR_TWO_LINES = 700;
 
 interface ScannedMemberCardProps {
   result: ScanResult;
@@ -48,15 +51,22 @@ export function ScannedMemberCard({ result, onRescan, onDismiss }: ScannedMember
   const styles = useStyles();
   const navigation = useNavigation();
   const { member, event, pointsAwarded } = result;
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_TWO_LINES;
   const outcome = describeOutcome(result);
   const canRegister = event !== null && !event.isScannerRegistered && event.isRegistrationOpen;
 
   return (
-    <RisingCard
+    <ResultCard
       emblem={<Avatar member={member} size={EMBLEM_SIZE} ringColor="surface" />}
       title={member.name}
       subtitle={formatMemberHeadline(member)}
-      announcement={`${member.name}. ${outcome.title}`}
+      numberOfLines={isShortWindow ? 1 : 2}
+      announcement={joinDetails(
+        member.name,
+        outcome.title,
+        outcome.message,
+        pointsAwarded > 0 ? strings.scan.pointsLabel(pointsAwarded) : null,
+      )}
     >
       <Notice
         {...outcome}
@@ -79,6 +89,6 @@ export function ScannedMemberCard({ result, onRescan, onDismiss }: ScannedMember
           onPress={onDismiss}
         />
       </View>
-    </RisingCard>
+    </ResultCard>
   );
 }

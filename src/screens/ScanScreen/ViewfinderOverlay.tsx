@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
@@ -14,15 +15,14 @@ import { darkTheme } from '../../styles/theme';
 import { useStyles } from './styles';
 import type { ScanState } from './useScanSession';
 
+const FRAME_WIDTH_RATIO = 0.62;
+const FRAME_HEIGHT_RATIO = 0.3;
 const CORNERS_PATH =
   'M2 24V12Q2 2 12 2H24 M76 2H88Q98 2 98 12V24 M98 76V88Q98 98 88 98H76 M24 98H12Q2 98 2 88V76';
 
-/** In a shorter window the result card would cut through the frame. */
-const MIN_HEIGHT_FOR_FRAME_AND_CARD = 740;
-
 // The camera image is treated as dark in both themes.
 const { colors } = darkTheme;
-const FRAME_COLORS: Record<ScanState['status'], string> = {
+const frameColors: Record<ScanState['status'], string> = {
   idle: colors.white,
   pending: colors.white,
   scanned: colors.success,
@@ -31,14 +31,20 @@ const FRAME_COLORS: Record<ScanState['status'], string> = {
   ownCode: colors.danger,
 };
 
-export function ViewfinderOverlay({ status }: { status: ScanState['status'] }) {
+interface ViewfinderOverlayProps {
+  status: ScanState['status'];
+  /** The offset of the result card's top edge, or null without a card. */
+  cardTop: number | null;
+}
+
+export function ViewfinderOverlay({ status, cardTop }: ViewfinderOverlayProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const frameSize = Math.min(width * 0.62, height * 0.3);
-  const hasCard = status !== 'idle' && status !== 'pending';
-  const isFrameVisible = !hasCard || height >= MIN_HEIGHT_FOR_FRAME_AND_CARD;
+  const [frameTop, setFrameTop] = useState(0);
+  const frameSize = Math.min(width * FRAME_WIDTH_RATIO, height * FRAME_HEIGHT_RATIO);
+  const isFrameCovered = cardTop !== null && cardTop < frameTop + frameSize;
 
   return (
     <View style={[styles.overlay, { paddingTop: insets.top }]}>
@@ -57,26 +63,27 @@ export function ViewfinderOverlay({ status }: { status: ScanState['status'] }) {
         />
       </View>
       <OfflineBanner message={strings.scan.offline} />
-      <View style={styles.aboveFrame} />
-      {isFrameVisible && (
-        <Svg
-          aria-hidden
-          width={frameSize}
-          height={frameSize}
-          viewBox="0 0 100 100"
-          style={styles.frame}
-        >
-          <Path
-            d={CORNERS_PATH}
-            fill="none"
-            stroke={FRAME_COLORS[status]}
-            strokeWidth={2}
-            strokeLinecap="round"
-          />
-        </Svg>
-      )}
+      <View
+        style={styles.aboveFrame}
+        onLayout={({ nativeEvent: { layout } }) => setFrameTop(layout.y + layout.height)}
+      />
+      <Svg
+        aria-hidden
+        width={frameSize}
+        height={frameSize}
+        viewBox="0 0 100 100"
+        style={[styles.frame, isFrameCovered && styles.hidden]}
+      >
+        <Path
+          d={CORNERS_PATH}
+          fill="none"
+          stroke={frameColors[status]}
+          strokeWidth={2}
+          strokeLinecap="round"
+        />
+      </Svg>
       <View style={styles.belowFrame}>
-        {!hasCard && (
+        {cardTop === null && (
           <View style={styles.hint}>
             {status === 'pending' && <ActivityIndicator aria-hidden color={colors.white} />}
             <AppText variant="label" color="white" align="center" style={styles.hintText}>

@@ -75,5 +75,11 @@ export function useScanSession() {
     ),
   );
 
-  return { state, handleScan, retry: submitLastScan, dismiss: () => showState({ status: 'idle' }) };
+  return {
+    state,
+    hasResult: state.status !== 'idle' && state.status !== 'pending',
+    handleScan,
+    retryScan: submitLastScan,
+    dismissResult: () => showState({ status: 'idle' }),
+  };
 }

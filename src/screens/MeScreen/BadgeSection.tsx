@@ -10,6 +10,7 @@ import { RetryNotice } from '../../components/RetryNotice';
 import { Skeleton } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { strings } from '../../i18n/en';
+import { maxFontScales } from '../../styles/typography';
 import { joinDetails } from '../../utils/text';
 import { BadgeSheet } from './BadgeSheet';
 import { useStyles } from './styles';
@@ -24,7 +25,7 @@ function useCellStyle() {
   return [styles.badge, width / fontScale < MIN_WIDTH_FOR_ONE_ROW && styles.halfWidthBadge];
 }
 
-export function BadgeShelf({ progressQuery }: { progressQuery: QueryState<MemberProgress> }) {
+export function BadgeSection({ progressQuery }: { progressQuery: QueryState<MemberProgress> }) {
   if (progressQuery.data) return <BadgeGrid badges={progressQuery.data.badges} />;
   if (progressQuery.isFetching) return <BadgeGridSkeleton />;
   return (
@@ -47,7 +48,7 @@ function BadgeGrid({ badges }: { badges: BadgeProgress[] }) {
   }
 
   return (
-    <Card style={styles.shelf}>
+    <Card style={styles.badgeGrid}>
       {badges.map((badge) => (
         <BadgeCell key={badge.code} badge={badge} onPress={() => openSheet(badge)} />
       ))}
@@ -72,7 +73,12 @@ function BadgeCell({ badge, onPress }: { badge: BadgeProgress; onPress: () => vo
   return (
     <Touchable aria-label={joinDetails(badge.title, status)} onPress={onPress} style={cellStyle}>
       <BadgeEmblem badge={badge} />
-      <AppText variant="chip" align="center" maxFontSizeMultiplier={1.6} style={styles.badgeTitle}>
+      <AppText
+        variant="chip"
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.title}
+        style={styles.badgeTitle}
+      >
         {badge.title}
       </AppText>
       <AppText variant="caption" color="textSecondary" align="center">
@@ -86,7 +92,12 @@ function BadgeGridSkeleton() {
   const styles = useStyles();
   const cellStyle = useCellStyle();
   return (
-    <Card accessible role="progressbar" aria-label={strings.common.loading} style={styles.shelf}>
+    <Card
+      accessible
+      role="progressbar"
+      aria-label={strings.common.loading}
+      style={styles.badgeGrid}
+    >
       {Array.from({ length: BADGE_COUNT }, (_, index) => (
         <View key={index} style={[cellStyle, styles.badgeSkeleton]}>
           <Skeleton width={54} height={54} radius={18} />
