@@ -31,6 +31,12 @@ async function restartOffline(page: Page, api: Api): Promise<void> {
   await page.unrouteAll();
 }
 
+async function editNoteOffline(page: Page, text: string): Promise<void> {
+  await openSavedProfile(page, 'Ben Ashworth');
+  await page.context().setOffline(true);
+  await getNoteInput(page).fill(text);
+}
+
 function waitUntilCached(page: Page, text: string) {
   return page.waitForFunction((value) => Object.values(localStorage).join().includes(value), text);
 }
@@ -91,9 +97,7 @@ test('a note changed on another device shows both texts and can keep both', asyn
 }) => {
   await writeNote(api, ana, ben, 'Hiring');
   const page = await openApp(ana);
-  await openSavedProfile(page, 'Ben Ashworth');
-  await page.context().setOffline(true);
-  await getNoteInput(page).fill('From the phone');
+  await editNoteOffline(page, 'From the phone');
   await writeNote(api, ana, ben, 'From the tablet');
 
   await page.context().setOffline(false);
@@ -111,9 +115,7 @@ test('a queued edit does not bring back a person unsaved on another device', asy
 }) => {
   await writeNote(api, ana, ben, 'Hiring');
   const page = await openApp(ana);
-  await openSavedProfile(page, 'Ben Ashworth');
-  await page.context().setOffline(true);
-  await getNoteInput(page).fill('Hiring in spring');
+  await editNoteOffline(page, 'Hiring in spring');
   await api.send('DELETE', `/saved/${ben.id}`, { as: ana });
 
   await page.context().setOffline(false);

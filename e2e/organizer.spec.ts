@@ -32,7 +32,7 @@ test('a reinstated member can use the app again', async ({ api, openApp }) => {
   await pressButton(page, 'Reinstate Tom Becker');
   await pressButton(page, 'Reinstate member');
 
-  await expect(page.getByText('No one is suspended')).toBeVisible();
+  await expect(page.getByText('Nobody is suspended')).toBeVisible();
   const tomPage = await openApp(tom);
   await expect(tomPage.getByText('No upcoming events yet.')).toBeVisible();
 });

@@ -68,7 +68,7 @@ test('a link typed without a scheme shows its host and opens over https', async 
   expect(await getDeviceCalls(page, 'links.openUrl')).toEqual([['https://github.com/meilin']]);
 });
 
-test('a member deleted after the search gets a calm message', async ({ api, openApp }) => {
+test('a member deleted after the search shows the not-found state', async ({ api, openApp }) => {
   const mei = await api.createMember('Mei Lin');
   const page = await openApp(ana);
   await searchPeople(page, 'Mei');

@@ -39,6 +39,8 @@ export async function captureScreen(
 ): Promise<void> {
   for (const viewport of [SMALL_VIEWPORT, DEFAULT_VIEWPORT]) {
     await page.setViewportSize(viewport);
+    // Chromium fires no change event when a render reads the media query before the next frame.
+    await waitUntilStable(page);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await scrollTarget?.scrollIntoViewIfNeeded();
@@ -60,4 +62,11 @@ export async function captureAfterText(
   const target = page.getByText(text).filter({ visible: true }).first();
   await expect(target).toBeVisible();
   await captureScreen(page, name, target);
+}
+
+export async function captureSkeleton(page: Page, name: string): Promise<void> {
+  await expect(
+    page.getByRole('progressbar', { name: 'Loading' }).filter({ visible: true }),
+  ).toBeVisible();
+  await captureScreen(page, name);
 }

@@ -1,5 +1,5 @@
 import { pressButton } from '../harness/navigation';
-import { captureScreen } from '../harness/screenshot';
+import { captureAfterText, captureScreen } from '../harness/screenshot';
 import { expect, test } from '../harness/test';
 import { getPhotoTiles, openGallery, pickImages, uploadPhoto } from '../photos';
 
@@ -21,16 +21,14 @@ test('a full gallery and its viewer', async ({ api, openApp }) => {
   await pressButton(page, 'Photo options');
   await captureScreen(page, 'photo-viewer-options');
   await pressButton(page, 'Remove photo');
-  await expect(page.getByText(/^Remove this photo/)).toBeVisible();
-  await captureScreen(page, 'photo-viewer-remove');
+  await captureAfterText(page, /^Remove this photo/, 'photo-viewer-remove');
 });
 
 test('adding and deleting photos', async ({ api, openApp }) => {
   const event = await api.createEvent({ startsInMinutes: -10 });
   const page = await openApp(await api.createMember('Ana Cruz'));
   await openGallery(page, event);
-  await expect(page.getByText('No photos yet')).toBeVisible();
-  await captureScreen(page, 'gallery-empty');
+  await captureAfterText(page, 'No photos yet', 'gallery-empty');
 
   let uploadCount = 0;
   await page.route(`${api.url}/events/${event.id}/photos`, async (route) => {
@@ -39,17 +37,15 @@ test('adding and deleting photos', async ({ api, openApp }) => {
     else if (uploadCount <= 3) await route.abort();
   });
   await pickImages(page, 5);
-  await expect(page.getByText("2 photos didn't upload")).toBeVisible();
-  await captureScreen(page, 'gallery-uploads');
+  await captureAfterText(page, "2 photos didn't upload", 'gallery-uploads');
 
   await getPhotoTiles(page).click();
   await pressButton(page, 'Photo options');
   await pressButton(page, 'Delete photo');
-  await expect(page.getByText('Delete this photo?')).toBeVisible();
-  await captureScreen(page, 'photo-viewer-delete');
+  await captureAfterText(page, 'Delete this photo?', 'photo-viewer-delete');
 });
 
-test('a photo that fails to load or is gone', async ({ api, openApp }) => {
+test('a photo that fails to load or was deleted', async ({ api, openApp }) => {
   const event = await api.createEvent({ startsInMinutes: -10 });
   const uploader = await api.createMember('Tom Becker');
   const photo = await uploadPhoto(api, event, uploader);
@@ -62,8 +58,7 @@ test('a photo that fails to load or is gone', async ({ api, openApp }) => {
   await captureScreen(page, 'photo-viewer-error');
   await api.send('DELETE', `/photos/${photo.id}`, { as: uploader });
   await pressButton(page, /Retry/);
-  await expect(page.getByText('This photo is no longer here')).toBeVisible();
-  await captureScreen(page, 'photo-viewer-gone');
+  await captureAfterText(page, 'This photo is no longer here', 'photo-viewer-not-found');
 });
 
 test('a gallery before its upload window', async ({ api, openApp }) => {
@@ -71,8 +66,7 @@ test('a gallery before its upload window', async ({ api, openApp }) => {
   const page = await openApp(await api.createMember('Ana Cruz'));
 
   await openGallery(page, event);
-  await expect(page.getByText("The gallery isn't open yet")).toBeVisible();
-  await captureScreen(page, 'gallery-not-open');
+  await captureAfterText(page, "The gallery isn't open yet", 'gallery-not-open');
 });
 
 test('a gallery after its upload window, online and offline', async ({ api, openApp }) => {
@@ -83,8 +77,7 @@ test('a gallery after its upload window, online and offline', async ({ api, open
   await page.clock.setFixedTime(Date.now() + 8 * DAY_IN_MINUTES * 60_000);
 
   await openGallery(page, event);
-  await expect(page.getByText('Uploads have closed')).toBeVisible();
-  await captureScreen(page, 'gallery-closed');
+  await captureAfterText(page, 'Uploads have closed', 'gallery-closed');
   await page.context().setOffline(true);
   await captureScreen(page, 'gallery-offline');
 });

@@ -1,7 +1,8 @@
 import { setPermission } from '../device';
 import { pressButton } from '../harness/navigation';
-import { captureScreen } from '../harness/screenshot';
+import { captureAfterText, captureScreen, captureSkeleton } from '../harness/screenshot';
 import { expect, test } from '../harness/test';
+import { reloadWithoutCache } from './helpers';
 
 const NEWS = {
   title: 'Spring season: a bigger venue and three new workshop series',
@@ -13,8 +14,7 @@ test('inbox', async ({ api, openApp }) => {
   const organizer = await api.createOrganizer('Priya Raman');
   const page = await openApp(alex);
   await pressButton(page, 'Notifications');
-  await expect(page.getByText('Nothing here yet')).toBeVisible();
-  await captureScreen(page, 'inbox-empty');
+  await captureAfterText(page, 'Nothing here yet', 'inbox-empty');
 
   const talk = await api.createEvent({ startsInMinutes: 125, location: 'Foundry Hall' });
   const social = await api.createEvent({ title: 'Demo night and drinks' });
@@ -39,13 +39,9 @@ test('inbox before it has loaded', async ({ api, openApp }) => {
   const page = await openApp(await api.createMember('Alex Moreno'));
   const inboxUrl = `${api.url}/notifications*`;
   await page.route(inboxUrl, () => {});
-  await page.addInitScript(() => {
-    const cacheKeys = Object.keys(localStorage).filter((key) => key.startsWith('queryCache'));
-    cacheKeys.forEach((key) => localStorage.removeItem(key));
-  });
-  await page.reload();
+  await reloadWithoutCache(page);
   await pressButton(page, 'Notifications');
-  await captureScreen(page, 'inbox-loading');
+  await captureSkeleton(page, 'inbox-loading');
 
   await page.route(inboxUrl, (route) => route.fulfill({ status: 500, json: {} }));
   await page.reload();

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildServerStatus } from '../../test/fixtures/organizer';
 import { pressButton } from '../harness/navigation';
-import { captureScreen } from '../harness/screenshot';
+import { captureAfterText, captureScreen } from '../harness/screenshot';
 import { expect, test } from '../harness/test';
 import { openMeLink, uploadPhoto } from '../photos';
 
@@ -41,21 +41,18 @@ test('moderating reports', async ({ api, openApp }) => {
   await expect(page.getByRole('button', { name: 'Reinstate Tom Becker' })).toBeVisible();
   await captureScreen(page, 'organizer-suspended');
   await selectTab(page, 'History');
-  await expect(page.getByText('Suspended Tom Becker')).toBeVisible();
-  await captureScreen(page, 'organizer-history');
+  await captureAfterText(page, 'Suspended Tom Becker', 'organizer-history');
 });
 
 test('the panel without work, and its status', async ({ api, openApp }) => {
   const page = await openApp(await api.createOrganizer('Priya Raman'));
   await openMeLink(page, 'Organizer panel');
 
-  await expect(page.getByText('No open reports')).toBeVisible();
-  await captureScreen(page, 'organizer-reports-empty');
+  await captureAfterText(page, 'No open reports', 'organizer-reports-empty');
   const json = buildServerStatus({ syncError: 'pretix answered 401', stuckBookingCount: 2 });
   await page.route(`${api.url}/organizer/status`, (route) => route.fulfill({ json }));
   await selectTab(page, 'Status');
-  await expect(page.getByText('Event sync')).toBeVisible();
-  await captureScreen(page, 'organizer-status');
+  await captureAfterText(page, 'Event sync', 'organizer-status');
   await page.route(/\/organizer\/audit-log/, () => {});
   await selectTab(page, 'History');
   await captureScreen(page, 'organizer-loading');

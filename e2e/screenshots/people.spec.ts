@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { openTab, pressButton } from '../harness/navigation';
-import { captureAfterText, captureScreen } from '../harness/screenshot';
+import { captureAfterText, captureScreen, captureSkeleton } from '../harness/screenshot';
 import { expect, test } from '../harness/test';
 import {
   getMemberRow,
@@ -12,24 +10,8 @@ import {
   swipeRowLeft,
   writeNote,
 } from '../people';
-
-const LONGEST_PROFILE = {
-  role: 'Principal research engineer, evaluation and alignment tools',
-  company: 'The International Institute for Applied Machine Intelligence',
-  interests: [
-    'Retrieval-augmented generation',
-    'Evals',
-    'تعلم الآلة',
-    'Mechanistic interpretability',
-  ],
-  linkUrl: 'machine-learning-notes.maximiliana-featherstonehaugh.example.org/about',
-};
-const LONGEST_NAME = 'Maximiliana Featherstonehaugh-Wolfeschlegelstein de la Cruz';
-
-async function captureLoading(page: Page, name: string): Promise<void> {
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await captureScreen(page, name);
-}
+import { getPhotoTiles, openGallery, uploadPhoto } from '../photos';
+import { LONGEST_NAME, LONGEST_PROFILE, reloadWithoutCache } from './helpers';
 
 test('people and profiles of the demo community', async ({ api, openApp }) => {
   const { member } = await api.seedDemoData();
@@ -43,6 +25,8 @@ test('people and profiles of the demo community', async ({ api, openApp }) => {
 
   await openTab(page, 'Saved');
   await captureAfterText(page, 'Today', 'saved');
+  await page.getByRole('searchbox').fill('nobody');
+  await captureAfterText(page, 'Search looks at', 'saved-no-matches');
   await page.getByRole('searchbox').fill('Mei');
   await getMemberRow(page, 'Mei Lin').click();
   await expect(page.getByText('Shared events')).toBeVisible();
@@ -86,7 +70,7 @@ test('states of a note', async ({ api, openApp }) => {
   await pressButton(page, 'Back');
   await captureAfterText(page, 'Note not synced', 'saved-detached-note');
   await pressButton(page, /Note not synced/);
-  await captureAfterText(page, "This profile isn't available", 'profile-gone');
+  await captureAfterText(page, "This profile isn't available", 'profile-not-found');
   await pressButton(page, 'Discard note');
   await captureAfterText(page, 'Discard this note?', 'note-discard');
   await pressButton(page, 'Discard');
@@ -120,18 +104,54 @@ test('people while loading, failing, empty and offline', async ({ api, openApp }
   const page = await openApp(await api.createMember('Ana Cruz'));
   await page.route(`${api.url}/members/discovery`, () => {});
   await openTab(page, 'People');
-  await captureLoading(page, 'people-loading');
+  await captureSkeleton(page, 'people-loading');
   await page.unrouteAll();
   await page.reload();
   await openTab(page, 'People');
   await captureAfterText(page, "You're one of the first", 'people-empty');
   await page.route(`${api.url}/members?*`, () => {});
   await searchPeople(page, 'mei');
-  await captureLoading(page, 'people-results-loading');
+  await captureSkeleton(page, 'people-results-loading');
   await page.route(`${api.url}/members?*`, (route) => route.fulfill({ status: 500, json: {} }));
   await searchPeople(page, 'omar');
   await captureAfterText(page, "Couldn't load this", 'people-error');
   await page.context().setOffline(true);
   await searchPeople(page, 'hana');
   await captureAfterText(page, /^Needs a connection/, 'people-offline');
+});
+
+test('Saved while loading and failing', async ({ api, openApp }) => {
+  const page = await openApp(await api.createMember('Ana Cruz'));
+  await page.route(`${api.url}/saved*`, () => {});
+  await reloadWithoutCache(page);
+  await openTab(page, 'Saved');
+  await captureSkeleton(page, 'saved-loading');
+
+  await page.route(`${api.url}/saved*`, (route) => route.fulfill({ status: 500, json: {} }));
+  await page.reload();
+  await openTab(page, 'Saved');
+  await captureAfterText(page, "Couldn't load this", 'saved-error');
+});
+
+test('a profile while loading and failing', async ({ api, openApp }) => {
+  const event = await api.createEvent({ startsInMinutes: -10 });
+  const tom = await api.createMember('Tom Becker', { role: 'Recruiter' });
+  const profileUrl = `${api.url}/members/${tom.id}`;
+  await uploadPhoto(api, event, tom);
+  const page = await openApp(await api.createMember('Ana Cruz'));
+  await page.route(profileUrl, () => {});
+  // A photo credit is the one link to a profile that caches no preview of it.
+  await openGallery(page, event);
+  await getPhotoTiles(page).click();
+  await pressButton(page, /^Tom Becker/);
+  await captureSkeleton(page, 'profile-loading');
+
+  await pressButton(page, 'Back');
+  await page.route(profileUrl, (route) => route.fulfill({ status: 500, json: {} }));
+  await pressButton(page, /^Tom Becker/);
+  await captureAfterText(page, "Couldn't load this", 'profile-error');
+
+  await page.reload();
+  await openProfile(page, 'Tom Becker');
+  await captureAfterText(page, "Couldn't load the full profile", 'profile-partial');
 });

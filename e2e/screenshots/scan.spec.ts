@@ -1,21 +1,16 @@
 import { setPermission } from '../device';
 import { openTab, pressButton } from '../harness/navigation';
-import { captureScreen } from '../harness/screenshot';
+import { captureAfterText, captureScreen } from '../harness/screenshot';
 import { expect, test } from '../harness/test';
 import { openScanner, showCode } from '../scanning';
+import { disableBannerTimeout, LONGEST_NAME, LONGEST_PROFILE } from './helpers';
 
 const MEI_PROFILE = { role: 'Applied scientist', company: 'Vector Labs' };
-const LONGEST_NAME = 'Maximiliana Wolfeschlegelsteinhausen de la Cruz y Montenegro';
-const LONGEST_PROFILE = {
-  role: 'Principal research engineer for multimodal evaluation suites',
-  company: 'International Consolidated Inference and Robotics Laboratory',
-};
 
 test('camera states', async ({ api, openApp }) => {
   const page = await openApp(await api.createMember('Alex Moreno'));
   await openTab(page, 'Scan');
-  await expect(page.getByText('Scan to meet and check in')).toBeVisible();
-  await captureScreen(page, 'scan-permission');
+  await captureAfterText(page, 'Scan to meet and check in', 'scan-permission');
 
   await setPermission(page, 'camera', 'denied');
   await captureScreen(page, 'scan-denied');
@@ -46,9 +41,14 @@ test('scan results', async ({ api, openApp }) => {
   const event = await api.createEvent({ startsInMinutes: -10 });
   await api.registerMembers(event, mei, omar);
   await captureScan(mei, 'scan-not-registered', 'Scan next');
-  await captureScan(longest, 'scan-longest-text', 'Scan next');
+  await captureScan(longest, 'scan-longest', 'Scan next');
   await api.registerMembers(event, alex);
-  await captureScan(mei, 'scan-checked-in', 'Scan next');
+  await disableBannerTimeout(page);
+  await showCode(page, mei);
+  await captureAfterText(page, 'Badge earned', 'scan-first-check-in');
+  await pressButton(page, /^Badge earned/);
+  await captureScreen(page, 'scan-checked-in');
+  await pressButton(page, 'Scan next');
   await captureScan(alex, 'scan-own-code', 'Scan again');
   await captureScan(mei, 'scan-already-checked-in', 'Scan next');
   await captureScan({ qrToken: 'unknown' }, 'scan-not-recognised', 'Scan again');
@@ -70,8 +70,10 @@ test('My QR', async ({ api, openApp }) => {
   await pressButton(page, 'My QR');
   await captureScreen(page, 'my-qr');
 
+  await disableBannerTimeout(page);
   await api.send('POST', '/scan', { as: mei, data: { qrToken: alex.qrToken } });
-  await expect(page.getByText('+10')).toBeVisible();
+  await captureAfterText(page, '+10', 'my-qr-first-check-in');
+  await pressButton(page, /^Badge earned/);
   await captureScreen(page, 'my-qr-checked-in');
 
   await pressButton(page, 'Get a new code');
@@ -87,5 +89,5 @@ test('My QR with the longest text', async ({ api, openApp }) => {
   const page = await openApp(await api.createMember(LONGEST_NAME, LONGEST_PROFILE));
   await openTab(page, 'Scan');
   await pressButton(page, 'My QR');
-  await captureScreen(page, 'my-qr-longest-text');
+  await captureScreen(page, 'my-qr-longest');
 });
