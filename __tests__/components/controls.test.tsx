@@ -1,4 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../src/components/Button';
 import { SwitchRow } from '../../src/components/SwitchRow';
@@ -33,4 +34,10 @@ test('the error of a text field replaces its hint', () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a web address.');
   expect(screen.queryByText('Optional')).toBeNull();
+});
+
+test('the error of a text field is announced to the screen reader', () => {
+  render(<TextField label="Name" error="Enter your name." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your name.');
 });

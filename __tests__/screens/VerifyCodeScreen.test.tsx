@@ -97,3 +97,33 @@ test('a new code can be requested after the cooldown', async () => {
   expect(await screen.findByText('A new code is on its way.')).toBeOnTheScreen();
   expect(server.getBodies('POST /auth/code/request')).toEqual([{ email }]);
 });
+
+test('a whole code pasted after typed digits replaces them', async () => {
+  server.on('POST /auth/code/verify', NETWORK_FAILURE);
+  const { user } = await pasteCode('48');
+
+  await user.paste(getCodeInput(), '48123 456');
+
+  await screen.findByText('Needs a connection');
+  expect(server.getBodies('POST /auth/code/verify')).toEqual([{ email, code: '123456' }]);
+});
+
+test('a new code clears the error of the refused one', async () => {
+  server.on('POST /auth/code/verify', createErrorReply(400, 'invalid_code'));
+  server.on('POST /auth/code/request', null);
+  const { user } = await pasteCode('123456');
+  await screen.findByText(/That code is wrong/);
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
+
+  await user.press(await screen.findByRole('button', { name: 'Send a new code' }));
+
+  expect(await screen.findByText('It works for 10 minutes.')).toBeOnTheScreen();
+});
+
+test('"Use a different email" returns to the address form', async () => {
+  const { user } = await renderVerifyCode();
+
+  await user.press(screen.getByRole('button', { name: 'Use a different email' }));
+
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});

@@ -91,7 +91,7 @@ test('settings', async ({ api, openApp }) => {
   await setPermission(page, 'notifications', 'denied');
   await pressButton(page, 'Settings');
   await page.context().setOffline(true);
-  await expect(page.getByText('Changing settings needs a connection')).toBeVisible();
+  await expect(page.getByText('Changes need a connection')).toBeVisible();
   await captureScreen(page, 'settings-offline-denied');
 });
 
@@ -108,7 +108,7 @@ test('suspended account', async ({ api, openApp }) => {
   const organizer = await api.createOrganizer('Priya Raman');
   await api.send('PUT', `/organizer/suspensions/${member.id}`, { as: organizer });
   const page = await openApp(member);
-  await page.getByText('Email the organizers').waitFor();
+  await page.getByText('Contact the organizers').waitFor();
   await captureScreen(page, 'suspended');
 });
 

@@ -123,7 +123,28 @@ test('loading, empty, error and offline states', async ({ api, openApp }) => {
   await page.context().setOffline(true);
   await captureAfterText(page, 'Offline', 'events-offline');
   await pressButton(page, /Evals/);
-  await captureAfterText(page, 'Needs a connection', 'event-offline');
+  await captureAfterText(page, 'Speakers and details need', 'event-offline');
   await pressButton(page, /^Attendees/);
   await captureAfterText(page, 'Check your Wi-Fi', 'attendees-offline');
+});
+
+test('loading, error and missing states of one event', async ({ api, openApp }) => {
+  const event = await api.createEvent();
+  const page = await openApp(await api.createMember('Ana Cruz'));
+  await page.getByRole('tab', { name: 'Going' }).click();
+  await captureAfterText(page, 'Nothing booked yet', 'events-going-empty');
+  await pressButton(page, 'Browse events');
+
+  const eventUrl = `${api.url}/events/${event.id}`;
+  await page.route(eventUrl, (route) => route.fulfill({ status: 500, json: {} }));
+  await page.route(/\/attendees/, () => {});
+  await pressButton(page, /Evals/);
+  await captureAfterText(page, "Couldn't load the speakers", 'event-error');
+  await pressButton(page, /^Attendees/);
+  await captureScreen(page, 'attendees-loading');
+  await pressButton(page, 'Back');
+
+  await page.route(eventUrl, (route) => route.fulfill({ status: 404, json: {} }));
+  await pressButton(page, 'Retry');
+  await captureAfterText(page, 'no longer available', 'event-missing');
 });

@@ -46,7 +46,7 @@ function DeleteAccountSheet({ isVisible, onClose }: SheetProps) {
   });
 
   function closeSheet() {
-    if (deletion.isError) deletion.reset();
+    deletion.reset();
     onClose();
   }
 

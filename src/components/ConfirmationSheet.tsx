@@ -36,8 +36,14 @@ export function ConfirmationSheet({
   error,
 }: ConfirmationSheetProps) {
   const styles = useStyles();
+
+  // Closing during the request would hide its error.
+  function closeSheet() {
+    if (!isLoading) onClose();
+  }
+
   return (
-    <BottomSheet isVisible={isVisible} onClose={onClose} onDismiss={onDismiss} title={title}>
+    <BottomSheet isVisible={isVisible} onClose={closeSheet} onDismiss={onDismiss} title={title}>
       <AppText color="textSecondary">{message}</AppText>
       {error ? <ErrorNotice message={error} /> : null}
       <View style={styles.buttons}>
@@ -47,7 +53,7 @@ export function ConfirmationSheet({
           isLoading={isLoading}
           onPress={onConfirm}
         />
-        <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+        <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onClose} />
       </View>
     </BottomSheet>
   );

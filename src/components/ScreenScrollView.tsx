@@ -20,6 +20,7 @@ export function ScreenScrollView({ onRefresh, children }: ScreenScrollViewProps)
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[padding, { flexGrow: 1, gap: spacing.lg }]}
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}

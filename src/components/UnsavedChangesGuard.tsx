@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { strings } from '../i18n/en';
 import { ConfirmationSheet } from './ConfirmationSheet';
@@ -8,12 +8,18 @@ import { ConfirmationSheet } from './ConfirmationSheet';
 export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const confirmedAction = useRef<NavigationAction | null>(null);
 
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   function discardChanges() {
+    confirmedAction.current = blockedAction;
     setBlockedAction(null);
-    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  // On iOS the screen presents the sheet, so it is removed only after the sheet's dismissal.
+  function dispatchConfirmedAction() {
+    if (confirmedAction.current) navigation.dispatch(confirmedAction.current);
   }
 
   return (
@@ -26,6 +32,7 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
       cancelLabel={strings.profileForm.keepEditing}
       isDestructive
       onConfirm={discardChanges}
+      onDismiss={dispatchConfirmedAction}
     />
   );
 }

@@ -30,7 +30,7 @@ test('offline, an event opened for the first time lacks only its description', a
   await openEvent();
 
   expect(screen.getByText('1 Sample Street, London')).toBeOnTheScreen();
-  expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
+  expect(screen.getByText('Speakers and details need a connection.')).toBeOnTheScreen();
 });
 
 test('a removed event is reported as no longer available', async () => {

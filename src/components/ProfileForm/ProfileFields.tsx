@@ -11,9 +11,12 @@ const text = strings.profileForm;
 
 type ProfileTextFieldProps = ComponentProps<typeof TextField> & {
   name: 'name' | 'role' | 'company' | 'linkUrl';
+  /** Receives the focus from the return key, which otherwise closes the keyboard. */
+  nextField?: keyof ProfileValues;
 };
 
-function ProfileTextField({ name, ...textFieldProps }: ProfileTextFieldProps) {
+function ProfileTextField({ name, nextField, ...textFieldProps }: ProfileTextFieldProps) {
+  const { setFocus } = useFormContext<ProfileValues>();
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -24,6 +27,9 @@ function ProfileTextField({ name, ...textFieldProps }: ProfileTextFieldProps) {
       value={value}
       onChangeText={onChange}
       error={fieldState.error?.message}
+      enterKeyHint={nextField ? 'next' : 'done'}
+      submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
+      onSubmitEditing={nextField && (() => setFocus(nextField))}
       {...textFieldProps}
     />
   );
@@ -31,8 +37,6 @@ function ProfileTextField({ name, ...textFieldProps }: ProfileTextFieldProps) {
 
 /** Requires a `FormProvider` that holds the form of `useProfileForm`. */
 export function ProfileFields() {
-  const { setFocus } = useFormContext<ProfileValues>();
-
   return (
     <>
       <PhotoField />
@@ -44,9 +48,7 @@ export function ProfileFields() {
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('role')}
+        nextField="role"
       />
       <ProfileTextField
         name="role"
@@ -54,9 +56,7 @@ export function ProfileFields() {
         placeholder={text.rolePlaceholder}
         characterLimit={MAX_TEXT_LENGTH}
         textContentType="jobTitle"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('company')}
+        nextField="company"
       />
       <ProfileTextField
         name="company"
@@ -65,7 +65,7 @@ export function ProfileFields() {
         characterLimit={MAX_TEXT_LENGTH}
         textContentType="organizationName"
         autoCapitalize="words"
-        enterKeyHint="done"
+        nextField="typedInterest"
       />
       <InterestsField />
       <ProfileTextField
@@ -76,7 +76,6 @@ export function ProfileFields() {
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="done"
       />
     </>
   );

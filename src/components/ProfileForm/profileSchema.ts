@@ -2,6 +2,7 @@ import { array, boolean, object, string, type InferType } from 'yup';
 
 import { strings } from '../../i18n/en';
 import { countCharacters } from '../../utils/text';
+import { createTextSchema } from '../../utils/textSchema';
 
 export const MAX_TEXT_LENGTH = 60;
 export const MAX_INTEREST_COUNT = 10;
@@ -15,11 +16,8 @@ const text = strings.profileForm;
 
 const collapseWhitespace = (value: string) => value.trim().replace(/\s+/g, ' ');
 
-function createTextSchema(maxLength: number) {
-  return string()
-    .defined()
-    .transform(collapseWhitespace)
-    .test('maxLength', text.tooLong(maxLength), (value) => countCharacters(value) <= maxLength);
+function createLineSchema(maxLength: number) {
+  return createTextSchema(maxLength).transform(collapseWhitespace);
 }
 
 export function includesInterest(interests: string[], interest: string): boolean {
@@ -35,24 +33,24 @@ export function appendInterest(interests: string[], typedText: string): string[]
 }
 
 export const profileSchema = object({
-  name: createTextSchema(MAX_TEXT_LENGTH)
+  name: createLineSchema(MAX_TEXT_LENGTH)
     .required(text.nameRequired)
     .test(
       'minLength',
       text.tooShort(MIN_NAME_LENGTH),
       (name) => name === '' || countCharacters(name) >= MIN_NAME_LENGTH,
     ),
-  role: createTextSchema(MAX_TEXT_LENGTH),
-  company: createTextSchema(MAX_TEXT_LENGTH),
+  role: createLineSchema(MAX_TEXT_LENGTH),
+  company: createLineSchema(MAX_TEXT_LENGTH),
   interests: array(string().defined()).defined(),
   // Text that is still in the interest input; saving adds it to `interests`.
-  typedInterest: createTextSchema(MAX_INTEREST_LENGTH).test(
+  typedInterest: createLineSchema(MAX_INTEREST_LENGTH).test(
     'maxCount',
     text.tooManyInterests(MAX_INTEREST_COUNT),
     (typedInterest, { parent }) =>
       appendInterest(parent.interests, typedInterest).length <= MAX_INTEREST_COUNT,
   ),
-  linkUrl: createTextSchema(MAX_LINK_LENGTH).matches(LINK_PATTERN, {
+  linkUrl: createLineSchema(MAX_LINK_LENGTH).matches(LINK_PATTERN, {
     message: text.linkInvalid,
     excludeEmptyString: true,
   }),

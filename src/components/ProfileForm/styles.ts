@@ -21,12 +21,5 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderColor: colors.background,
     backgroundColor: colors.brandTint,
   },
-  saveBar: {
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
 }));

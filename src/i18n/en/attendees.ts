@@ -2,11 +2,9 @@ export const attendees = {
   title: 'Attendees',
   searchPlaceholder: 'Search attendees',
   saved: 'Saved',
-  you: 'You',
   youHidden: 'You, hidden',
   emptyTitle: 'No one to show yet',
   emptyMessage: 'Members appear here when they register, unless they choose to stay hidden.',
   backToEvent: 'Back to the event',
-  noMatchesTitle: 'No matches.',
   noMatchesMessage: 'Try another name, company or interest.',
 };

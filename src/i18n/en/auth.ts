@@ -36,8 +36,7 @@ export const auth = {
   suspended: {
     title: 'Your account is suspended',
     message:
-      'Your profile and photos are hidden and your upcoming bookings were released. If you think this is a mistake, write to the organizers.',
-    contact: 'Email the organizers',
+      'Your profile and photos are hidden, and your upcoming bookings are cancelled. The organizers can tell you more.',
     backToSignIn: 'Back to sign-in',
   },
 };

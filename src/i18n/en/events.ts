@@ -1,3 +1,5 @@
+import { common } from './common';
+
 export const events = {
   title: 'Events',
   scopes: { upcoming: 'Upcoming', registered: 'Going', past: 'Past' },
@@ -11,12 +13,12 @@ export const events = {
     registered: {
       title: 'Nothing booked yet',
       message: 'Events are free. Register for one and it will show up here.',
-      action: 'Browse events',
+      action: common.browseEvents,
     },
     past: {
       title: 'No past events yet',
       message: 'After an event, come back here for its photos and who was there.',
-      action: 'Browse events',
+      action: common.browseEvents,
     },
   },
   thisWeek: 'This week',

@@ -38,7 +38,6 @@ export const profileForm = {
   visibilityNotice: 'Members can see who is going to an event, including you.',
   nameRequired: 'Enter your name.',
   tooShort: (limit: number) => `Use at least ${limit} characters.`,
-  tooLong: (limit: number) => `Use ${limit} characters or fewer.`,
   tooManyInterests: (limit: number) => `You can have up to ${limit} interests. Remove one first.`,
   linkInvalid: 'Enter a web address, like github.com/you.',
   fieldRefused: "This can't be saved as it is. Check it and try again.",

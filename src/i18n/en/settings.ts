@@ -1,14 +1,14 @@
 export const settings = {
   title: 'Settings',
-  offlineMessage: 'Changing settings needs a connection',
+  offlineMessage: 'Changes need a connection',
   privacySection: 'Privacy',
   hide: 'Hide from attendee lists',
   hideCaption:
-    'Also hides you from search. Your QR code, rank and photos stay, and people who saved you keep you.',
+    "Also hides you from search. You can still be scanned, and you stay on the leaderboard, on your photos and in others' Saved.",
   blockedMembers: 'Blocked members',
   notificationsSection: 'Notifications',
   reminders: 'Event reminders',
-  remindersCaption: '24 hours and 2 hours before you go',
+  remindersCaption: '24 and 2 hours before each event',
   news: 'Community news',
   newsCaption: 'Announcements from the organizers',
   permissionOff: 'Notifications are off on this phone.',

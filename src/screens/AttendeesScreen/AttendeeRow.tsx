@@ -1,27 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import type { Attendee } from '../../api/generated';
 import { Chip } from '../../components/Chip';
 import { MemberRow } from '../../components/MemberRow';
 import { useCurrentMember } from '../../context/AuthContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { strings } from '../../i18n/en';
+import { useStyles } from './styles';
 
 export function AttendeeRow({ attendee }: { attendee: Attendee }) {
   const navigation = useNavigation();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const chip = <AttendeeChip attendee={attendee} />;
+
   return (
     <MemberRow
       member={attendee}
-      trailing={<AttendeeMark attendee={attendee} />}
+      trailing={!isLargeText && chip}
       onPress={() => navigation.navigate('MemberProfile', { memberId: attendee.id })}
-    />
+    >
+      {isLargeText && <View style={styles.stackedChip}>{chip}</View>}
+    </MemberRow>
   );
 }
 
-function AttendeeMark({ attendee }: { attendee: Attendee }) {
+function AttendeeChip({ attendee }: { attendee: Attendee }) {
   const viewer = useCurrentMember();
   if (attendee.id === viewer.id) {
     return (
-      <Chip label={viewer.hiddenFromLists ? strings.attendees.youHidden : strings.attendees.you} />
+      <Chip label={viewer.hiddenFromLists ? strings.attendees.youHidden : strings.common.you} />
     );
   }
   return attendee.isSaved ? (

@@ -35,7 +35,11 @@ export function AttendeesScreen({ navigation, route }: RootStackScreenProps<'Att
     </View>
   );
   const emptyState = isSearching ? (
-    <EmptyState icon="search-outline" title={text.noMatchesTitle} message={text.noMatchesMessage} />
+    <EmptyState
+      icon="search-outline"
+      title={strings.common.noMatches}
+      message={text.noMatchesMessage}
+    />
   ) : (
     <EmptyState
       icon="people-outline"

@@ -4,6 +4,7 @@ import type { FallbackProps } from 'react-error-boundary';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { strings } from '../../i18n/en';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
@@ -12,13 +13,15 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
 
   return (
     <Screen>
-      <EmptyState
-        icon="bug-outline"
-        tone="danger"
-        title={strings.errors.crashTitle}
-        message={strings.errors.crashMessage}
-        action={{ label: strings.errors.restart, onPress: resetErrorBoundary }}
-      />
+      <ScreenScrollView>
+        <EmptyState
+          icon="bug-outline"
+          tone="danger"
+          title={strings.errors.crashTitle}
+          message={strings.errors.crashMessage}
+          action={{ label: strings.errors.reload, onPress: resetErrorBoundary }}
+        />
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -2,9 +2,10 @@ import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { BackHeader } from '../../components/BackHeader';
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { ProfileFields } from '../../components/ProfileForm/ProfileFields';
-import { SaveBar } from '../../components/ProfileForm/SaveBar';
 import { useProfileForm } from '../../components/ProfileForm/useProfileForm';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -32,7 +33,9 @@ export function EditProfileScreen({ navigation }: RootStackScreenProps<'EditProf
           <ProfileFields />
         </FormProvider>
       </ScreenScrollView>
-      <SaveBar isSaving={isSaving} onSave={saveProfile} />
+      <BottomBar>
+        <Button label={strings.common.save} isLoading={isSaving} onPress={saveProfile} />
+      </BottomBar>
       <UnsavedChangesGuard hasChanges={form.formState.isDirty && !isSaved} />
     </Screen>
   );

@@ -6,7 +6,7 @@ import {
 } from '../../api/registrations';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { strings } from '../../i18n/en';
 import { StatusLine } from './StatusLine';
 
@@ -19,9 +19,7 @@ export function AvailabilityAlertControl({ event }: { event: EventSummary }) {
 
   return (
     <>
-      {error && (
-        <Notice tone="danger" icon="alert-circle" title={getRegistrationErrorMessage(error)} />
-      )}
+      {error && <ErrorNotice message={getRegistrationErrorMessage(error)} />}
       {event.hasAvailabilityAlert ? (
         <StatusLine
           title={text.alertOnTitle}

@@ -13,7 +13,7 @@ export function CancellationSheet({ eventId, isVisible, onClose }: CancellationS
   const text = strings.registration;
   const cancellation = useCancelRegistration();
 
-  function close() {
+  function closeSheet() {
     cancellation.reset();
     onClose();
   }
@@ -30,7 +30,7 @@ export function CancellationSheet({ eventId, isVisible, onClose }: CancellationS
   return (
     <ConfirmationSheet
       isVisible={isVisible}
-      onClose={close}
+      onClose={closeSheet}
       title={text.cancelTitle}
       message={text.cancelMessage}
       confirmLabel={text.confirmCancel}

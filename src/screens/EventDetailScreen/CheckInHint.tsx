@@ -7,41 +7,42 @@ import { Touchable } from '../../components/Touchable';
 import { strings } from '../../i18n/en';
 import { hasEventEnded } from '../../utils/eventTiming';
 
+const text = strings.eventDetail;
+
+const hints = {
+  unregistered: {
+    tone: 'brand',
+    icon: 'scan',
+    title: text.checkInTitle,
+    message: text.checkInUnregisteredMessage,
+  },
+  registered: {
+    tone: 'brand',
+    icon: 'scan',
+    title: text.checkInTitle,
+    message: text.checkInMessage,
+  },
+  checkedIn: {
+    tone: 'success',
+    icon: 'checkmark-circle',
+    title: text.checkedInTitle,
+    message: text.checkedInMessage,
+  },
+} as const;
+
 export function CheckInHint({ event, now }: { event: EventSummary; now: Date }) {
   const navigation = useNavigation();
-  const text = strings.eventDetail;
 
   if (event.registrationState !== 'registered' && !event.isCheckedIn) {
-    if (hasEventEnded(event, now)) return null;
-    return (
-      <Notice
-        tone="brand"
-        icon="scan"
-        title={text.checkInTitle}
-        message={text.checkInUnregisteredMessage}
-      />
-    );
+    return hasEventEnded(event, now) ? null : <Notice {...hints.unregistered} />;
   }
-  const trailing = <Icon name="chevron-forward" size={18} color="textSecondary" />;
+
   return (
     <Touchable onPress={() => navigation.navigate('Tabs', { screen: 'Scan' }, { pop: true })}>
-      {event.isCheckedIn ? (
-        <Notice
-          tone="success"
-          icon="checkmark-circle"
-          title={text.checkedInTitle}
-          message={text.checkedInMessage}
-          trailing={trailing}
-        />
-      ) : (
-        <Notice
-          tone="brand"
-          icon="scan"
-          title={text.checkInTitle}
-          message={text.checkInMessage}
-          trailing={trailing}
-        />
-      )}
+      <Notice
+        {...(event.isCheckedIn ? hints.checkedIn : hints.registered)}
+        trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+      />
     </Touchable>
   );
 }

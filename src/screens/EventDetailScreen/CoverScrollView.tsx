@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedScrollHandler,
@@ -18,15 +18,17 @@ import { type Refetch, useRefresh } from '../../hooks/useRefresh';
 import { strings } from '../../i18n/en';
 import { coverGradients } from '../../styles/colors';
 import { useTheme } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { hasEventEnded } from '../../utils/eventTiming';
 import { TOOLBAR_HEIGHT, useStyles } from './styles';
 import { useAddToCalendar } from './useAddToCalendar';
 
-const COVER_HEIGHT = 168;
+const MAX_COVER_HEIGHT = 168;
+/** Leaves the event's date and venue in view on a short screen. */
+const MAX_COVER_WINDOW_RATIO = 0.21;
 /** Extends the cover behind the content, where pulling down reveals it. */
 const COVER_OVERSCROLL = 160;
 const TOOLBAR_FADE_DISTANCE = 40;
-const TOOLBAR_OPAQUE_OFFSET = COVER_HEIGHT - TOOLBAR_HEIGHT;
 
 interface CoverScrollViewProps extends PropsWithChildren {
   event: EventSummary;
@@ -43,6 +45,11 @@ export function CoverScrollView({ event, now, onRefresh, children }: CoverScroll
   const refreshProps = useRefresh(onRefresh);
   const addToCalendar = useAddToCalendar(event);
 
+  const visibleCoverHeight = Math.min(
+    MAX_COVER_HEIGHT,
+    useWindowDimensions().height * MAX_COVER_WINDOW_RATIO,
+  );
+  const toolbarOpaqueOffset = visibleCoverHeight - TOOLBAR_HEIGHT;
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler(({ contentOffset }) =>
     scrollOffset.set(contentOffset.y),
@@ -50,15 +57,15 @@ export function CoverScrollView({ event, now, onRefresh, children }: CoverScroll
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(
       scrollOffset.get(),
-      [TOOLBAR_OPAQUE_OFFSET - TOOLBAR_FADE_DISTANCE, TOOLBAR_OPAQUE_OFFSET],
+      [toolbarOpaqueOffset - TOOLBAR_FADE_DISTANCE, toolbarOpaqueOffset],
       [0, 1],
       'clamp',
     ),
   }));
 
-  const contentTop = insets.top + COVER_HEIGHT;
+  const contentTop = insets.top + visibleCoverHeight;
   const coverHeight = contentTop + COVER_OVERSCROLL;
-  const coverFocus = { x: 0.52, y: (insets.top + COVER_HEIGHT * 0.58) / coverHeight };
+  const coverFocus = { x: 0.52, y: (insets.top + visibleCoverHeight * 0.58) / coverHeight };
   const isUpcoming = event.status !== 'cancelled' && !hasEventEnded(event, now);
 
   return (
@@ -87,7 +94,12 @@ export function CoverScrollView({ event, now, onRefresh, children }: CoverScroll
           onPress={() => navigation.goBack()}
         />
         <Animated.View aria-hidden style={[styles.toolbarTitle, fadeStyle]}>
-          <AppText variant="section" color="white" numberOfLines={1}>
+          <AppText
+            variant="section"
+            color="white"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.header}
+          >
             {event.title}
           </AppText>
         </Animated.View>

@@ -32,11 +32,7 @@ export function EventContent({ event, query }: { event: EventSummary; query: Eve
         <View style={styles.content}>
           <View style={styles.heading}>
             <EventChips event={event} now={now} />
-            <AppText
-              role="heading"
-              variant="title"
-              style={isTitleLong ? styles.longTitle : styles.title}
-            >
+            <AppText role="heading" variant={isTitleLong ? 'heading' : 'title'}>
               {event.title}
             </AppText>
           </View>

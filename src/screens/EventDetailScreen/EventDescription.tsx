@@ -2,8 +2,7 @@ import { View } from 'react-native';
 
 import { isNetworkError } from '../../api/errors';
 import type { EventQuery } from '../../api/events';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { RetryNotice } from '../../components/RetryNotice';
 import { SectionTitle } from '../../components/SectionTitle';
 import { strings } from '../../i18n/en';
 import { DescriptionSkeleton } from './EventDetailSkeleton';
@@ -13,6 +12,7 @@ import { useStyles } from './styles';
 
 /** Renders the fields that a list's summary lacks, so they load after the rest of the screen. */
 export function EventDescription({ query }: { query: EventQuery }) {
+  const text = strings.eventDetail;
   const styles = useStyles();
   const { detail, error, isFetching, isPaused, refetch } = query;
 
@@ -20,18 +20,9 @@ export function EventDescription({ query }: { query: EventQuery }) {
     if (isFetching) return <DescriptionSkeleton />;
     const needsConnection = isPaused || isNetworkError(error);
     return (
-      <Notice
-        icon={needsConnection ? 'cloud-offline-outline' : 'alert-circle-outline'}
-        title={needsConnection ? strings.common.needsConnection : strings.common.loadFailed}
-        message={strings.eventDetail.detailsUnavailable}
-        trailing={
-          <Button
-            label={strings.common.retry}
-            variant="ghost"
-            isCompact
-            onPress={() => void refetch()}
-          />
-        }
+      <RetryNotice
+        title={needsConnection ? text.detailsNeedConnection : text.detailsFailed}
+        onRetry={() => void refetch()}
       />
     );
   }
@@ -40,7 +31,7 @@ export function EventDescription({ query }: { query: EventQuery }) {
       {detail.speakers.length > 0 && <Speakers speakers={detail.speakers} />}
       {detail.description.trim() !== '' && (
         <View>
-          <SectionTitle title={strings.eventDetail.about} />
+          <SectionTitle title={text.about} />
           <Markdown source={detail.description} />
         </View>
       )}

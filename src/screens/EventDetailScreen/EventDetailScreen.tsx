@@ -3,6 +3,7 @@ import { BackHeader } from '../../components/BackHeader';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { RootStackScreenProps } from '../../constants/routes';
 import { strings } from '../../i18n/en';
 import { EventContent } from './EventContent';
@@ -15,15 +16,17 @@ export function EventDetailScreen({ navigation, route }: RootStackScreenProps<'E
     return (
       <Screen>
         <BackHeader />
-        <EmptyState
-          icon="calendar-clear-outline"
-          title={strings.eventDetail.missingTitle}
-          message={strings.eventDetail.missingMessage}
-          action={{
-            label: strings.eventDetail.backToEvents,
-            onPress: () => navigation.popTo('Tabs', { screen: 'Events' }),
-          }}
-        />
+        <ScreenScrollView>
+          <EmptyState
+            icon="calendar-clear-outline"
+            title={strings.eventDetail.missingTitle}
+            message={strings.eventDetail.missingMessage}
+            action={{
+              label: strings.common.browseEvents,
+              onPress: () => navigation.popTo('Tabs', { screen: 'Events' }),
+            }}
+          />
+        </ScreenScrollView>
       </Screen>
     );
   }

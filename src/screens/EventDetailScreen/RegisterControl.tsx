@@ -1,7 +1,7 @@
 import type { EventSummary } from '../../api/generated';
 import { getRegistrationErrorMessage, useRegisterForEvent } from '../../api/registrations';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { strings } from '../../i18n/en';
 
 export function RegisterControl({ event }: { event: EventSummary }) {
@@ -17,7 +17,7 @@ export function RegisterControl({ event }: { event: EventSummary }) {
   const failureMessage = getFailureMessage();
   return (
     <>
-      {failureMessage && <Notice tone="danger" icon="alert-circle" title={failureMessage} />}
+      {failureMessage && <ErrorNotice message={failureMessage} />}
       <Button
         label={strings.registration.register}
         isLoading={registration.isPending}

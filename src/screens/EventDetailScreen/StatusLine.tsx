@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { maxFontScales } from '../../styles/typography';
 import { useStyles } from './styles';
 
 interface StatusLineProps {
@@ -17,10 +18,14 @@ export function StatusLine({ title, message, action }: StatusLineProps) {
   return (
     <View style={isLargeText ? styles.stackedStatus : styles.status}>
       <View aria-live="polite" style={styles.statusText}>
-        <AppText variant="rowTitle" maxFontSizeMultiplier={1.5}>
+        <AppText variant="rowTitle" maxFontSizeMultiplier={maxFontScales.header}>
           {title}
         </AppText>
-        <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.5}>
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxFontScales.header}
+        >
           {message}
         </AppText>
       </View>

@@ -5,13 +5,17 @@ import { fontFamilies } from '../../styles/typography';
 
 export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   blocks: { gap: spacing.md },
-  rows: { gap: 6 },
+  rows: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   cell: { flex: 1 },
   quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.border },
   rule: { height: 1, backgroundColor: colors.border },
   strong: { fontFamily: fontFamilies.semiBold },
-  em: { fontStyle: 'italic' },
+  // Inter is bundled without italics, and iOS does not synthesize them.
+  em: {
+    fontFamily: Platform.select({ ios: 'System', default: 'sans-serif' }),
+    fontStyle: 'italic',
+  },
   del: { textDecorationLine: 'line-through' },
   link: { color: colors.accent, textDecorationLine: 'underline' },
   code: {

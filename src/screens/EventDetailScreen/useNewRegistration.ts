@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
 import type { EventSummary } from '../../api/generated';
 import { useServices } from '../../context/ServicesContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../i18n/en';
 
 /**
@@ -16,10 +16,9 @@ export function useNewRegistration(event: EventSummary): boolean {
   if (!isRegistered && !wasUnregistered) setWasUnregistered(true);
   const isNewRegistration = isRegistered && wasUnregistered;
 
+  useAnnouncement(isNewRegistration ? strings.registration.going : undefined);
   useEffect(() => {
-    if (!isNewRegistration) return;
-    haptics.playSuccess();
-    AccessibilityInfo.announceForAccessibility(strings.registration.going);
+    if (isNewRegistration) haptics.playSuccess();
   }, [isNewRegistration, haptics]);
 
   return isNewRegistration;

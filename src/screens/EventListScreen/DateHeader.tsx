@@ -29,7 +29,7 @@ export function DateHeader({ event, now }: { event: EventSummary; now: Date }) {
   const styles = useStyles();
   return (
     <View style={styles.dateHeader}>
-      <AppText role="heading" variant="section" style={styles.date}>
+      <AppText role="heading" variant="rowTitle">
         {formatShortDate(event.startsAt, event.timeZone)}
       </AppText>
       <AppText variant="secondary" color="textSecondary">

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { EventSummary } from '../../api/generated';
 import { AppText } from '../../components/AppText';
@@ -12,15 +12,14 @@ import { formatTime } from '../../utils/dates';
 import { formatAttendeeCount } from '../../utils/eventText';
 import { joinDetails } from '../../utils/text';
 import { useStyles } from './styles';
+import { useCoverSize } from './useCoverSize';
 
 const AVATAR_COUNT = 3;
-const MIN_WIDTH_FOR_LARGE_COVER = 350;
 
 export function EventCard({ event, now }: { event: EventSummary; now: Date }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LARGE_COVER;
+  const coverSize = useCoverSize();
   const isCancelled = event.status === 'cancelled';
 
   return (
@@ -34,7 +33,7 @@ export function EventCard({ event, now }: { event: EventSummary; now: Date }) {
           seed={event.id}
           style={[
             styles.cover,
-            isNarrow && styles.smallCover,
+            { width: coverSize, height: coverSize },
             isCancelled && styles.cancelledCover,
           ]}
         />

@@ -3,17 +3,19 @@ import { View } from 'react-native';
 
 import type { EventSummary } from '../../api/generated';
 import { AppText } from '../../components/AppText';
+import { BrandGradient } from '../../components/BrandGradient';
 import { Button } from '../../components/Button';
 import { Cover } from '../../components/Cover';
 import { EventChips } from '../../components/EventChips';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { strings } from '../../i18n/en';
 import { formatTime } from '../../utils/dates';
 import { hasEventEnded, hasEventStarted } from '../../utils/eventTiming';
 import { joinDetails } from '../../utils/text';
 import { useStyles } from './styles';
 
-const COVER_FOCUS = { x: 0.87, y: 0.44 };
+const COVER_FOCUS = { x: 0.87, y: 0.46 };
 
 function formatProgress(event: EventSummary, now: Date): string {
   if (!hasEventStarted(event, now))
@@ -27,6 +29,7 @@ function formatProgress(event: EventSummary, now: Date): string {
 export function LiveEventCard({ event, now }: { event: EventSummary; now: Date }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const openEvent = () => navigation.navigate('EventDetail', { eventId: event.id });
 
   return (
@@ -34,25 +37,30 @@ export function LiveEventCard({ event, now }: { event: EventSummary; now: Date }
       type={event.type}
       seed={event.id}
       focus={COVER_FOCUS}
-      spread={0.26}
+      spread={0.23}
       hasScrim
       style={styles.liveCard}
     >
       <Touchable onPress={openEvent} style={styles.liveSummary}>
-        <EventChips event={event} now={now}>
+        <EventChips event={event} now={now} isOnCover>
           <View style={styles.liveChip}>
-            <View style={styles.liveDot} />
+            <BrandGradient style={styles.liveDot} />
             <AppText variant="chip" color="navy">
               {strings.events.liveNow}
             </AppText>
           </View>
         </EventChips>
-        <AppText variant="title" color="white" numberOfLines={3} style={styles.liveTitle}>
+        <AppText variant="heading" color="white" numberOfLines={3} style={styles.liveTitle}>
           {event.title}
         </AppText>
       </Touchable>
       <View style={styles.liveFooter}>
-        <AppText variant="secondary" color="white" numberOfLines={2} style={styles.liveDetails}>
+        <AppText
+          variant="secondary"
+          color="white"
+          numberOfLines={2}
+          style={[styles.liveDetails, isLargeText && styles.fullWidth]}
+        >
           {joinDetails(formatProgress(event, now), event.venueName)}
         </AppText>
         {event.registrationState === 'registered' ? (

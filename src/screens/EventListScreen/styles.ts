@@ -1,10 +1,8 @@
 import { createThemedStyles } from '../../styles/theme';
 
-export const COVER_SIZE = 92;
-
 export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   scopes: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  row: { marginBottom: 10 },
+  row: { marginBottom: spacing.md },
   dateHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -12,16 +10,19 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     columnGap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  date: { fontSize: 15 },
   card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
-  cover: { width: COVER_SIZE, height: COVER_SIZE, borderRadius: radii.control },
-  smallCover: { width: 60, height: 60 },
+  cover: { borderRadius: radii.control },
   cancelledCover: { opacity: 0.4 },
   cancelledTitle: { textDecorationLine: 'line-through' },
   cardText: { flex: 1, gap: spacing.xs },
-  attendees: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  attendees: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   skeletonLines: { flex: 1, gap: spacing.md },
-  liveCard: { marginBottom: 10, borderRadius: radii.hero },
+  liveCard: { marginBottom: spacing.md, borderRadius: radii.hero },
   liveSummary: {
     minHeight: 120,
     justifyContent: 'space-between',
@@ -38,8 +39,8 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.white,
   },
-  liveDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.accent },
-  liveTitle: { maxWidth: '72%', fontSize: 22, lineHeight: 27 },
+  liveDot: { width: 8, height: 8, borderRadius: radii.pill },
+  liveTitle: { maxWidth: '72%' },
   liveFooter: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -49,4 +50,5 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     paddingTop: spacing.sm,
   },
   liveDetails: { flexGrow: 1, flexBasis: 110 },
+  fullWidth: { flexBasis: '100%' },
 }));

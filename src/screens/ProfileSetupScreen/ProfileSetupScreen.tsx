@@ -2,10 +2,10 @@ import { Controller, FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ProfileFields } from '../../components/ProfileForm/ProfileFields';
-import { SaveBar } from '../../components/ProfileForm/SaveBar';
 import { useProfileForm } from '../../components/ProfileForm/useProfileForm';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -49,7 +49,9 @@ export function ProfileSetupScreen() {
         </RowGroup>
         <Button label={strings.auth.useAnotherAccount} variant="ghost" onPress={signOut} />
       </ScreenScrollView>
-      <SaveBar isSaving={isSaving} onSave={saveProfile} />
+      <BottomBar>
+        <Button label={strings.common.save} isLoading={isSaving} onPress={saveProfile} />
+      </BottomBar>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useRequestSignInCode } from '../../api/auth';
 import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { RootStackScreenProps } from '../../constants/routes';
@@ -26,11 +26,7 @@ export function SessionExpiredScreen({ navigation }: RootStackScreenProps<'Sessi
           message={strings.auth.expired.message(email)}
         />
         {codeRequest.error && (
-          <Notice
-            tone="danger"
-            icon="alert-circle"
-            title={getErrorMessage(codeRequest.error, strings.auth.errorsByCode)}
-          />
+          <ErrorNotice message={getErrorMessage(codeRequest.error, strings.auth.errorsByCode)} />
         )}
         <Button
           label={strings.auth.sendCode}

@@ -1,7 +1,7 @@
 import { useSignInWithGoogle } from '../../api/auth';
 import { getErrorMessage } from '../../api/errors';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { useAuth } from '../../context/AuthContext';
 import { useServices } from '../../context/ServicesContext';
 import { strings } from '../../i18n/en';
@@ -21,11 +21,7 @@ export function GoogleButton() {
         onPress={signIn.mutate}
       />
       {signIn.error && (
-        <Notice
-          tone="danger"
-          icon="alert-circle"
-          title={getErrorMessage(signIn.error, strings.auth.errorsByCode)}
-        />
+        <ErrorNotice message={getErrorMessage(signIn.error, strings.auth.errorsByCode)} />
       )}
     </>
   );

@@ -23,7 +23,13 @@ export function Hero() {
         <Constellation seed={strings.auth.appName} spread={0.46} />
       </View>
       <View style={styles.heroText}>
-        <AppText role="heading" variant="display" color="white" style={styles.appName}>
+        <AppText
+          role="heading"
+          variant="display"
+          color="white"
+          allowFontScaling={false}
+          style={styles.appName}
+        >
           {strings.auth.appName}
         </AppText>
         <AppText color="white" style={styles.tagline}>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConfig } from '../../api/config';
 import { AppText } from '../../components/AppText';
 import { LightStatusBar } from '../../components/LightStatusBar';
+import { KEYBOARD_CLEARANCE } from '../../components/ScreenScrollView';
 import { Touchable } from '../../components/Touchable';
 import { useServices } from '../../context/ServicesContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -13,9 +14,6 @@ import { EmailForm } from './EmailForm';
 import { GoogleButton } from './GoogleButton';
 import { Hero } from './Hero';
 import { useStyles } from './styles';
-
-// Keeps the submit button under the focused field above the keyboard.
-const KEYBOARD_CLEARANCE = 110;
 
 export function SignInScreen() {
   const styles = useStyles();

@@ -1,17 +1,15 @@
 import { useConfig } from '../../api/config';
 import { AccountActions } from '../../components/AccountActions';
 import { Button } from '../../components/Button';
+import { ContactRow } from '../../components/ContactRow';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { useAuth } from '../../context/AuthContext';
-import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { strings } from '../../i18n/en';
 
 export function SuspendedScreen() {
-  const openUrl = useOpenUrl();
   const { member, endSession } = useAuth();
   const { data: config } = useConfig();
 
@@ -26,12 +24,7 @@ export function SuspendedScreen() {
         />
         {config && (
           <RowGroup>
-            <ListRow
-              icon="mail-outline"
-              title={strings.auth.suspended.contact}
-              subtitle={config.contactEmail}
-              onPress={() => openUrl(`mailto:${config.contactEmail}`)}
-            />
+            <ContactRow email={config.contactEmail} />
           </RowGroup>
         )}
         {member ? (

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { FieldMessage } from '../../components/FieldMessage';
 import { strings } from '../../i18n/en';
 import { useStyles } from './styles';
 
@@ -11,6 +12,13 @@ interface CodeInputProps {
   code: string;
   onChange: (code: string) => void;
   error: string | undefined;
+}
+
+/** A whole code that is pasted or autofilled after `previousCode` replaces it. */
+function parseCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const appendedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : '';
+  return (appendedDigits.length >= CODE_LENGTH ? appendedDigits : digits).slice(0, CODE_LENGTH);
 }
 
 /** One invisible input lies over the boxes, so paste, autofill and backspace work as in any field. */
@@ -38,27 +46,21 @@ export function CodeInput({ code, onChange, error }: CodeInputProps) {
         </View>
         <TextInput
           aria-label={strings.auth.code.label}
+          accessibilityHint={error}
           value={code}
           // maxLength would cut a pasted "123 456" before its space is removed.
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+          onChangeText={(text) => onChange(parseCode(text, code))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           autoFocus
-          caretHidden
           inputMode="numeric"
-          autoComplete="one-time-code"
+          autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
+          // caretHidden would also disable the paste menu on Android.
           selectionColor="transparent"
           style={styles.hiddenInput}
         />
       </View>
-      <AppText
-        role={error ? 'alert' : undefined}
-        aria-live="polite"
-        variant="secondary"
-        color={error ? 'danger' : 'textSecondary'}
-      >
-        {error ?? strings.auth.code.validity}
-      </AppText>
+      <FieldMessage error={error} hint={strings.auth.code.validity} />
     </View>
   );
 }

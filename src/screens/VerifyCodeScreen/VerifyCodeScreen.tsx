@@ -37,6 +37,11 @@ export function VerifyCodeScreen({ navigation, route }: RootStackScreenProps<'Ve
     verification.mutate({ email, code: enteredCode }, { onError: showError });
   }
 
+  function clearCode() {
+    setCode('');
+    setErrorMessage(undefined);
+  }
+
   function changeCode(enteredCode: string) {
     if (verification.isPending || enteredCode === code) return;
     setCode(enteredCode);
@@ -64,7 +69,7 @@ export function VerifyCodeScreen({ navigation, route }: RootStackScreenProps<'Ve
             isLoading={verification.isPending}
             onPress={() => submitCode(code)}
           />
-          <ResendButton email={email} onSent={() => changeCode('')} onError={showError} />
+          <ResendButton email={email} onSent={clearCode} onError={showError} />
           <Button
             label={strings.auth.code.changeAddress}
             variant="ghost"
