@@ -14,7 +14,7 @@ async function openEditProfile(member = buildMe()) {
 }
 
 describe('saving', () => {
-  test('Save sends the tidied fields and returns to the previous screen', async () => {
+  test('Save sends the normalized fields and returns to the previous screen', async () => {
     server.on('PATCH /me', buildMe({ company: 'North Wind' }));
     const { pressButton, fillField } = await openEditProfile();
 

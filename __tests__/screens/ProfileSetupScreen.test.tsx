@@ -46,3 +46,17 @@ test('hiding is saved in the request that makes the profile visible', async () =
     { name: 'Alex Moreno', hiddenFromLists: true },
   ]);
 });
+
+test('the screen says that attendees can see each other', async () => {
+  await renderProfileSetup();
+
+  expect(screen.getByText(/Members can see who is going to an event/)).toBeOnTheScreen();
+});
+
+test('"Use another account" signs out', async () => {
+  const { user } = await renderProfileSetup();
+
+  await user.press(screen.getByRole('button', { name: 'Use another account' }));
+
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+});

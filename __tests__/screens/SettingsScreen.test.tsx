@@ -46,7 +46,15 @@ describe('preferences', () => {
     expect(screen.getByRole('switch', { name: label, checked: value })).toBeOnTheScreen();
   });
 
-  test('a switch moves back when its request fails', async () => {
+  test('the caption of the hide switch says where the member remains visible', async () => {
+    await renderSettings();
+
+    expect(screen.getByRole('switch', { name: 'Hide from attendee lists' })).toHaveTextContent(
+      /scanned.*leaderboard.*photos.*Saved/,
+    );
+  });
+
+  test('a switch reverts when its request fails', async () => {
     server.on('PATCH /me', NETWORK_FAILURE);
     await renderSettings();
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { setPermission } from '../device';
 import { pressButton } from '../harness/navigation';
-import { captureAfterText, captureScreen } from '../harness/screenshot';
+import { captureAfterText, captureScreen, captureSkeleton } from '../harness/screenshot';
 import { expect, test } from '../harness/test';
 
 const UNTIDY_EVENT = {
@@ -111,7 +111,7 @@ test('loading, empty, error and offline states', async ({ api, openApp }) => {
 
   await page.route(/scope=registered/, () => {});
   await page.getByRole('tab', { name: 'Going' }).click();
-  await captureScreen(page, 'events-loading');
+  await captureSkeleton(page, 'events-loading');
 
   await page.route(/scope=past/, (route) => route.fulfill({ status: 500, json: {} }));
   await page.getByRole('tab', { name: 'Past' }).click();
@@ -128,7 +128,7 @@ test('loading, empty, error and offline states', async ({ api, openApp }) => {
   await captureAfterText(page, 'Check your Wi-Fi', 'attendees-offline');
 });
 
-test('loading, error and missing states of one event', async ({ api, openApp }) => {
+test('loading, error and not-found states of one event', async ({ api, openApp }) => {
   const event = await api.createEvent();
   const page = await openApp(await api.createMember('Ana Cruz'));
   await page.getByRole('tab', { name: 'Going' }).click();
@@ -141,10 +141,10 @@ test('loading, error and missing states of one event', async ({ api, openApp }) 
   await pressButton(page, /Evals/);
   await captureAfterText(page, "Couldn't load the speakers", 'event-error');
   await pressButton(page, /^Attendees/);
-  await captureScreen(page, 'attendees-loading');
+  await captureSkeleton(page, 'attendees-loading');
   await pressButton(page, 'Back');
 
   await page.route(eventUrl, (route) => route.fulfill({ status: 404, json: {} }));
   await pressButton(page, 'Retry');
-  await captureAfterText(page, 'no longer available', 'event-missing');
+  await captureAfterText(page, 'no longer available', 'event-not-found');
 });

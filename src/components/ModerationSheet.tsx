@@ -18,14 +18,12 @@ export function ModerationSheet({ action, isVisible, onClose, onComplete }: Mode
   const text = strings.organizer.actions[action.kind];
 
   function closeSheet() {
-    if (actionMutation.isPending) return;
     actionMutation.reset();
     onClose();
   }
 
   function completeAction(message: string) {
-    actionMutation.reset();
-    onClose();
+    closeSheet();
     showToast(message);
     onComplete?.();
   }

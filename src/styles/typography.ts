@@ -1,11 +1,10 @@
+// Subpath imports keep the unused weights out of the bundle.
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { TextStyle } from 'react-native';
-
-// Subpath imports keep the unused weights out of the bundle.
 
 export const fontAssets = {
   Inter_400Regular,

@@ -3,7 +3,6 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   retry: 'Retry',
-  done: 'Done',
   save: 'Save',
   undo: 'Undo',
   loading: 'Loading',

@@ -5,6 +5,7 @@ import { useAttendees } from '../../api/attendees';
 import { useEvent } from '../../api/events';
 import { BackHeader } from '../../components/BackHeader';
 import { EmptyState } from '../../components/EmptyState';
+import { NoMatches } from '../../components/NoMatches';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QueryList } from '../../components/QueryList';
 import { Screen } from '../../components/Screen';
@@ -35,11 +36,7 @@ export function AttendeesScreen({ navigation, route }: RootStackScreenProps<'Att
     </View>
   );
   const emptyState = isSearching ? (
-    <EmptyState
-      icon="search-outline"
-      title={strings.common.noMatches}
-      message={text.noMatchesMessage}
-    />
+    <NoMatches message={text.noMatchesMessage} />
   ) : (
     <EmptyState
       icon="people-outline"

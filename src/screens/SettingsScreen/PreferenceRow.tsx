@@ -9,7 +9,7 @@ interface PreferenceRowProps {
   subtitle: string;
 }
 
-/** The switch moves at once, and moves back if the request fails. */
+/** The switch updates optimistically and reverts if the request fails. */
 export function PreferenceRow({ preference, title, subtitle }: PreferenceRowProps) {
   const member = useCurrentMember();
   const update = useUpdateMe();
