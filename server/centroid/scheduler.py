@@ -3,6 +3,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 
+import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from centroid.auth.codes import delete_old_codes
@@ -36,15 +37,17 @@ JOB_INTERVALS_SECONDS: dict[Job, int] = {
 }
 SHUTDOWN_TIMEOUT_SECONDS = 15
 
+logger = structlog.get_logger()
+
 
 @asynccontextmanager
 async def schedule_jobs(context: AppContext) -> AsyncIterator[None]:
     """Run every job at once and then at its interval. On exit, let running jobs finish."""
-    running_tasks: dict[Job, asyncio.Task[str | None]] = {}
+    running_tasks: dict[Job, asyncio.Task[None]] = {}
 
     async def start_job(job: Job) -> None:
         if job not in running_tasks or running_tasks[job].done():
-            running_tasks[job] = asyncio.create_task(run_job(context, job))
+            running_tasks[job] = asyncio.create_task(_run_scheduled_job(context, job))
 
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job, seconds in JOB_INTERVALS_SECONDS.items():
@@ -58,3 +61,11 @@ async def schedule_jobs(context: AppContext) -> AsyncIterator[None]:
         scheduler.shutdown()
         if running_tasks:
             await asyncio.wait(running_tasks.values(), timeout=SHUTDOWN_TIMEOUT_SECONDS)
+
+
+async def _run_scheduled_job(context: AppContext, job: Job) -> None:
+    try:
+        await run_job(context, job)
+    except Exception:
+        # Without the database, `run_job` can neither take the lock nor record the failure.
+        logger.exception("job_unavailable", job=job.__name__)
