@@ -6,7 +6,7 @@ import httpx
 import pytest
 from sqlalchemy import event
 
-from centroid.app import create_app
+from centroid.app import create_api
 from centroid.context import AppContext
 from centroid.core.database import Database
 from centroid.core.settings import DatabaseSettings
@@ -96,9 +96,15 @@ def context(database_url, database, clock, mailer, push_sender, pretix, pretix_a
     )
 
 
+@pytest.fixture(scope="session")
+def shared_app():
+    return create_api()
+
+
 @pytest.fixture
-def app(context):
-    return create_app(context)
+def app(shared_app, context):
+    shared_app.state.context = context
+    return shared_app
 
 
 @pytest.fixture
