@@ -5,7 +5,7 @@ import { openTab, pressButton } from './harness/navigation';
 import { expect, test } from './harness/test';
 import { getPhotoTiles, openGallery, openMeLink, pickImages, uploadPhoto } from './photos';
 
-const STARTED = { startsInMinutes: -10 };
+const STARTED_EVENT = { startsInMinutes: -10 };
 
 async function returnToTabs(page: Page) {
   await pressButton(page, 'Back');
@@ -14,7 +14,7 @@ async function returnToTabs(page: Page) {
 }
 
 test('acceptance check 9: six photos all appear and earn 10 points', async ({ api, openApp }) => {
-  const event = await api.createEvent(STARTED);
+  const event = await api.createEvent(STARTED_EVENT);
   const page = await openApp(await api.createMember('Ana Cruz'));
   await openGallery(page, event);
 
@@ -27,11 +27,11 @@ test('acceptance check 9: six photos all appear and earn 10 points', async ({ ap
   await expect(page.getByLabel('Points: 10')).toBeVisible();
 });
 
-test('acceptance check 10: a removed photo vanishes and loses its 2 points', async ({
+test('acceptance check 10: a removed photo leaves the gallery and loses its 2 points', async ({
   api,
   openApp,
 }) => {
-  const event = await api.createEvent(STARTED);
+  const event = await api.createEvent(STARTED_EVENT);
   const uploader = await api.createMember('Tom Becker');
   await uploadPhoto(api, event, uploader);
   const uploaderPage = await openApp(uploader);
@@ -59,7 +59,7 @@ test('acceptance check 10: a removed photo vanishes and loses its 2 points', asy
 });
 
 test("acceptance check 8: a blocked member's photos disappear", async ({ api, openApp }) => {
-  const event = await api.createEvent(STARTED);
+  const event = await api.createEvent(STARTED_EVENT);
   await uploadPhoto(api, event, await api.createMember('Mei Lin'));
   await uploadPhoto(api, event, await api.createMember('Tom Becker'));
   const page = await openApp(await api.createMember('Ana Cruz'));
@@ -78,7 +78,7 @@ test("acceptance check 8: a blocked member's photos disappear", async ({ api, op
 });
 
 test('retrying an upload whose response was lost stores one photo', async ({ api, openApp }) => {
-  const event = await api.createEvent(STARTED);
+  const event = await api.createEvent(STARTED_EVENT);
   const member = await api.createMember('Ana Cruz');
   const page = await openApp(member);
   await openGallery(page, event);
@@ -100,7 +100,7 @@ test('retrying an upload whose response was lost stores one photo', async ({ api
 });
 
 test('the tenth photo earns the Photographer badge', async ({ api, openApp }) => {
-  const event = await api.createEvent(STARTED);
+  const event = await api.createEvent(STARTED_EVENT);
   const member = await api.createMember('Ana Cruz');
   for (let index = 0; index < 9; index++) await uploadPhoto(api, event, member);
   const page = await openApp(member);
@@ -112,7 +112,7 @@ test('the tenth photo earns the Photographer badge', async ({ api, openApp }) =>
 });
 
 test('a member deletes their own photo', async ({ api, openApp }) => {
-  const event = await api.createEvent(STARTED);
+  const event = await api.createEvent(STARTED_EVENT);
   const member = await api.createMember('Ana Cruz');
   await uploadPhoto(api, event, member);
   const page = await openApp(member);

@@ -109,7 +109,7 @@ test('a note changed on another device shows both texts and can keep both', asyn
   await expect.poll(() => readNote(api, ana, ben)).toBe('From the phone\n\nFrom the tablet');
 });
 
-test('a queued edit does not bring back a person unsaved on another device', async ({
+test('a queued edit does not restore a person unsaved on another device', async ({
   api,
   openApp,
 }) => {

@@ -83,7 +83,7 @@ test('acceptance check 8: a blocked member disappears from lists and cannot scan
   await expect(benPage.getByText('Code not recognised.')).toBeVisible();
 });
 
-test('unblocking brings back the saved note', async ({ api, openApp }) => {
+test('unblocking restores the saved note', async ({ api, openApp }) => {
   await writeNote(api, ana, ben, 'Hiring');
   await api.send('PUT', `/blocks/${ben.id}`, { as: ana });
   const page = await openApp(ana);

@@ -9,7 +9,7 @@ import { openTab, pressButton } from './harness/navigation';
 import { expect, test } from './harness/test';
 import { openScanner, showCode } from './scanning';
 
-async function arrangeEvent(api: Api, startsInMinutes: number) {
+async function createEventWithAttendees(api: Api, startsInMinutes: number) {
   const ana = await api.createMember('Ana Cruz');
   const ben = await api.createMember('Ben Okoro');
   const event = await api.createEvent({ startsInMinutes });
@@ -38,7 +38,7 @@ test('acceptance check 3: a scan at a live event saves the member and checks bot
   api,
   openApp,
 }) => {
-  const { ana, ben, event } = await arrangeEvent(api, -10);
+  const { ana, ben, event } = await createEventWithAttendees(api, -10);
   const page = await openApp(ana);
   await openScanner(page);
 
@@ -53,7 +53,7 @@ test('acceptance check 3: a scan at a live event saves the member and checks bot
 });
 
 test('acceptance check 4: a second scan adds no points and says so', async ({ api, openApp }) => {
-  const { ana, ben, event } = await arrangeEvent(api, -10);
+  const { ana, ben, event } = await createEventWithAttendees(api, -10);
   const page = await openApp(ana);
   await openScanner(page);
   await showCode(page, ben);
@@ -68,7 +68,7 @@ test('acceptance check 4: a second scan adds no points and says so', async ({ ap
 });
 
 test('acceptance check 5: without a live event a scan only saves', async ({ api, openApp }) => {
-  const { ana, ben, event } = await arrangeEvent(api, 180);
+  const { ana, ben, event } = await createEventWithAttendees(api, 180);
   const page = await openApp(ana);
   await openScanner(page);
 
@@ -85,7 +85,7 @@ test('an unregistered scanner registers from the card and is checked in', async 
   api,
   openApp,
 }) => {
-  const { ben } = await arrangeEvent(api, -10);
+  const { ben } = await createEventWithAttendees(api, -10);
   const page = await openApp(await api.createMember('Cy Marsh'));
   await openScanner(page);
   await showCode(page, ben);
@@ -96,7 +96,7 @@ test('an unregistered scanner registers from the card and is checked in', async 
 });
 
 test('a code scanned offline is sent by Retry', async ({ api, openApp }) => {
-  const { ana, ben } = await arrangeEvent(api, -10);
+  const { ana, ben } = await createEventWithAttendees(api, -10);
   const page = await openApp(ana);
   await openScanner(page);
   await page.context().setOffline(true);
@@ -109,11 +109,11 @@ test('a code scanned offline is sent by Retry', async ({ api, openApp }) => {
   await expect(page.getByText('Saved & checked in')).toBeVisible();
 });
 
-test('a newcomer recovers from a denied camera and scans a demo member', async ({
+test('a demo member can be scanned after the permission is granted in the settings', async ({
   api,
   openApp,
 }) => {
-  const { ana } = await arrangeEvent(api, -10);
+  const { ana } = await createEventWithAttendees(api, -10);
   const page = await openApp(ana);
   await openTab(page, 'Scan');
   await setPermission(page, 'camera', 'denied');
@@ -151,7 +151,7 @@ test('the code on My QR has a margin of at least 4 modules', async ({ api, openA
 });
 
 test('a replaced code is no longer recognised', async ({ api, openApp }) => {
-  const { ana, ben } = await arrangeEvent(api, -10);
+  const { ana, ben } = await createEventWithAttendees(api, -10);
   const benPage = await openApp(ben);
   await openMyQr(benPage);
   await pressButton(benPage, 'Get a new code');

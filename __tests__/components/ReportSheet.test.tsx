@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ReportSheet } from '../../src/components/ReportSheet';
+import { pressButton } from '../../test/pressButton';
 import { renderComponent } from '../../test/render';
 import { NETWORK_FAILURE, Reply, server } from '../../test/server';
 
@@ -14,7 +15,7 @@ async function renderSheet() {
   async function sendReport(text: string) {
     await user.press(screen.getByRole('radio', { name: 'Spam' }));
     await user.paste(screen.getByLabelText('Details (optional)'), text);
-    await user.press(screen.getByRole('button', { name: 'Send report' }));
+    await pressButton('Send report');
   }
 
   return { user, onClose, sendReport };
@@ -32,9 +33,9 @@ test('a report carries its target, reason and trimmed text', async () => {
 });
 
 test('a report needs a reason', async () => {
-  const { user } = await renderSheet();
+  await renderSheet();
 
-  await user.press(screen.getByRole('button', { name: 'Send report' }));
+  await pressButton('Send report');
 
   expect(await screen.findByText('Choose a reason.')).toBeVisible();
 });
@@ -67,12 +68,12 @@ test('a failed report keeps its text', async () => {
 });
 
 test('closing the sheet clears the error of a failed report', async () => {
-  const { user, sendReport } = await renderSheet();
+  const { sendReport } = await renderSheet();
   server.on('POST /reports', NETWORK_FAILURE);
   await sendReport('Sells courses');
   await screen.findByText('Needs a connection');
 
-  await user.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
 
   await waitFor(() => expect(screen.queryByText('Needs a connection')).not.toBeOnTheScreen());
 });

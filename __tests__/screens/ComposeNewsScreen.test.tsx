@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { NewsRequest } from '../../src/api/generated';
 import { buildMe } from '../../test/fixtures/me';
+import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/render';
 import { NETWORK_FAILURE, server } from '../../test/server';
 
@@ -10,24 +11,20 @@ const SEND_ROUTE = 'POST /organizer/news';
 async function composeNews(title: string, body: string) {
   server.on('GET /organizer/reports', { items: [], nextCursor: null });
   const member = buildMe({ isOrganizer: true });
-  const { user } = await renderScreen('OrganizerPanel', undefined, { member });
-  const pressButton = async (name: string) =>
-    user.press(await screen.findByRole('button', { name }));
+  await renderScreen('OrganizerPanel', undefined, { member });
   await pressButton('Write news');
   fireEvent.changeText(await screen.findByLabelText('Title'), title);
   fireEvent.changeText(screen.getByLabelText('Message'), body);
-  return pressButton;
 }
 
 async function composeAndFailToSend() {
   server.on(SEND_ROUTE, NETWORK_FAILURE);
-  const pressButton = await composeNews('Demo night', 'Doors open at six.');
+  await composeNews('Demo night', 'Doors open at six.');
   await pressButton('Send news');
   await pressButton('Send now');
   await screen.findByText('Needs a connection');
   server.on(SEND_ROUTE, null);
   await pressButton('Keep editing');
-  return pressButton;
 }
 
 const countDistinctIds = () =>
@@ -42,7 +39,7 @@ test('the preview shows the typed text', async () => {
 
 test('confirmed news is sent trimmed and closes the form', async () => {
   server.on(SEND_ROUTE, null);
-  const pressButton = await composeNews(' Demo night ', 'Doors open at six.\n');
+  await composeNews(' Demo night ', 'Doors open at six.\n');
 
   await pressButton('Send news');
   await pressButton('Send now');
@@ -51,7 +48,7 @@ test('confirmed news is sent trimmed and closes the form', async () => {
   expect(server.getBodies(SEND_ROUTE)).toEqual([
     { id: expect.any(String), title: 'Demo night', body: 'Doors open at six.' },
   ]);
-  expect(screen.queryByLabelText('Title')).toBeNull();
+  expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen();
 });
 
 test.each([
@@ -60,16 +57,16 @@ test.each([
   { title: 'a'.repeat(61), body: 'Hello', error: 'Use 60 characters or fewer.' },
   { title: 'Hello', body: 'a'.repeat(201), error: 'Use 200 characters or fewer.' },
 ])('invalid text is refused with "$error"', async ({ title, body, error }) => {
-  const pressButton = await composeNews(title, body);
+  await composeNews(title, body);
 
   await pressButton('Send news');
 
   expect(await screen.findByText(error)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Send now' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Send now' })).not.toBeOnTheScreen();
 });
 
 test('the limits count code points', async () => {
-  const pressButton = await composeNews('🎉'.repeat(60), '🎉'.repeat(200));
+  await composeNews('🎉'.repeat(60), '🎉'.repeat(200));
 
   await pressButton('Send news');
 
@@ -77,7 +74,7 @@ test('the limits count code points', async () => {
 });
 
 test('sending the same text again reuses its id', async () => {
-  const pressButton = await composeAndFailToSend();
+  await composeAndFailToSend();
 
   await pressButton('Send news');
   await pressButton('Send now');
@@ -87,7 +84,7 @@ test('sending the same text again reuses its id', async () => {
 });
 
 test('text edited after a failure gets a new id', async () => {
-  const pressButton = await composeAndFailToSend();
+  await composeAndFailToSend();
   fireEvent.changeText(screen.getByLabelText('Message'), 'Doors open at seven.');
 
   await pressButton('Send news');
@@ -98,7 +95,7 @@ test('text edited after a failure gets a new id', async () => {
 });
 
 test('going back asks before discarding typed text', async () => {
-  const pressButton = await composeNews('Demo night', '');
+  await composeNews('Demo night', '');
 
   await pressButton('Back');
 

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { InboxNotification } from '../../src/api/generated';
 import { InboxButton } from '../../src/components/InboxButton';
 import { buildNotification } from '../../test/fixtures/notifications';
+import { pressButton } from '../../test/pressButton';
 import { renderComponent, renderScreen, setOnline } from '../../test/render';
 import { createErrorReply, server } from '../../test/server';
 
@@ -66,9 +67,9 @@ test('a notification keeps its New mark for the rest of the visit', async () => 
 
 test('a notification about an event opens the event', async () => {
   serveInbox(buildNotification({ kind: 'reminder', title: 'Demo night', eventId: 'event-1' }));
-  const { user } = await renderScreen('Inbox');
+  await renderScreen('Inbox');
 
-  await user.press(await screen.findByRole('button', { name: /Demo night/ }));
+  await pressButton(/Demo night/);
 
   await waitFor(() => expect(server.getRequests('GET /events/event-1')).toHaveLength(1));
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildLeaderboard, buildLeaderboardEntry } from '../../test/fixtures/points';
+import { pressButton } from '../../test/pressButton';
 import { renderScreen, setOnline } from '../../test/render';
 import { NETWORK_FAILURE, server } from '../../test/server';
 
@@ -53,6 +54,16 @@ test('a viewer without points is not ranked', async () => {
   await renderScreen('Leaderboard');
 
   expect(await screen.findByText('Not ranked yet')).toBeOnTheScreen();
+});
+
+test("an entry opens the member's profile", async () => {
+  server.on('GET /leaderboard', buildLeaderboard({ items }));
+  server.hold('GET /members/:id');
+  await renderScreen('Leaderboard');
+
+  await pressButton('Rank 4, José Díaz, 132 points');
+
+  expect(await screen.findByRole('heading', { name: 'José Díaz' })).toBeVisible();
 });
 
 test('All time loads the all_time period', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMe } from '../../test/fixtures/me';
 import { buildBadges, buildLeaderboard, buildProgress } from '../../test/fixtures/points';
+import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/render';
 import { NETWORK_FAILURE, server } from '../../test/server';
 
@@ -44,9 +45,9 @@ test('a badge shows either that it is earned or its progress', async () => {
 });
 
 test('pressing a badge explains how to earn it', async () => {
-  const { user } = await renderMe();
+  await renderMe();
 
-  await user.press(await screen.findByRole('button', { name: /Photographer/ }));
+  await pressButton(/Photographer/);
 
   expect(screen.getByText('Add 10 photos to event galleries.')).toBeOnTheScreen();
 });
@@ -73,9 +74,9 @@ test('Retry loads the badges after a failure', async () => {
 
 test('the Leaderboard link opens the leaderboard', async () => {
   server.on('GET /leaderboard', buildLeaderboard());
-  const { user } = await renderMe();
+  await renderMe();
 
-  await user.press(await screen.findByRole('button', { name: 'Leaderboard' }));
+  await pressButton('Leaderboard');
 
   expect(await screen.findByText('No points this season yet')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { setAppState } from '../../test/appState';
 import { createFakeServices } from '../../test/fakeServices';
 import { buildMe } from '../../test/fixtures/me';
 import { buildProgress } from '../../test/fixtures/points';
+import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/render';
 import { NETWORK_FAILURE, server } from '../../test/server';
 import { setUpSocketServer } from '../../test/socketServer';
@@ -29,9 +30,9 @@ async function renderWithCheckIn(latestCheckIn: LatestCheckIn | null) {
 }
 
 async function replaceCode() {
-  const { user } = await renderWithCheckIn(null);
-  await user.press(screen.getByRole('button', { name: 'Get a new code' }));
-  await user.press(screen.getByRole('button', { name: 'Replace my code' }));
+  await renderWithCheckIn(null);
+  await pressButton('Get a new code');
+  await pressButton('Replace my code');
 }
 
 test('the code is shown before the server answers', async () => {
@@ -47,12 +48,12 @@ test('brightness is raised only while the code is in the foreground', async () =
   const steps: string[] = [];
   services.brightness.raise.mockImplementation(async () => void steps.push('raise'));
   services.brightness.restore.mockImplementation(async () => void steps.push('restore'));
-  const { user } = await renderScreen('Tabs', { screen: 'Scan' }, { services });
+  await renderScreen('Tabs', { screen: 'Scan' }, { services });
 
-  await user.press(await screen.findByRole('button', { name: 'My QR' }));
+  await pressButton('My QR');
   setAppState('background');
   await act(async () => setAppState('active'));
-  await user.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
 
   expect(steps).toEqual(['raise', 'restore', 'raise', 'restore']);
 });
@@ -94,5 +95,5 @@ test('a recent check-in from before opening is shown without a haptic', async ()
 test("yesterday's check-in is not shown", async () => {
   await renderWithCheckIn(buildCheckIn(24));
 
-  expect(screen.queryByText('Checked in')).toBeNull();
+  expect(screen.queryByText('Checked in')).not.toBeOnTheScreen();
 });

@@ -58,7 +58,7 @@ test('a photo that fails to load or was deleted', async ({ api, openApp }) => {
   await captureScreen(page, 'photo-viewer-error');
   await api.send('DELETE', `/photos/${photo.id}`, { as: uploader });
   await pressButton(page, /Retry/);
-  await captureAfterText(page, 'This photo is no longer here', 'photo-viewer-not-found');
+  await captureAfterText(page, "This photo isn't available", 'photo-viewer-not-found');
 });
 
 test('a gallery before its upload window', async ({ api, openApp }) => {

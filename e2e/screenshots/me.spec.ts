@@ -4,7 +4,7 @@ import { expect, test } from '../harness/test';
 import { uploadPhoto } from '../photos';
 import { disableBannerTimeout, LONGEST_NAME, LONGEST_PROFILE, reloadWithoutCache } from './helpers';
 
-test('Me and the leaderboard in a busy community', async ({ api, openApp }) => {
+test('Me and the leaderboard with the demo data', async ({ api, openApp }) => {
   const page = await openApp((await api.seedDemoData()).member);
 
   await openTab(page, 'Me');
@@ -20,7 +20,10 @@ test('Me and the leaderboard in a busy community', async ({ api, openApp }) => {
   await captureScreen(page, 'leaderboard-offline');
 });
 
-test('Me and the leaderboard for a newcomer with the longest profile', async ({ api, openApp }) => {
+test('Me and the leaderboard for a new member with the longest profile', async ({
+  api,
+  openApp,
+}) => {
   const member = await api.createMember(LONGEST_NAME, LONGEST_PROFILE);
   const event = await api.createEvent({ startsInMinutes: -10 });
   const page = await openApp(member);

@@ -44,7 +44,7 @@ test('moderating reports', async ({ api, openApp }) => {
   await captureAfterText(page, 'Suspended Tom Becker', 'organizer-history');
 });
 
-test('the panel without work, and its status', async ({ api, openApp }) => {
+test('the panel without reports, and its status', async ({ api, openApp }) => {
   const page = await openApp(await api.createOrganizer('Priya Raman'));
   await openMeLink(page, 'Organizer panel');
 

@@ -59,7 +59,7 @@ test.each([
   await renderGallery();
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Add photos' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Add photos' })).not.toBeOnTheScreen();
 });
 
 test('offline, the photos stay and adding says that it needs a connection', async () => {

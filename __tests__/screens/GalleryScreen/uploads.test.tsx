@@ -4,6 +4,7 @@ import { ImageTooLargeError } from '../../../src/services/imagePicker';
 import { createFakeServices } from '../../../test/fakeServices';
 import { buildEvent } from '../../../test/fixtures/events';
 import { buildUploadedPhoto, OPEN_UPLOAD_WINDOW } from '../../../test/fixtures/photos';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { createErrorReply, NETWORK_FAILURE, server } from '../../../test/server';
 
@@ -25,12 +26,10 @@ function acceptUploads({ failingUri = '' } = {}) {
 
 async function addPhotos(uris: string[], services = createFakeServices()) {
   services.imagePicker.pickImages.mockResolvedValue(uris.map((uri) => ({ uri })));
-  const { user } = await renderScreen('EventDetail', { eventId: 'event-1' }, { services });
-  const pressButton = async (name: string | RegExp) =>
-    user.press(await screen.findByRole('button', { name }));
+  await renderScreen('EventDetail', { eventId: 'event-1' }, { services });
   await pressButton(/Gallery/);
   await pressButton('Add photos');
-  return { services, pressButton };
+  return { services };
 }
 
 beforeEach(() => {
@@ -93,7 +92,7 @@ test('one failure does not stop the other uploads', async () => {
 
 test('a retry sends the same uploadId', async () => {
   acceptUploads({ failingUri: 'file:///a' });
-  const { pressButton } = await addPhotos(['file:///a']);
+  await addPhotos(['file:///a']);
   await screen.findByLabelText('Retry photo');
   acceptUploads();
 
@@ -106,7 +105,7 @@ test('a retry sends the same uploadId', async () => {
 
 test('a failed photo can be discarded', async () => {
   acceptUploads({ failingUri: 'file:///a' });
-  const { pressButton } = await addPhotos(['file:///a']);
+  await addPhotos(['file:///a']);
   await screen.findByLabelText('Retry photo');
 
   await pressButton('Discard photo');
@@ -136,7 +135,7 @@ test.each([
 
 test('a failure after leaving the gallery can be retried from its toast', async () => {
   const releaseUpload = server.hold(UPLOAD_ROUTE);
-  const { pressButton } = await addPhotos(['file:///a']);
+  await addPhotos(['file:///a']);
   await pressButton('Back');
   releaseUpload(NETWORK_FAILURE);
   await screen.findByText("1 photo didn't upload");
@@ -152,7 +151,7 @@ test('queued photos are not prepared after the session ends', async () => {
   const services = createFakeServices();
 
   await addPhotos(['file:///a', 'file:///b', 'file:///c'], services);
-  await waitFor(() => expect(screen.queryByText('Gallery')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Gallery')).not.toBeOnTheScreen());
 
   expect(services.imagePicker.prepareUpload).not.toHaveBeenCalledWith({ uri: 'file:///c' });
 });

@@ -6,6 +6,7 @@ import * as search from '../../../src/utils/search';
 import { getAnnouncements } from '../../../test/announcements';
 import { buildMemberProfile } from '../../../test/fixtures/members';
 import { buildSavedEntry, buildSavedPerson } from '../../../test/fixtures/savedPeople';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, setOnline } from '../../../test/render';
 import { createErrorReply, server } from '../../../test/server';
 
@@ -66,7 +67,7 @@ test('leaving at once still syncs the text, and the list shows it', async () => 
   const user = await openNoteFromSaved();
 
   await user.paste(getNoteInput(), 'Follow up');
-  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   await waitFor(() => expect(screen.queryByText('Not synced')).not.toBeOnTheScreen());
   expect(screen.getByText('Follow up')).toBeVisible();
@@ -113,26 +114,26 @@ test.each([
   ['Keep mine', 'From the phone'],
   ['Keep both', 'From the phone\n\nFrom the tablet'],
 ])('"%s" replaces the version that was shown', async (buttonName, expectedNote) => {
-  const user = await openConflict();
+  await openConflict();
 
-  await user.press(screen.getByRole('button', { name: buttonName }));
+  await pressButton(buttonName);
 
   await screen.findByText('Synced');
   expect(server.getBodies(NOTE_ROUTE).at(-1)).toEqual({ note: expectedNote, baseVersion: 9 });
 });
 
 test('"Use this one" adopts the text of the other device', async () => {
-  const user = await openConflict();
+  await openConflict();
 
-  await user.press(screen.getByRole('button', { name: 'Use this one' }));
+  await pressButton('Use this one');
 
   expect(getNoteInput()).toHaveDisplayValue('From the tablet');
 });
 
 test('a draft for a person unsaved elsewhere stays reachable from Saved', async () => {
-  const user = await openRefusedDraft();
+  await openRefusedDraft();
 
-  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: /Note not synced/ })).toHaveTextContent(
     /Follow up/,
@@ -141,20 +142,20 @@ test('a draft for a person unsaved elsewhere stays reachable from Saved', async 
 });
 
 test('saving the person again syncs the refused draft', async () => {
-  const user = await openRefusedDraft();
+  await openRefusedDraft();
   acceptNotes();
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   await screen.findByText('Synced');
   expect(server.getBodies(NOTE_ROUTE).at(-1)).toEqual({ note: 'Follow up', baseVersion: 30 });
 });
 
 test('a refused draft is discarded after a confirmation', async () => {
-  const user = await openRefusedDraft();
+  await openRefusedDraft();
 
-  await user.press(screen.getByRole('button', { name: 'Discard note' }));
-  await user.press(screen.getByRole('button', { name: 'Discard' }));
+  await pressButton('Discard note');
+  await pressButton('Discard');
 
   expect(screen.queryByLabelText('Your note')).not.toBeOnTheScreen();
 });

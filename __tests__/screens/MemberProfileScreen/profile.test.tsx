@@ -4,6 +4,7 @@ import { invalidateTags } from '../../../src/api/cache/invalidateTags';
 import type { MemberProfile } from '../../../src/api/generated';
 import { buildEventReference, buildMemberProfile } from '../../../test/fixtures/members';
 import { buildSavedEntry, buildSavedPerson } from '../../../test/fixtures/savedPeople';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { createErrorReply, NETWORK_FAILURE, server } from '../../../test/server';
 
@@ -49,30 +50,30 @@ test('shared events say where the two met and where both are going', async () =>
 
 test('saving opens the note editor', async () => {
   server.on('PUT /saved/member-mei', buildSavedPerson({ note: '' }));
-  const { user } = await renderProfile();
+  await renderProfile();
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(await screen.findByLabelText('Your note')).toHaveDisplayValue('');
 });
 
 test('saving without a connection says so', async () => {
   server.on('PUT /saved/member-mei', NETWORK_FAILURE);
-  const { user } = await renderProfile();
+  await renderProfile();
 
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
 
   expect(await screen.findByText('Needs a connection')).toBeOnTheScreen();
 });
 
-test('Undo after unsaving brings the note back', async () => {
+test('Undo after unsaving restores the note', async () => {
   server.on('DELETE /saved/member-mei', null);
   server.on('POST /saved/member-mei/restore', buildSavedPerson());
-  const { user } = await renderProfile({ savedEntry: buildSavedEntry() });
-  await user.press(screen.getByRole('button', { name: 'Saved. Unsave Mei Lin' }));
+  await renderProfile({ savedEntry: buildSavedEntry() });
+  await pressButton('Saved. Unsave Mei Lin');
   await screen.findByRole('button', { name: 'Save' });
 
-  await user.press(await screen.findByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
 
   expect(await screen.findByLabelText('Your note')).toHaveDisplayValue('Runs nightly evals');
 });

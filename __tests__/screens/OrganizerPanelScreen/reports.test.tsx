@@ -7,16 +7,16 @@ import {
   buildProfileReport,
   buildReportedMember,
 } from '../../../test/fixtures/organizer';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { createErrorReply, NETWORK_FAILURE, server } from '../../../test/server';
 
 async function renderQueue(report: QueuedReport) {
   server.on('GET /organizer/reports', { items: [report], nextCursor: null });
   const member = buildMe({ isOrganizer: true });
-  const { user } = await renderScreen('OrganizerPanel', undefined, { member });
+  await renderScreen('OrganizerPanel', undefined, { member });
   await screen.findByText('Tom Becker');
   server.on('GET /organizer/reports', { items: [], nextCursor: null });
-  return (name: string) => user.press(screen.getByRole('button', { name }));
 }
 
 test('a profile report shows the profile, the reason and the reporter', async () => {
@@ -41,7 +41,7 @@ test('a deleted photo cannot be removed', async () => {
   await renderQueue(buildPhotoReport({ photo: null }));
 
   expect(screen.getByText('This photo has since been deleted')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Remove photo' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Remove photo' })).not.toBeOnTheScreen();
 });
 
 test.each([{ isOrganizer: true }, { isSuspended: true }])(
@@ -49,7 +49,7 @@ test.each([{ isOrganizer: true }, { isSuspended: true }])(
   async (flags) => {
     await renderQueue(buildProfileReport({ member: buildReportedMember(flags) }));
 
-    expect(screen.queryByRole('button', { name: 'Suspend member' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Suspend member' })).not.toBeOnTheScreen();
   },
 );
 
@@ -82,7 +82,7 @@ test.each([
   },
 ] as const)('$action sends $route', async ({ report, action, confirmation, route }) => {
   server.on(route, null);
-  const pressButton = await renderQueue(report);
+  await renderQueue(report);
 
   await pressButton(action);
   await pressButton(confirmation);
@@ -92,7 +92,7 @@ test.each([
 });
 
 test('cancelling the confirmation sends nothing', async () => {
-  const pressButton = await renderQueue(buildProfileReport());
+  await renderQueue(buildProfileReport());
 
   await pressButton('Suspend member');
   await pressButton('Cancel');
@@ -102,7 +102,7 @@ test('cancelling the confirmation sends nothing', async () => {
 
 test('a failed action shows its error in the open sheet', async () => {
   server.on('PUT /organizer/suspensions/:id', NETWORK_FAILURE);
-  const pressButton = await renderQueue(buildProfileReport());
+  await renderQueue(buildProfileReport());
 
   await pressButton('Suspend member');
   await pressButton('Suspend');
@@ -113,7 +113,7 @@ test('a failed action shows its error in the open sheet', async () => {
 
 test('a report that another organizer closed leaves the queue', async () => {
   server.on('POST /organizer/reports/:id/dismiss', createErrorReply(404, 'report_not_open'));
-  const pressButton = await renderQueue(buildProfileReport());
+  await renderQueue(buildProfileReport());
 
   await pressButton('Dismiss report');
   await pressButton('Dismiss');

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { AuditEntry, SuspendedMember } from '../../../src/api/generated';
 import { buildMe } from '../../../test/fixtures/me';
 import { buildReportedMember, buildServerStatus } from '../../../test/fixtures/organizer';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { server } from '../../../test/server';
 
@@ -25,10 +26,10 @@ test('a reinstated member leaves the suspended list', async () => {
     server.on('GET /organizer/suspensions', { items: [], nextCursor: null });
     return null;
   });
-  const user = await renderTab('Suspended');
+  await renderTab('Suspended');
 
-  await user.press(await screen.findByRole('button', { name: 'Reinstate Tom Becker' }));
-  await user.press(screen.getByRole('button', { name: 'Reinstate member' }));
+  await pressButton('Reinstate Tom Becker');
+  await pressButton('Reinstate member');
 
   expect(await screen.findByText('Nobody is suspended')).toBeOnTheScreen();
 });

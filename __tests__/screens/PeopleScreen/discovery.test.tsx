@@ -6,6 +6,7 @@ import {
   buildMemberSummary,
   buildSearchResults,
 } from '../../../test/fixtures/members';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { createErrorReply, server } from '../../../test/server';
 
@@ -21,9 +22,9 @@ beforeEach(() => {
 
 test('an interest chip searches for its tag', async () => {
   server.on('GET /members', buildSearchResults());
-  const { user } = await renderPeople();
+  await renderPeople();
 
-  await user.press(await screen.findByRole('button', { name: 'Search for Agents' }));
+  await pressButton('Search for Agents');
 
   await screen.findByText('No matches.');
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('Agents');

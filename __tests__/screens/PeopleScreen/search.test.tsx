@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildMemberSummary, buildSearchResults } from '../../../test/fixtures/members';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen, setOnline } from '../../../test/render';
 import { NETWORK_FAILURE, server } from '../../../test/server';
 
@@ -30,10 +31,10 @@ test('beside other groups, a group shows four members until it is expanded', asy
   const items = ['Ra 1', 'Ra 2', 'Ra 3', 'Ra 4', 'Ra 5'].flatMap((name) => buildPage(name).items);
   const byName = { items, nextCursor: null };
   server.on('GET /members', buildSearchResults({ byName, byInterest: buildPage('Mei Lin') }));
-  const { user } = await renderSearch('ra');
+  await renderSearch('ra');
   expect(await screen.findAllByText(/^Ra \d$/)).toHaveLength(4);
 
-  await user.press(screen.getByRole('button', { name: 'Show more by name' }));
+  await pressButton('Show more by name');
 
   expect(await screen.findAllByText(/^Ra \d$/)).toHaveLength(5);
 });
@@ -43,11 +44,11 @@ test('each group loads its own next pages', async () => {
   server.on('GET /members/search/company', ({ query }) =>
     query.cursor === 'cursor-2' ? buildPage('Omar Haddad', 'cursor-3') : buildPage('Hana Okafor'),
   );
-  const { user } = await renderSearch('vector');
+  await renderSearch('vector');
 
-  await user.press(await screen.findByRole('button', { name: 'Show more by company' }));
+  await pressButton('Show more by company');
   await screen.findByText('Omar Haddad');
-  await user.press(screen.getByRole('button', { name: 'Show more by company' }));
+  await pressButton('Show more by company');
 
   expect(await screen.findByText('Hana Okafor')).toBeVisible();
   expect(screen.queryByText('Show more')).not.toBeOnTheScreen();
@@ -57,7 +58,7 @@ test('a failed next page can be retried', async () => {
   server.on('GET /members', buildSearchResults({ byName: buildPage('Mei Lin', 'cursor-2') }));
   server.on('GET /members/search/name', NETWORK_FAILURE);
   const { user } = await renderSearch('me');
-  await user.press(await screen.findByRole('button', { name: 'Show more by name' }));
+  await pressButton('Show more by name');
   const retryButton = await screen.findByRole('button', { name: "Couldn't load more. Retry" });
   server.on('GET /members/search/name', buildPage('Omer Haddad'));
 

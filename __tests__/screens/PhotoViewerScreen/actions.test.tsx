@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import type { EventPhoto } from '../../../src/api/generated';
 import { buildMe } from '../../../test/fixtures/me';
 import { buildPhoto, OWN_UPLOADER } from '../../../test/fixtures/photos';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { createErrorReply, NETWORK_FAILURE, server } from '../../../test/server';
 
@@ -17,10 +18,8 @@ function servePhotos(...items: EventPhoto[]) {
 async function openPhoto(photo: EventPhoto, member = buildMe()) {
   servePhotos(photo);
   const { user } = await renderScreen('Gallery', { eventId: 'event-1' }, { member });
-  const pressButton = async (name: string | RegExp) =>
-    user.press(await screen.findByRole('button', { name }));
   await pressButton(/^Photo by/);
-  return { user, pressButton };
+  return { user };
 }
 
 test.each([
@@ -33,7 +32,7 @@ test.each([
     labels: ['Report photo', 'Remove photo'],
   },
 ])('$viewer is offered $labels', async ({ photo, isOrganizer, labels }) => {
-  const { pressButton } = await openPhoto(photo, buildMe({ isOrganizer }));
+  await openPhoto(photo, buildMe({ isOrganizer }));
 
   await pressButton('Photo options');
 
@@ -46,7 +45,7 @@ test.each([
   { outcome: 'returns 404', reply: createErrorReply(404, 'photo_not_found') },
 ])('a photo leaves the gallery when its deletion $outcome', async ({ reply }) => {
   server.on('DELETE /photos/photo-1', reply);
-  const { pressButton } = await openPhoto(ownPhoto);
+  await openPhoto(ownPhoto);
   servePhotos();
 
   await pressButton('Photo options');
@@ -58,7 +57,7 @@ test.each([
 
 test('a failed deletion shows its error in the sheet', async () => {
   server.on('DELETE /photos/photo-1', NETWORK_FAILURE);
-  const { pressButton } = await openPhoto(ownPhoto);
+  await openPhoto(ownPhoto);
 
   await pressButton('Photo options');
   await pressButton('Delete photo');
@@ -69,7 +68,7 @@ test('a failed deletion shows its error in the sheet', async () => {
 
 test('a report targets the photo on screen', async () => {
   server.on('POST /reports', { id: 'report-1' });
-  const { user, pressButton } = await openPhoto(otherPhoto);
+  const { user } = await openPhoto(otherPhoto);
 
   await pressButton('Photo options');
   await pressButton('Report photo');
@@ -84,7 +83,7 @@ test('a report targets the photo on screen', async () => {
 
 test('an organizer removes a photo after confirming', async () => {
   server.on('DELETE /organizer/photos/photo-1', null);
-  const { pressButton } = await openPhoto(otherPhoto, buildMe({ isOrganizer: true }));
+  await openPhoto(otherPhoto, buildMe({ isOrganizer: true }));
   servePhotos();
 
   await pressButton('Photo options');
@@ -100,7 +99,7 @@ test('a photo that was removed while on screen shows the not-found state', async
 
   fireEvent(screen.getByTestId('full-size-photo'), 'error', { nativeEvent: { error: '404' } });
 
-  expect(await screen.findByText('This photo is no longer here')).toBeOnTheScreen();
+  expect(await screen.findByText("This photo isn't available")).toBeOnTheScreen();
 });
 
 test('a photo that fails to load offers Retry', async () => {

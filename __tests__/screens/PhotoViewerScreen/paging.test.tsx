@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { invalidateTags } from '../../../src/api/cache/invalidateTags';
 import { getAnnouncements } from '../../../test/announcements';
 import { buildPhoto } from '../../../test/fixtures/photos';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { server } from '../../../test/server';
 
@@ -51,9 +52,9 @@ test('a drag does not change the page while the photo is zoomed', async () => {
 });
 
 test('the Next button works like a swipe', async () => {
-  const { user } = await renderViewer('photo-1');
+  await renderViewer('photo-1');
 
-  await user.press(screen.getByRole('button', { name: 'Next photo' }));
+  await pressButton('Next photo');
 
   expect(await screen.findByText('2 of 3')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getNoteQueue } from '../../../src/api/notes/noteQueue';
 import { buildEventReference, buildMemberDetails } from '../../../test/fixtures/members';
 import { buildSavedPerson } from '../../../test/fixtures/savedPeople';
+import { pressButton } from '../../../test/pressButton';
 import { renderScreen } from '../../../test/render';
 import { NETWORK_FAILURE, server } from '../../../test/server';
 
@@ -12,11 +13,9 @@ async function renderSaved(items = [person]) {
   server.on('GET /saved', { items, nextCursor: null });
   server.on('DELETE /saved/:id', null);
   server.on('POST /saved/member-mei/restore', { ...person, version: 20 });
-  const { user } = await renderScreen('Tabs', { screen: 'Saved' });
+  await renderScreen('Tabs', { screen: 'Saved' });
   await screen.findByText('Mei Lin');
-  const pressToastAction = async (name: string) =>
-    user.press(await screen.findByRole('button', { name }));
-  return { pressToastAction, queue: getNoteQueue('member-alex') };
+  return { queue: getNoteQueue('member-alex') };
 }
 
 function unsavePerson(name: string) {
@@ -35,10 +34,10 @@ test('the accessibility action unsaves the person', async () => {
 });
 
 test('Undo restores the note, the event and the position', async () => {
-  const { pressToastAction } = await renderSaved();
+  await renderSaved();
   unsavePerson('Mei Lin');
 
-  await pressToastAction('Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByText('Runs nightly evals')).toBeVisible();
   expect(server.getBodies('POST /saved/member-mei/restore')).toEqual([
@@ -57,11 +56,11 @@ test('unsaving drops the queued edit', async () => {
 });
 
 test('Undo queues the dropped edit on the restored version', async () => {
-  const { pressToastAction, queue } = await renderSaved();
+  const { queue } = await renderSaved();
   act(() => queue.editDraft('member-mei', 'Not sent yet', 7));
   unsavePerson('Mei Lin');
 
-  await pressToastAction('Undo');
+  await pressButton('Undo');
 
   await waitFor(() =>
     expect(queue.getDraft('member-mei')).toMatchObject({ text: 'Not sent yet', baseVersion: 20 }),
@@ -69,14 +68,14 @@ test('Undo queues the dropped edit on the restored version', async () => {
 });
 
 test('a failed Undo can be retried', async () => {
-  const { pressToastAction } = await renderSaved();
+  await renderSaved();
   server.on('POST /saved/member-mei/restore', NETWORK_FAILURE);
   unsavePerson('Mei Lin');
-  await pressToastAction('Undo');
+  await pressButton('Undo');
   await screen.findByText('Needs a connection');
   server.on('POST /saved/member-mei/restore', person);
 
-  await pressToastAction('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Runs nightly evals')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { PermissionStatus } from '../../../src/services/permission';
 import { setAppState } from '../../../test/appState';
 import { createFakeServices } from '../../../test/fakeServices';
+import { pressButton } from '../../../test/pressButton';
 import { setOnline } from '../../../test/render';
 import { renderScanTab, renderViewfinder } from './helpers';
 
@@ -13,26 +14,26 @@ function renderWithPermission(status: PermissionStatus) {
 }
 
 test('granting the permission starts the camera', async () => {
-  const { user } = await renderWithPermission('requestable');
+  await renderWithPermission('requestable');
 
-  await user.press(await screen.findByRole('button', { name: 'Open camera' }));
+  await pressButton('Open camera');
 
   expect(await screen.findByTestId('viewfinder')).toBeOnTheScreen();
 });
 
 test('refusing the permission explains why the camera is needed', async () => {
-  const { user, services } = await renderWithPermission('requestable');
+  const { services } = await renderWithPermission('requestable');
   services.qrScanner.requestPermission.mockResolvedValue('denied');
 
-  await user.press(await screen.findByRole('button', { name: 'Open camera' }));
+  await pressButton('Open camera');
 
   expect(await screen.findByText(/needs the camera to read members' codes/)).toBeOnTheScreen();
 });
 
 test('a denied permission links to the system settings', async () => {
-  const { user, services } = await renderWithPermission('denied');
+  const { services } = await renderWithPermission('denied');
 
-  await user.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  await pressButton('Open Settings');
 
   expect(services.links.openSystemSettings).toHaveBeenCalledTimes(1);
 });
@@ -53,7 +54,7 @@ test('the camera stops on another tab', async () => {
 
   await user.press(screen.getByRole('tab', { name: 'Events' }));
 
-  expect(screen.queryByTestId('viewfinder', { includeHiddenElements: true })).toBeNull();
+  expect(screen.queryByTestId('viewfinder', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });
 
 test('the camera stops in the background', async () => {
@@ -61,14 +62,14 @@ test('the camera stops in the background', async () => {
 
   setAppState('background');
 
-  expect(screen.queryByTestId('viewfinder')).toBeNull();
+  expect(screen.queryByTestId('viewfinder')).not.toBeOnTheScreen();
 });
 
 test('a camera that failed to start can be retried', async () => {
-  const { user, services } = await renderViewfinder();
+  const { services } = await renderViewfinder();
   act(() => services.qrScanner.emitError());
 
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(screen.getByTestId('viewfinder')).toBeOnTheScreen();
 });
@@ -82,10 +83,10 @@ test('offline, the screen says that scanning needs a connection', async () => {
 });
 
 test('My QR opens without the camera permission', async () => {
-  const { user } = await renderWithPermission('denied');
+  await renderWithPermission('denied');
   await screen.findByText('Camera access is off');
 
-  await user.press(screen.getByRole('button', { name: 'My QR' }));
+  await pressButton('My QR');
 
   expect(await screen.findByRole('img', { name: 'Your QR code' })).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildScanResult } from '../../../test/fixtures/scans';
+import { pressButton } from '../../../test/pressButton';
 import { NETWORK_FAILURE, server } from '../../../test/server';
 import { OTHER_TOKEN, renderViewfinder, TOKEN } from './helpers';
 
 const findCard = () => screen.findByText('Saved & checked in');
-const findButton = (name: string) => screen.findByRole('button', { name });
 
 /** Stops the clock and returns a function that moves it forward. */
 function freezeClock() {
@@ -37,10 +37,10 @@ test('another code is ignored while a card is open', async () => {
 });
 
 test('Scan next accepts another code', async () => {
-  const { user, showCode } = await renderViewfinder();
+  const { showCode } = await renderViewfinder();
   showCode();
 
-  await user.press(await findButton('Scan next'));
+  await pressButton('Scan next');
   showCode(OTHER_TOKEN);
 
   await findCard();
@@ -48,10 +48,10 @@ test('Scan next accepts another code', async () => {
 });
 
 test('a code that stays in view after Scan next is not scanned again', async () => {
-  const { user, showCode } = await renderViewfinder();
+  const { showCode } = await renderViewfinder();
   const advanceClock = freezeClock();
   showCode();
-  await user.press(await findButton('Scan next'));
+  await pressButton('Scan next');
 
   for (let frame = 0; frame < 3; frame++) {
     advanceClock(1_500);
@@ -62,10 +62,10 @@ test('a code that stays in view after Scan next is not scanned again', async () 
 });
 
 test('a code that returns after two seconds out of view is scanned again', async () => {
-  const { user, showCode } = await renderViewfinder();
+  const { showCode } = await renderViewfinder();
   const advanceClock = freezeClock();
   showCode();
-  await user.press(await findButton('Scan next'));
+  await pressButton('Scan next');
 
   advanceClock(2_000);
   showCode();
@@ -89,12 +89,12 @@ test('the scanner works again after a visit to Events', async () => {
 
 test('Retry sends the kept code after a network failure', async () => {
   server.on('POST /scan', NETWORK_FAILURE);
-  const { user, showCode } = await renderViewfinder();
+  const { showCode } = await renderViewfinder();
   showCode();
   await screen.findByText('Needs a connection');
   server.on('POST /scan', buildScanResult());
 
-  await user.press(await findButton('Retry'));
+  await pressButton('Retry');
 
   await findCard();
   expect(server.getBodies('POST /scan')).toEqual([{ qrToken: TOKEN }, { qrToken: TOKEN }]);
@@ -104,7 +104,7 @@ test('a code that failed to send survives a visit to another tab', async () => {
   server.on('POST /scan', NETWORK_FAILURE);
   const { user, showCode } = await renderViewfinder();
   showCode();
-  await findButton('Retry');
+  await screen.findByRole('button', { name: 'Retry' });
 
   await user.press(screen.getByRole('tab', { name: 'Events' }));
   await user.press(screen.getByRole('tab', { name: 'Scan' }));

@@ -44,7 +44,7 @@ export const gallery = {
     deleteConfirm: 'Delete',
     deleted: 'Photo deleted',
     loadFailed: "Couldn't load this photo. Retry",
-    notFoundTitle: 'This photo is no longer here',
+    notFoundTitle: "This photo isn't available",
     notFoundMessage: 'It may have been deleted or removed.',
     backToGallery: 'Back to the gallery',
   },

@@ -8,7 +8,7 @@ export const me = {
   rankValue: (rank: number) => `#${rank}`,
   statLabel: (label: string, value: string) => `${label}: ${value}`,
   badges: 'Badges',
-  badgesUnavailable: "Couldn't load your badges",
+  badgesFailed: "Couldn't load your badges",
   earned: 'Earned',
   earnedOn: (date: string) => `Earned on ${date}`,
   badgeProgress: (progress: number, threshold: number) => `${progress} of ${threshold}`,

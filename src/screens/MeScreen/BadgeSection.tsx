@@ -29,10 +29,7 @@ export function BadgeSection({ progressQuery }: { progressQuery: QueryState<Memb
   if (progressQuery.data) return <BadgeGrid badges={progressQuery.data.badges} />;
   if (progressQuery.isFetching) return <BadgeGridSkeleton />;
   return (
-    <RetryNotice
-      title={strings.me.badgesUnavailable}
-      onRetry={() => void progressQuery.refetch()}
-    />
+    <RetryNotice title={strings.me.badgesFailed} onRetry={() => void progressQuery.refetch()} />
   );
 }
 

@@ -22,8 +22,8 @@ export function HeroCard({ member, progress }: HeroCardProps) {
     <Cover
       type="talk"
       seed={member.id}
-      focus={{ x: 0.92, y: 0.18 }}
-      spread={0.25}
+      focus={{ x: 0.92, y: 0.16 }}
+      spread={0.21}
       hasScrim
       style={styles.hero}
     >
