@@ -137,3 +137,16 @@ test('a swipe unsaves, and Undo restores the note', async ({ api, openApp }) => 
   await expect(getMemberRow(page, 'Ben Ashworth')).toContainText('Hiring');
   expect(await readNote(api, ana, ben)).toBe('Hiring');
 });
+
+test('a row that is recycled after a swipe opens its profile', async ({ api, openApp }) => {
+  await writeNote(api, ana, await api.createMember('Mei Lin'), 'Evals');
+  await writeNote(api, ana, ben, 'Hiring');
+  const page = await openApp(ana);
+  await openTab(page, 'Saved');
+  await swipeRowLeft(page, 'Ben Ashworth');
+  await pressButton(page, 'Undo');
+
+  await getMemberRow(page, 'Ben Ashworth').click();
+
+  await expect(getNoteInput(page)).toHaveValue('Hiring');
+});

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { buildScanResult } from '../../../test/fixtures/scans';
-import { server } from '../../../test/server';
+import { NETWORK_FAILURE, server } from '../../../test/server';
 import { renderViewfinder } from './helpers';
 
 let listeners: (() => unknown)[] = [];
@@ -37,4 +37,16 @@ test('without a card, back leaves the tab', async () => {
   pressBack();
 
   expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
+});
+
+test('back keeps a code that failed to send', async () => {
+  server.on('POST /scan', NETWORK_FAILURE);
+  const { user, showCode } = await renderViewfinder();
+  showCode();
+  await screen.findByText('Needs a connection');
+
+  pressBack();
+  await user.press(screen.getByRole('tab', { name: 'Scan' }));
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
 });

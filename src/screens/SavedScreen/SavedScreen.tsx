@@ -37,6 +37,7 @@ export function SavedScreen({ navigation }: TabScreenProps<'Saved'>) {
   const [searchText, setSearchText] = useState('');
 
   const people = savedPeopleQuery.data ?? [];
+  const isListEmpty = savedPeopleQuery.data?.length === 0;
   const detachedDrafts = drafts.filter(
     (draft) => !people.some(({ member }) => member.id === draft.memberId),
   );
@@ -45,7 +46,7 @@ export function SavedScreen({ navigation }: TabScreenProps<'Saved'>) {
     <Screen>
       <TabHeader title={strings.saved.title} />
       <OfflineBanner message={strings.saved.offlineMessage} />
-      {people.length > 0 && (
+      {!isListEmpty && (
         <View style={styles.search}>
           <SearchField
             placeholder={strings.saved.searchPlaceholder}
@@ -70,9 +71,7 @@ export function SavedScreen({ navigation }: TabScreenProps<'Saved'>) {
           />
         )}
         empty={
-          people.length > 0 ? (
-            <NoMatches message={strings.saved.noMatchesMessage} />
-          ) : (
+          isListEmpty ? (
             <EmptyState
               icon="bookmark-outline"
               title={strings.saved.emptyTitle}
@@ -82,6 +81,8 @@ export function SavedScreen({ navigation }: TabScreenProps<'Saved'>) {
                 onPress: () => navigation.navigate('People'),
               }}
             />
+          ) : (
+            <NoMatches message={strings.saved.noMatchesMessage} />
           )
         }
       />

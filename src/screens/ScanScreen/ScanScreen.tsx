@@ -23,7 +23,8 @@ export function ScanScreen() {
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [cardAreaTop, setCardAreaTop] = useState(0);
   const text = strings.scan.permission;
-  useAndroidBack(session.hasResult, session.dismissResult);
+  // A code that has not reached the server is discarded only by its button.
+  useAndroidBack(session.hasResult && session.state.status !== 'failed', session.dismissResult);
 
   if (permission.status === 'requestable') {
     return (
