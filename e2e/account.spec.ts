@@ -77,3 +77,15 @@ test('a picked image becomes the profile photo', async ({ api, openApp }) => {
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
   expect((await api.send<Me>('GET', '/me', { as: mina })).photoUrl).not.toBeNull();
 });
+
+test('discarding profile edits returns to Me', async ({ api, openApp }) => {
+  const page = await openApp(await api.createMember('Ana Cruz'));
+  await openTab(page, 'Me');
+  await pressButton(page, 'Edit profile');
+  await page.getByLabel('Company', { exact: true }).fill('Northwind');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Discard changes');
+
+  await expect(page.getByRole('heading', { name: 'Me', exact: true })).toBeVisible();
+});

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar, type AvatarMember } from './Avatar';
 
-const OVERLAP_RATIO = 0.28;
+const OVERLAP_RATIO = 0.22;
 
 interface AvatarStackProps {
   members: AvatarMember[];

@@ -5,23 +5,23 @@ import type { Attendee } from '../../api/generated';
 import { Chip } from '../../components/Chip';
 import { MemberRow } from '../../components/MemberRow';
 import { useCurrentMember } from '../../context/AuthContext';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { strings } from '../../i18n/en';
 import { useStyles } from './styles';
 
 export function AttendeeRow({ attendee }: { attendee: Attendee }) {
   const navigation = useNavigation();
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const chip = <AttendeeChip attendee={attendee} />;
 
   return (
     <MemberRow
       member={attendee}
-      trailing={!isLargeText && chip}
+      trailing={!isNarrow && chip}
       onPress={() => navigation.navigate('MemberProfile', { memberId: attendee.id })}
     >
-      {isLargeText && <View style={styles.stackedChip}>{chip}</View>}
+      {isNarrow && <View style={styles.stackedChip}>{chip}</View>}
     </MemberRow>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
-import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedScrollHandler,
@@ -22,12 +22,8 @@ import { maxFontScales } from '../../styles/typography';
 import { hasEventEnded } from '../../utils/eventTiming';
 import { TOOLBAR_HEIGHT, useStyles } from './styles';
 import { useAddToCalendar } from './useAddToCalendar';
+import { useCoverLayout } from './useCoverLayout';
 
-const MAX_COVER_HEIGHT = 168;
-/** Leaves the event's date and venue in view on a short screen. */
-const MAX_COVER_WINDOW_RATIO = 0.21;
-/** Extends the cover behind the content, where pulling down reveals it. */
-const COVER_OVERSCROLL = 160;
 const TOOLBAR_FADE_DISTANCE = 40;
 
 interface CoverScrollViewProps extends PropsWithChildren {
@@ -45,11 +41,8 @@ export function CoverScrollView({ event, now, onRefresh, children }: CoverScroll
   const refreshProps = useRefresh(onRefresh);
   const addToCalendar = useAddToCalendar(event);
 
-  const visibleCoverHeight = Math.min(
-    MAX_COVER_HEIGHT,
-    useWindowDimensions().height * MAX_COVER_WINDOW_RATIO,
-  );
-  const toolbarOpaqueOffset = visibleCoverHeight - TOOLBAR_HEIGHT;
+  const cover = useCoverLayout();
+  const toolbarOpaqueOffset = cover.visibleHeight - TOOLBAR_HEIGHT;
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler(({ contentOffset }) =>
     scrollOffset.set(contentOffset.y),
@@ -63,9 +56,6 @@ export function CoverScrollView({ event, now, onRefresh, children }: CoverScroll
     ),
   }));
 
-  const contentTop = insets.top + visibleCoverHeight;
-  const coverHeight = contentTop + COVER_OVERSCROLL;
-  const coverFocus = { x: 0.52, y: (insets.top + visibleCoverHeight * 0.58) / coverHeight };
   const isUpcoming = event.status !== 'cancelled' && !hasEventEnded(event, now);
 
   return (
@@ -74,10 +64,10 @@ export function CoverScrollView({ event, now, onRefresh, children }: CoverScroll
       <Cover
         type={event.type}
         seed={event.id}
-        focus={coverFocus}
-        spread={0.28}
+        focus={cover.focus}
+        spread={cover.spread}
         aspectRatio={1.9}
-        style={[styles.cover, { height: coverHeight }]}
+        style={[styles.cover, { height: cover.height }]}
       />
       <View style={[styles.toolbar, { paddingTop: insets.top }]}>
         <Animated.View
@@ -114,7 +104,10 @@ export function CoverScrollView({ event, now, onRefresh, children }: CoverScroll
       </View>
       <Animated.ScrollView
         onScroll={trackScroll}
-        contentContainerStyle={[styles.scrollContent, { paddingTop: contentTop }]}
+        contentContainerStyle={[
+          styles.scrollContent,
+          { paddingTop: insets.top + cover.visibleHeight },
+        ]}
         refreshControl={
           <RefreshControl
             {...refreshProps}

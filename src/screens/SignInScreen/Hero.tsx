@@ -8,6 +8,8 @@ import { strings } from '../../i18n/en';
 import { coverGradients } from '../../styles/colors';
 import { useStyles } from './styles';
 
+const ARTWORK_FOCUS = { x: 0.5, y: 0.5 };
+
 export function Hero() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -20,7 +22,7 @@ export function Hero() {
       style={[styles.hero, { paddingTop: insets.top }]}
     >
       <View style={styles.artwork}>
-        <Constellation seed={strings.auth.appName} spread={0.46} />
+        <Constellation seed={strings.auth.appName} focus={ARTWORK_FOCUS} spread={0.46} />
       </View>
       <View style={styles.heroText}>
         <AppText
