@@ -1,22 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMe } from '../../test/fixtures/me';
+import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/render';
 import { createErrorReply, NETWORK_FAILURE, server } from '../../test/server';
 
 async function openEditProfile(member = buildMe()) {
   const { user, services } = await renderScreen('Tabs', { screen: 'Me' }, { member });
-  const pressButton = async (name: string) =>
-    user.press(await screen.findByRole('button', { name }));
   const fillField = (label: string, text: string) => user.paste(screen.getByLabelText(label), text);
   await pressButton('Edit profile');
-  return { services, pressButton, fillField };
+  return { services, fillField };
 }
 
 describe('saving', () => {
   test('Save sends the normalized fields and returns to the previous screen', async () => {
     server.on('PATCH /me', buildMe({ company: 'North Wind' }));
-    const { pressButton, fillField } = await openEditProfile();
+    const { fillField } = await openEditProfile();
 
     await fillField('Company', '  North   Wind ');
     await pressButton('Save');
@@ -27,7 +26,7 @@ describe('saving', () => {
 
   test('a failed save keeps the typed text', async () => {
     server.on('PATCH /me', NETWORK_FAILURE);
-    const { pressButton, fillField } = await openEditProfile();
+    const { fillField } = await openEditProfile();
 
     await fillField('Company', 'Northwind');
     await pressButton('Save');
@@ -41,7 +40,7 @@ describe('saving', () => {
       'PATCH /me',
       createErrorReply(422, 'invalid_input', { fields: { interests: 'invalid' } }),
     );
-    const { pressButton } = await openEditProfile();
+    await openEditProfile();
 
     await pressButton('Save');
 
@@ -53,7 +52,7 @@ describe('saving', () => {
 
 describe('leaving', () => {
   test('Keep editing retains unsaved text', async () => {
-    const { pressButton, fillField } = await openEditProfile();
+    const { fillField } = await openEditProfile();
     await fillField('Company', 'Northwind');
 
     await pressButton('Back');
@@ -63,7 +62,7 @@ describe('leaving', () => {
   });
 
   test('Discard changes closes the screen', async () => {
-    const { pressButton, fillField } = await openEditProfile();
+    const { fillField } = await openEditProfile();
     await fillField('Company', 'Northwind');
 
     await pressButton('Back');
@@ -73,7 +72,7 @@ describe('leaving', () => {
   });
 
   test('an unchanged form closes without a question', async () => {
-    const { pressButton } = await openEditProfile();
+    await openEditProfile();
 
     await pressButton('Back');
 
@@ -84,7 +83,7 @@ describe('leaving', () => {
 describe('interests', () => {
   test('picked, removed and still-typed interests are all saved', async () => {
     server.on('PATCH /me', buildMe());
-    const { pressButton, fillField } = await openEditProfile();
+    const { fillField } = await openEditProfile();
 
     await pressButton('Remove Agents');
     await pressButton('Add RAG');
@@ -96,7 +95,7 @@ describe('interests', () => {
   });
 
   test('an interest that differs only in case is not added again', async () => {
-    const { pressButton, fillField } = await openEditProfile();
+    const { fillField } = await openEditProfile();
 
     await fillField('Interests', 'EVALS');
     await pressButton('Add EVALS');
@@ -108,7 +107,7 @@ describe('interests', () => {
 describe('photo', () => {
   test('a picked photo is uploaded as a React Native file part', async () => {
     server.on('PUT /me/photo', buildMe({ photoUrl: '/profile-photos/key' }));
-    const { services, pressButton } = await openEditProfile();
+    const { services } = await openEditProfile();
     services.imagePicker.pickImages.mockResolvedValue([{ uri: 'file:///picked.jpg' }]);
 
     await pressButton('Add a photo');
@@ -121,9 +120,7 @@ describe('photo', () => {
 
   test('changing the photo keeps unsaved text', async () => {
     server.on('DELETE /me/photo', buildMe({ role: 'CTO' }));
-    const { pressButton, fillField } = await openEditProfile(
-      buildMe({ photoUrl: '/profile-photos/key' }),
-    );
+    const { fillField } = await openEditProfile(buildMe({ photoUrl: '/profile-photos/key' }));
     await fillField('Company', 'Northwind');
 
     await pressButton('Change photo');
@@ -134,7 +131,7 @@ describe('photo', () => {
   });
 
   test('an undecodable image is reported', async () => {
-    const { services, pressButton } = await openEditProfile();
+    const { services } = await openEditProfile();
     services.imagePicker.pickImages.mockResolvedValue([{ uri: 'file:///picked.jpg' }]);
     services.imagePicker.prepareUpload.mockRejectedValue(new Error('decode failed'));
 

@@ -9,14 +9,12 @@ import { PhotoUploadProvider } from '../../src/components/PhotoUploadProvider';
 import { usePhotoUploadQueue } from '../../src/context/PhotoUploadContext';
 import { createFakeServices } from '../../test/fakeServices';
 import { buildMe } from '../../test/fixtures/me';
+import { pressButton } from '../../test/pressButton';
 import { renderComponent, renderScreen, SESSION_TOKEN } from '../../test/render';
 import { NETWORK_FAILURE, server } from '../../test/server';
 
-async function renderSettings(services = createFakeServices()) {
-  const { user } = await renderScreen('Settings', undefined, { services });
-  const pressButton = async (name: string | RegExp) =>
-    user.press(await screen.findByRole('button', { name }));
-  return { services, pressButton };
+function renderSettings(services = createFakeServices()) {
+  return renderScreen('Settings', undefined, { services });
 }
 
 async function addUnsyncedNote() {
@@ -67,7 +65,7 @@ describe('preferences', () => {
   test('a denied notification permission links to the system settings', async () => {
     const services = createFakeServices();
     services.localNotifications.getPermission.mockResolvedValue('denied');
-    const { pressButton } = await renderSettings(services);
+    await renderSettings(services);
 
     await pressButton('Turn on');
 
@@ -80,7 +78,7 @@ test.each([
   ['Code of conduct', 'https://example.com/conduct'],
   ['Privacy policy', 'https://example.com/privacy'],
 ])('%s opens the address that the server configures', async (name, expectedUrl) => {
-  const { services, pressButton } = await renderSettings();
+  const { services } = await renderSettings();
 
   await pressButton(name);
 
@@ -89,7 +87,7 @@ test.each([
 
 describe('sign-out', () => {
   test('the session is revoked on the server', async () => {
-    const { pressButton } = await renderSettings();
+    await renderSettings();
 
     await pressButton(/^Sign out/);
     await pressButton('Yes, sign out');
@@ -103,7 +101,7 @@ describe('sign-out', () => {
 
   test('an unreachable server does not prevent it', async () => {
     server.on('POST /auth/signout', NETWORK_FAILURE);
-    const { pressButton } = await renderSettings();
+    await renderSettings();
 
     await pressButton(/^Sign out/);
     await pressButton('Yes, sign out');
@@ -113,7 +111,7 @@ describe('sign-out', () => {
 
   test('a keychain error does not leave the notes or reminders behind', async () => {
     await addUnsyncedNote();
-    const { services, pressButton } = await renderSettings();
+    const { services } = await renderSettings();
     services.tokenStore.clearToken.mockRejectedValue(new Error('Keychain unavailable'));
 
     await pressButton(/^Sign out/);
@@ -139,7 +137,7 @@ describe('sign-out', () => {
 
   test('the confirmation warns about unsynced notes', async () => {
     await addUnsyncedNote();
-    const { pressButton } = await renderSettings();
+    await renderSettings();
 
     await pressButton(/^Sign out/);
 
@@ -149,7 +147,7 @@ describe('sign-out', () => {
 
 test('a failed deletion keeps the session and says why', async () => {
   server.on('DELETE /me', NETWORK_FAILURE);
-  const { services, pressButton } = await renderSettings();
+  const { services } = await renderSettings();
 
   await pressButton('Delete account');
   await pressButton('Delete my account');
@@ -166,7 +164,7 @@ test.each([
   async (_, action, confirmation) => {
     server.on('DELETE /me', null);
     await addUnsyncedNote();
-    const { services, pressButton } = await renderSettings();
+    const { services } = await renderSettings();
 
     await pressButton(action);
     await pressButton(confirmation);

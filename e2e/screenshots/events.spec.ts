@@ -146,5 +146,5 @@ test('loading, error and not-found states of one event', async ({ api, openApp }
 
   await page.route(eventUrl, (route) => route.fulfill({ status: 404, json: {} }));
   await pressButton(page, 'Retry');
-  await captureAfterText(page, 'no longer available', 'event-not-found');
+  await captureAfterText(page, "isn't available", 'event-not-found');
 });

@@ -33,12 +33,12 @@ test('offline, an event opened for the first time lacks only its description', a
   expect(screen.getByText('Speakers and details need a connection.')).toBeOnTheScreen();
 });
 
-test('a removed event is reported as no longer available', async () => {
+test('a removed event is reported as not available', async () => {
   server.on('GET /events/:id', createErrorReply(404, 'not_found'));
 
   await renderScreen('EventDetail', { eventId: 'event-evals' });
 
-  expect(await screen.findByText('This event is no longer available')).toBeOnTheScreen();
+  expect(await screen.findByText("This event isn't available")).toBeOnTheScreen();
 });
 
 test("the date and time are in the event's zone, which is named", async () => {

@@ -14,7 +14,5 @@ export async function renderEventDetail(overrides: Partial<EventDetail> = {}) {
 
   const rendered = await renderScreen('EventDetail', { eventId: event.id });
   await screen.findByRole('heading', { name: event.title });
-  const pressButton = async (name: string) =>
-    rendered.user.press(await screen.findByRole('button', { name }));
-  return { ...rendered, event, updateEvent, pressButton };
+  return { ...rendered, event, updateEvent };
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { EventDetail } from '../../../src/api/generated';
 import { setScreenTime } from '../../../test/clock';
+import { pressButton } from '../../../test/pressButton';
 import { createErrorReply, NETWORK_FAILURE, Reply, server } from '../../../test/server';
 import { renderEventDetail } from './helpers';
 
@@ -9,7 +10,7 @@ const REGISTER_ROUTE = 'POST /events/:id/register';
 const CANCEL_ROUTE = 'DELETE /events/:id/register';
 
 test('registering shows the new state without waiting for a refetch', async () => {
-  const { pressButton, services } = await renderEventDetail();
+  const { services } = await renderEventDetail();
   server.on(REGISTER_ROUTE, { state: 'registered' });
   server.hold('GET /events/:id');
 
@@ -21,7 +22,7 @@ test('registering shows the new state without waiting for a refetch', async () =
 });
 
 test('a new registration offers Add to calendar', async () => {
-  const { pressButton, updateEvent, user, services } = await renderEventDetail();
+  const { updateEvent, user, services } = await renderEventDetail();
   server.on(REGISTER_ROUTE, { state: 'registered' });
   updateEvent({ registrationState: 'registered' });
   await pressButton('Register');
@@ -32,7 +33,7 @@ test('a new registration offers Add to calendar', async () => {
 });
 
 test('a second press during the request sends nothing', async () => {
-  const { pressButton } = await renderEventDetail();
+  await renderEventDetail();
   const respond = server.hold(REGISTER_ROUTE);
 
   await pressButton('Register');
@@ -44,7 +45,7 @@ test('a second press during the request sends nothing', async () => {
 });
 
 test('a pending booking is polled until it is confirmed', async () => {
-  const { pressButton, updateEvent } = await renderEventDetail();
+  const { updateEvent } = await renderEventDetail();
   server.on(REGISTER_ROUTE, new Reply(202, { state: 'pending' }));
   updateEvent({ registrationState: 'pending' });
   await pressButton('Register');
@@ -63,7 +64,7 @@ test.each([
   ["Registration isn't open.", createErrorReply(410, 'registration_closed')],
   ['Needs a connection', NETWORK_FAILURE],
 ])('a failed request shows "%s"', async (expectedMessage, reply) => {
-  const { pressButton } = await renderEventDetail();
+  await renderEventDetail();
   server.on(REGISTER_ROUTE, reply);
 
   await pressButton('Register');
@@ -79,7 +80,7 @@ test('a booking that failed in the background can be retried', async () => {
 });
 
 test('confirming a cancellation offers Register again', async () => {
-  const { pressButton, updateEvent } = await renderEventDetail({ registrationState: 'registered' });
+  const { updateEvent } = await renderEventDetail({ registrationState: 'registered' });
   server.on(CANCEL_ROUTE, { state: 'cancelled' });
   updateEvent({ registrationState: 'cancelled' });
 
@@ -91,7 +92,7 @@ test('confirming a cancellation offers Register again', async () => {
 });
 
 test('declining the confirmation sends no cancellation', async () => {
-  const { pressButton } = await renderEventDetail({ registrationState: 'registered' });
+  await renderEventDetail({ registrationState: 'registered' });
 
   await pressButton('Cancel');
   await pressButton('Keep my spot');
@@ -100,7 +101,7 @@ test('declining the confirmation sends no cancellation', async () => {
 });
 
 test('a failed cancellation is shown in the sheet', async () => {
-  const { pressButton } = await renderEventDetail({ registrationState: 'registered' });
+  await renderEventDetail({ registrationState: 'registered' });
   server.on(CANCEL_ROUTE, NETWORK_FAILURE);
 
   await pressButton('Cancel');
@@ -111,7 +112,7 @@ test('a failed cancellation is shown in the sheet', async () => {
 });
 
 test('a full event offers an availability alert', async () => {
-  const { pressButton, updateEvent } = await renderEventDetail({ spotsLeft: 0 });
+  const { updateEvent } = await renderEventDetail({ spotsLeft: 0 });
   server.on('PUT /events/:id/availability-alert', null);
   updateEvent({ hasAvailabilityAlert: true });
 
@@ -121,7 +122,7 @@ test('a full event offers an availability alert', async () => {
 });
 
 test('an availability alert can be withdrawn', async () => {
-  const { pressButton, updateEvent } = await renderEventDetail({
+  const { updateEvent } = await renderEventDetail({
     spotsLeft: 0,
     hasAvailabilityAlert: true,
   });

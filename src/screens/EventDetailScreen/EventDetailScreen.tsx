@@ -19,8 +19,8 @@ export function EventDetailScreen({ navigation, route }: RootStackScreenProps<'E
         <ScreenScrollView>
           <EmptyState
             icon="calendar-clear-outline"
-            title={strings.eventDetail.missingTitle}
-            message={strings.eventDetail.missingMessage}
+            title={strings.eventDetail.notFoundTitle}
+            message={strings.eventDetail.notFoundMessage}
             action={{
               label: strings.common.browseEvents,
               onPress: () => navigation.popTo('Tabs', { screen: 'Events' }),
