@@ -13,6 +13,9 @@ const test = base.extend<{ viewerPage: Page }>({
     await openGallery(page, event);
     await pressButton(page, 'Photo by Tom Becker');
     await expect(page.getByText('1 of 2')).toBeVisible();
+    await expect(
+      page.getByRole('img', { name: 'Photo by Tom Becker' }).locator('img').last(),
+    ).toHaveJSProperty('complete', true);
     await use(page);
   },
 });

@@ -56,7 +56,7 @@ export function PhotoPage(props: PhotoPageProps) {
           accessibilityLabel=""
           source={thumbnailSource}
           contentFit="contain"
-          style={StyleSheet.absoluteFill}
+          style={styles.image}
         />
         {!hasFailed && (
           // Downscaling to the view's size would blur the photo when it is zoomed.
@@ -67,7 +67,7 @@ export function PhotoPage(props: PhotoPageProps) {
             contentFit="contain"
             allowDownscaling={false}
             onError={handleLoadError}
-            style={StyleSheet.absoluteFill}
+            style={styles.image}
           />
         )}
       </View>

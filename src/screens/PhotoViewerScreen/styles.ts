@@ -22,6 +22,8 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.lg,
   },
+  // A system image drag would cancel the pager's gesture.
+  image: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
   credit: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   creditText: { flex: 1 },
