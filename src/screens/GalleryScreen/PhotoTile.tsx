@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { EventPhoto } from '../../api/generated';
@@ -14,7 +15,8 @@ const FADE_DURATION_MS = 150;
 export function PhotoTile({ photo }: { photo: EventPhoto }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const source = getPhotoSource(photo.url, 'thumbnail');
+  // A new source object can replay the fade on each render.
+  const source = useMemo(() => getPhotoSource(photo.url, 'thumbnail'), [photo.url]);
 
   return (
     <View style={styles.cell}>
