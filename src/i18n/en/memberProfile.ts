@@ -1,5 +1,3 @@
-
-
 export const memberProfile = {
   moreOptions: 'More options',
   save: 'Save',
