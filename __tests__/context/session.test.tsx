@@ -39,7 +39,7 @@ test('a token left from an earlier installation is not a session', async () => {
   expect(screen.getByLabelText('Email')).toBeOnTheScreen();
 });
 
-test('a network error signs nobody out', async () => {
+test('a network error keeps the session', async () => {
   server.on('GET /me', NETWORK_FAILURE);
   await renderApp();
 
@@ -48,7 +48,7 @@ test('a network error signs nobody out', async () => {
   expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
 });
 
-test('a 401 from a proxy signs nobody out', async () => {
+test('a 401 from a proxy keeps the session', async () => {
   server.on('GET /me', new Reply(401));
   await renderApp();
 

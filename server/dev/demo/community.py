@@ -106,7 +106,7 @@ async def _replay_event(
     if event.starts_at > now:
         return
     _set_time(community.context, min(event.starts_at + timedelta(hours=1), now))
-    # The check-in at the live event is left for whoever tries the app.
+    # The check-in at the live event is left for the test login.
     arrivals = attendees[1:21] if event.ends_at > now else attendees
     for scanner, scanned in zip(arrivals[::2], arrivals[1::2], strict=True):
         await scanner.send_request("POST", "/scan", json={"qrToken": scanned.member.qr_token})

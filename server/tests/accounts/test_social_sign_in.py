@@ -47,7 +47,7 @@ async def test_identity_is_keyed_by_subject_when_its_address_changes(anonymous_c
     assert second.json()["member"]["id"] == first.json()["member"]["id"]
 
 
-@pytest.mark.parametrize("email", ["member1@example.com", "nobody@example.com"])
+@pytest.mark.parametrize("email", ["member1@example.com", "unknown@example.com"])
 async def test_other_addresses_are_sent_to_the_email_code(anonymous_client, member, email):
     response = await sign_in(anonymous_client, email=email)
 

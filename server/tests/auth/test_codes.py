@@ -24,7 +24,7 @@ async def test_code_is_stored_as_an_argon2_hash(anonymous_client, mailer, factor
 
 async def test_response_does_not_reveal_an_account(anonymous_client, member):
     known = await request_code(anonymous_client, member.email)
-    unknown = await request_code(anonymous_client, "nobody@example.com")
+    unknown = await request_code(anonymous_client, "unknown@example.com")
 
     assert (
         (known.status_code, known.content) == (unknown.status_code, unknown.content) == (204, b"")
@@ -35,7 +35,7 @@ async def test_wrong_code_looks_like_a_code_that_was_never_requested(anonymous_c
     code = await receive_code(anonymous_client, mailer)
 
     wrong = await verify_code(anonymous_client, get_wrong_code(code))
-    unrequested = await verify_code(anonymous_client, code, "nobody@example.com")
+    unrequested = await verify_code(anonymous_client, code, "unknown@example.com")
 
     assert wrong.json()["code"] == "invalid_code"
     assert (wrong.status_code, wrong.json()) == (unrequested.status_code, unrequested.json())
