@@ -3,6 +3,7 @@
 import base64
 from collections.abc import Callable, Mapping, Sequence
 from typing import Annotated, Any, Generic, TypeVar
+from weakref import WeakKeyDictionary
 
 from fastapi import Query
 from pydantic import TypeAdapter
@@ -40,6 +41,8 @@ class Paginator:
         self._descending = descending
         value_types = tuple(label.type.python_type for label in self._labels)
         self._cursor_adapter: TypeAdapter[Any] = TypeAdapter(tuple.__class_getitem__(value_types))
+        # SQLAlchemy analyses each new statement object, which costs a sixth of a frequent request.
+        self._first_page_statements = WeakKeyDictionary[AnySelect, AnySelect]()
 
     async def fetch_page(
         self,
@@ -55,13 +58,15 @@ class Paginator:
 
     def limit_statement(self, statement: AnySelect, cursor: str | None) -> AnySelect:
         """Select one row more than a page, which tells `build_page` that another page follows."""
-        if cursor:
-            last_key = self._decode_cursor(cursor)
-            statement = statement.where(
-                self._sort_key < last_key if self._descending else self._sort_key > last_key
-            )
-        return (
-            statement.add_columns(*self._labels).order_by(*self._order).limit(self._page_size + 1)
+        if statement not in self._first_page_statements:
+            ordered = statement.add_columns(*self._labels).order_by(*self._order)
+            self._first_page_statements[statement] = ordered.limit(self._page_size + 1)
+        first_page = self._first_page_statements[statement]
+        if not cursor:
+            return first_page
+        last_key = self._decode_cursor(cursor)
+        return first_page.where(
+            self._sort_key < last_key if self._descending else self._sort_key > last_key
         )
 
     def build_page(

@@ -131,7 +131,8 @@ async def _record_error(
         return BookingOutcome.DEFERRED
     mark_failed(registration)
     if isinstance(error, SoldOutError):
-        await set_spots_left(session, attempt.event.id, 0)
+        if attempt.event.spots_left != 0:
+            await set_spots_left(session, attempt.event.id, 0)
         return BookingOutcome.FULL
     logger.warning("booking_failed", reason=repr(error))
     return BookingOutcome.FAILED
