@@ -34,7 +34,8 @@ export default defineConfig({
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
   },
   projects: [
-    { name: 'flows', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'flows', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', workers: 1 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
