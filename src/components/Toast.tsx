@@ -1,5 +1,6 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -63,6 +64,7 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   // The library's own keyboard avoidance runs on iOS only.
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const bottomOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
@@ -73,6 +75,7 @@ export function ToastHost() {
       position="bottom"
       avoidKeyboard={false}
       bottomOffset={bottomOffset}
+      animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
     />
   );
 }
