@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.auth.keyed_hashes import compute_keyed_hash
@@ -15,7 +15,9 @@ from centroid.registrations.membership import delete_registrations
 
 async def delete_account(session: AsyncSession, context: AppContext, member_id: UUID) -> None:
     """Delete the member's row and files. Foreign keys delete or anonymise every other row."""
-    # The lock makes a concurrent upload, booking or suspension finish first or fail afterwards.
+    # Two deletions at once would deadlock on the rows that refer to both members.
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(Member.__tablename__))))
+    # The row lock makes a concurrent upload, booking or suspension finish first or fail afterwards.
     member = await session.get(Member, member_id, with_for_update=True, populate_existing=True)
     if member is None:
         return

@@ -1,12 +1,15 @@
 """Each test starts an operation halfway through a deletion, where a wrong lock order deadlocks."""
 
 import asyncio
+from uuid import UUID
 
 import pytest
+from sqlalchemy import select
 
 from centroid.accounts.deletion import delete_account
 from centroid.events.sync import sync_events
 from centroid.models.members import Member
+from centroid.models.saved_people import SavedPerson
 from centroid.registrations.alerts import send_availability_alerts
 from centroid.registrations.settlement import settle_pending_registrations
 from tests.events.helpers import get_date, get_event
@@ -94,3 +97,25 @@ async def test_answer_to_a_report_waits_for_the_deletion(
     )
 
     assert (response.status_code, response.json()["code"]) == (404, "report_not_open")
+
+
+async def test_members_who_saved_each_other_can_delete_their_accounts_at_once(
+    factory, database, member, client
+):
+    other_member = await factory.create_member()
+    other_client = await factory.create_client(other_member)
+    await client.put(f"/saved/{other_member.id}", json={})
+    await other_client.put(f"/saved/{member.id}", json={})
+    last_member = await factory.create_member(id=UUID(int=2**128 - 1))
+    for owner_client in (client, other_client):
+        await owner_client.put(f"/saved/{last_member.id}", json={})
+
+    # The lock pauses a deletion after its entry about the other member, which both must remove.
+    async with database.open_session() as session:
+        await session.execute(
+            select(SavedPerson).where(SavedPerson.saved_id == last_member.id).with_for_update()
+        )
+        deletions = asyncio.gather(client.delete("/me"), other_client.delete("/me"))
+        await wait_for_blocked_connections(database, 2)
+
+    assert [response.status_code for response in await deletions] == [204, 204]
