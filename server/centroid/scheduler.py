@@ -13,6 +13,7 @@ from centroid.events.sync import sync_events
 from centroid.images.lifecycle import delete_orphaned_images
 from centroid.notifications.delivery import deliver_emails, deliver_pushes
 from centroid.notifications.inbox import delete_old_notifications
+from centroid.notifications.news import enqueue_remaining_news
 from centroid.notifications.reminders import enqueue_due_reminders
 from centroid.operations.job_runner import Job, run_job
 from centroid.registrations.alerts import send_availability_alerts
@@ -28,6 +29,7 @@ JOB_INTERVALS_SECONDS: dict[Job, int] = {
     mirror_bookings: 30,
     send_availability_alerts: 60,
     enqueue_due_reminders: 30,
+    enqueue_remaining_news: 5,
     deliver_pushes: 3,
     deliver_emails: 10,
     delete_old_codes: 3600,

@@ -86,3 +86,5 @@ class NewsPost(Base):
     body: Mapped[str]
     author_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id", ondelete="SET NULL"))
     sent_at: Mapped[datetime]
+    # Members from this id upwards have yet to get the post. None once all of them have it.
+    next_recipient_id: Mapped[UUID | None]

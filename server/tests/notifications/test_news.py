@@ -1,8 +1,12 @@
 import asyncio
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
+from sqlalchemy import select
 
+from centroid.models.members import Member
+from centroid.models.notifications import Notification
+from centroid.notifications import news
 from tests.notifications.helpers import list_inbox, send_news
 
 
@@ -27,6 +31,41 @@ async def test_double_submit_sends_once(client, organizer_client):
     await asyncio.gather(*(send_news(organizer_client, id=news_id) for _ in range(2)))
 
     assert len(await list_inbox(client)) == 1
+
+
+@pytest.fixture
+async def three_batches_of_members(monkeypatch, factory, organizer_client):
+    monkeypatch.setattr(news, "BATCH_SIZE", 2)
+    for _ in range(4):
+        await factory.create_member()
+
+
+@pytest.mark.usefixtures("three_batches_of_members")
+async def test_request_enqueues_only_the_first_batch(factory, organizer_client):
+    await send_news(organizer_client)
+
+    assert len(await factory.fetch_all(select(Notification))) == 2
+
+
+@pytest.mark.usefixtures("three_batches_of_members")
+async def test_job_brings_news_to_all_other_members(factory, context, organizer_client):
+    await send_news(organizer_client)
+
+    await news.enqueue_remaining_news(context)
+
+    recipient_ids = await factory.fetch_all(select(Notification.member_id))
+    assert sorted(recipient_ids) == sorted(await factory.fetch_all(select(Member.id)))
+
+
+@pytest.mark.usefixtures("three_batches_of_members")
+async def test_finished_news_does_not_reach_a_later_member(factory, context, organizer_client):
+    await send_news(organizer_client)
+    await news.enqueue_remaining_news(context)
+    later_client = await factory.create_client(await factory.create_member(id=UUID(int=2**128 - 1)))
+
+    await news.enqueue_remaining_news(context)
+
+    assert await list_inbox(later_client) == []
 
 
 async def test_news_at_the_length_limits_is_accepted(organizer_client):
