@@ -7,15 +7,15 @@ from weakref import WeakKeyDictionary
 
 from fastapi import Query
 from pydantic import TypeAdapter
-from sqlalchemy import Label, Row, Select, SQLColumnExpression, tuple_
+from sqlalchemy import Label, Select, SQLColumnExpression, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.core.errors import InvalidInputError
+from centroid.core.records import Record, fetch_records
 from centroid.core.schemas import ApiSchema
 from centroid.core.text import reject_unstorable_text
 
 ItemT = TypeVar("ItemT")
-AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]
 
 Cursor = Annotated[str | None, Query(max_length=2000)]
@@ -49,12 +49,12 @@ class Paginator:
         session: AsyncSession,
         statement: AnySelect,
         cursor: str | None,
-        build_item: Callable[[AnyRow], ItemT],
+        build_item: Callable[[Record], ItemT],
         parameters: Mapping[str, object] | None = None,
     ) -> Page[ItemT]:
-        """Return the page after `cursor`. `build_item` reads a row's columns by name."""
-        result = await session.execute(self.limit_statement(statement, cursor), parameters)
-        return self.build_page(result.all(), build_item)
+        """Return the page after `cursor`."""
+        records = await fetch_records(session, self.limit_statement(statement, cursor), parameters)
+        return self.build_page(records, build_item)
 
     def limit_statement(self, statement: AnySelect, cursor: str | None) -> AnySelect:
         """Select one row more than a page, which tells `build_page` that another page follows."""
@@ -70,14 +70,19 @@ class Paginator:
         )
 
     def build_page(
-        self, rows: Sequence[AnyRow], build_item: Callable[[AnyRow], ItemT]
+        self, records: Sequence[Record], build_item: Callable[[Record], ItemT]
     ) -> Page[ItemT]:
-        page_rows = rows[: self._page_size]
-        next_cursor = self._encode_cursor(page_rows[-1]) if len(rows) > self._page_size else None
-        return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
+        page_records = records[: self._page_size]
+        has_next_page = len(records) > self._page_size
+        return Page(
+            items=[build_item(record) for record in page_records],
+            next_cursor=self._encode_cursor(page_records[-1]) if has_next_page else None,
+        )
 
-    def _encode_cursor(self, row: AnyRow) -> str:
-        key_json = self._cursor_adapter.dump_json(tuple(row[-len(self._labels) :]))
+    def _encode_cursor(self, record: Record) -> str:
+        key_json = self._cursor_adapter.dump_json(
+            tuple(record[label.name] for label in self._labels)
+        )
         return base64.urlsafe_b64encode(key_json).decode()
 
     def _decode_cursor(self, cursor: str) -> tuple[object, ...]:

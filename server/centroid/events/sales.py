@@ -1,14 +1,11 @@
-from datetime import datetime
+from sqlalchemy import and_, or_
 
-from centroid.core.pagination import AnyRow
+from centroid.core.database import NOW
 from centroid.models.events import Event
 
-
-def is_registration_open(event: Event | AnyRow, now: datetime) -> bool:
-    """Return whether `event`, a model or a row with the columns read here, takes bookings."""
-    return (
-        not event.is_cancelled
-        and now < event.ends_at
-        and (event.sales_start_at is None or event.sales_start_at <= now)
-        and (event.sales_end_at is None or now < event.sales_end_at)
-    )
+IS_REGISTRATION_OPEN = and_(
+    ~Event.is_cancelled,
+    Event.ends_at > NOW,
+    or_(Event.sales_start_at.is_(None), Event.sales_start_at <= NOW),
+    or_(Event.sales_end_at.is_(None), Event.sales_end_at > NOW),
+).label("is_registration_open")

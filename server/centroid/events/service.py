@@ -6,10 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.core.errors import NotFoundError
 from centroid.core.pagination import Page, Paginator
+from centroid.core.records import find_record
 from centroid.events.schemas import EventDetail, EventScope, EventSpeaker, EventSummary
-from centroid.events.summary import EVENT_SUMMARIES, build_summary_fields
+from centroid.events.summary import EVENT_SUMMARIES, add_derived_fields
 from centroid.events.visibility import is_event_visible_to, is_going
-from centroid.members.summary import build_member_summary
+from centroid.members.summary import MemberSummary
 from centroid.members.visibility import VIEWER_ID, is_visible_to
 from centroid.models.events import LIVE_WINDOW_MARGIN, Event, Speaker
 from centroid.models.members import Member
@@ -33,10 +34,6 @@ LISTS_BY_SCOPE = {
     ),
     EventScope.PAST: (LATEST_FIRST, EVENT_SUMMARIES.where(IS_PAST, IS_LISTED)),
 }
-FIRST_PAGES_BY_SCOPE = {
-    scope: paginator.limit_statement(statement, cursor=None)
-    for scope, (paginator, statement) in LISTS_BY_SCOPE.items()
-}
 
 EVENT_DETAIL = EVENT_SUMMARIES.add_columns(Event.description).where(
     Event.id == bindparam("event_id"), is_event_visible_to(VIEWER_ID)
@@ -53,25 +50,24 @@ async def list_events(
     session: AsyncSession, viewer_id: UUID, scope: EventScope, cursor: str | None, now: datetime
 ) -> Page[EventSummary]:
     paginator, statement = LISTS_BY_SCOPE[scope]
-    page = paginator.limit_statement(statement, cursor) if cursor else FIRST_PAGES_BY_SCOPE[scope]
-    parameters = {"viewer_id": viewer_id, "earliest_live_end": now - LIVE_WINDOW_MARGIN}
-    rows = (await session.execute(page, parameters)).all()
-    return paginator.build_page(
-        rows, lambda row: EventSummary.model_validate(build_summary_fields(row, now))
+    return await paginator.fetch_page(
+        session,
+        statement,
+        cursor,
+        lambda record: EventSummary.model_validate(add_derived_fields(record, now)),
+        {"viewer_id": viewer_id, "now": now, "earliest_live_end": now - LIVE_WINDOW_MARGIN},
     )
 
 
 async def get_event_detail(
     session: AsyncSession, viewer_id: UUID, event_id: UUID, now: datetime
 ) -> EventDetail:
-    parameters = {"viewer_id": viewer_id, "event_id": event_id}
-    row = (await session.execute(EVENT_DETAIL, parameters)).first()
-    if row is None:
+    parameters = {"viewer_id": viewer_id, "event_id": event_id, "now": now}
+    record = await find_record(session, EVENT_DETAIL, parameters)
+    if record is None:
         raise NotFoundError
     speakers = [
-        EventSpeaker(name=name, title=title, member=member and build_member_summary(member))
+        EventSpeaker(name=name, title=title, member=member and MemberSummary.model_validate(member))
         for name, title, member in await session.execute(SPEAKERS, parameters)
     ]
-    return EventDetail(
-        **build_summary_fields(row, now), description=row.description, speakers=speakers
-    )
+    return EventDetail.model_validate(add_derived_fields(record, now) | {"speakers": speakers})

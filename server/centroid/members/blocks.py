@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from centroid.core.errors import InvalidInputError
 from centroid.core.pagination import Page, Paginator
 from centroid.members.errors import MemberNotFoundError
-from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary, build_member_summary
+from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary
 from centroid.members.visibility import ViewerId, is_visible_to
 from centroid.models.members import Block, Member, MemberStatus
 
@@ -29,7 +29,7 @@ async def list_blocked_members(
         .join(Block, Block.blocked_id == Member.id)
         .where(Block.blocker_id == blocker_id, Member.status == MemberStatus.ACTIVE)
     )
-    return await PAGINATOR.fetch_page(session, statement, cursor, build_member_summary)
+    return await PAGINATOR.fetch_page(session, statement, cursor, MemberSummary.model_validate)
 
 
 async def block_member(

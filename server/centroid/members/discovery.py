@@ -5,8 +5,9 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from centroid.core.records import fetch_records
 from centroid.members.schemas import MemberDiscovery
-from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, build_member_summary
+from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary
 from centroid.members.visibility import VIEWER_ID, is_listed_for
 from centroid.models.members import Member
 
@@ -36,8 +37,8 @@ POPULAR_INTERESTS = (
 async def get_discovery(session: AsyncSession, viewer_id: UUID) -> MemberDiscovery:
     parameters = {"viewer_id": viewer_id}
     interests = await session.scalars(POPULAR_INTERESTS, parameters)
-    new_members = await session.execute(NEW_MEMBERS, parameters)
+    new_members = await fetch_records(session, NEW_MEMBERS, parameters)
     return MemberDiscovery(
         popular_interests=list(interests),
-        new_members=[build_member_summary(row) for row in new_members],
+        new_members=[MemberSummary.model_validate(record) for record in new_members],
     )

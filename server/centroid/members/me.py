@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.members.locking import lock_member
 from centroid.members.me_schemas import Me, MeUpdate
-from centroid.members.schemas import build_member_details
+from centroid.members.schemas import MemberDetails
 from centroid.models.members import Member, generate_qr_token
 from centroid.models.points import ALL_TIME_PERIOD, PointTotal
 
@@ -17,7 +17,7 @@ POINTS_LOOKUP = select(PointTotal.points).where(
 async def get_me(session: AsyncSession, member: Member) -> Me:
     points = await session.scalar(POINTS_LOOKUP, {"member_id": member.id})
     return Me(
-        **vars(build_member_details(member)),
+        **vars(MemberDetails.model_validate(member)),
         email=member.email,
         qr_token=member.qr_token,
         points=points or 0,

@@ -10,7 +10,6 @@ from centroid.members.schemas import (
     EventReference,
     MemberDetails,
     MemberProfile,
-    build_member_details,
 )
 from centroid.members.visibility import VIEWER_ID, is_listed_for, is_visible_to
 from centroid.models.events import Event
@@ -46,7 +45,7 @@ async def get_visible_member(
     row = (await session.execute(VISIBLE_MEMBER_LOOKUP, parameters)).first()
     if row is None:
         raise MemberNotFoundError
-    return build_member_details(row)
+    return MemberDetails.model_validate(row)
 
 
 async def get_profile(session: AsyncSession, viewer_id: UUID, member_id: UUID) -> MemberProfile:

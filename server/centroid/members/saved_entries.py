@@ -7,8 +7,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
-from centroid.core.pagination import AnyRow
-from centroid.members.schemas import EventReference, SavedEntry
+from centroid.core.records import Record, find_record
+from centroid.members.schemas import SavedEntry
 from centroid.members.visibility import VIEWER_ID
 from centroid.models.events import Event
 from centroid.models.saved_people import SavedPerson
@@ -23,7 +23,7 @@ VIEWER_SAVED_ENTRIES = (
         SavedPerson.note,
         SavedPerson.version,
         SavedPerson.source,
-        SavedPerson.created_at,
+        SavedPerson.created_at.label("saved_at"),
         SavedPerson.updated_at,
         EVENT_REFERENCE,
     )
@@ -32,20 +32,16 @@ VIEWER_SAVED_ENTRIES = (
 )
 
 
-def build_saved_entry(row: AnyRow) -> SavedEntry:
-    return SavedEntry(
-        note=row.note,
-        version=row.version,
-        source=row.source,
-        event=EventReference.model_validate(row.event) if row.event.id else None,
-        saved_at=row.created_at,
-        updated_at=row.updated_at,
-    )
+def get_meeting_event(record: Record) -> object | None:
+    """Return the `event` of a saved entry. The outer join fills a missing one with nulls."""
+    return record["event"] if record["event"].id else None
 
 
 async def find_saved_entry(
     session: AsyncSession, viewer_id: UUID, member_id: UUID
 ) -> SavedEntry | None:
     statement = VIEWER_SAVED_ENTRIES.where(SavedPerson.saved_id == member_id)
-    row = (await session.execute(statement, {"viewer_id": viewer_id})).first()
-    return build_saved_entry(row) if row else None
+    record = await find_record(session, statement, {"viewer_id": viewer_id})
+    if record is None:
+        return None
+    return SavedEntry.model_validate(record | {"event": get_meeting_event(record)})

@@ -2,9 +2,9 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from centroid.core.pagination import AnyRow, Page
+from centroid.core.pagination import Page
 from centroid.core.schemas import ApiSchema
-from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary, build_member_summary
+from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary
 from centroid.models.events import EventType
 from centroid.models.members import Member
 from centroid.models.saved_people import SaveSource
@@ -60,10 +60,3 @@ class MemberSearchResults(ApiSchema):
 class MemberDiscovery(ApiSchema):
     popular_interests: list[str]
     new_members: list[MemberSummary]
-
-
-def build_member_details(member: Member | AnyRow) -> MemberDetails:
-    """Convert a model, or a row that holds `MEMBER_DETAILS_COLUMNS`."""
-    return MemberDetails(
-        **vars(build_member_summary(member)), interests=member.interests, link_url=member.link_url
-    )

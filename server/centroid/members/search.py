@@ -23,8 +23,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.core.database import force_custom_plans
 from centroid.core.pagination import AnySelect, Page, Paginator
+from centroid.core.records import fetch_records
 from centroid.members.schemas import MemberSearchResults, SearchGroup
-from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary, build_member_summary
+from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary
 from centroid.members.text_matching import contains_words_by_index, has_trigram
 from centroid.members.visibility import VIEWER_ID, is_listed_for
 from centroid.models.members import Member
@@ -41,11 +42,11 @@ async def search_members(session: AsyncSession, viewer_id: UUID, query: str) -> 
     """Return the first page of each group."""
     await force_custom_plans(session)
     statement = _select_first_pages(_get_trigram_flags(query))
-    rows = (await session.execute(statement, _build_parameters(viewer_id, query))).all()
+    records = await fetch_records(session, statement, _build_parameters(viewer_id, query))
 
     def build_group_page(group: SearchGroup) -> Page[MemberSummary]:
-        group_rows = [row for row in rows if row.search_group == group]
-        return _rank_page(PAGINATOR.build_page(group_rows, build_member_summary), query)
+        group_records = [record for record in records if record["search_group"] == group]
+        return _rank_page(PAGINATOR.build_page(group_records, MemberSummary.model_validate), query)
 
     return MemberSearchResults(
         by_name=build_group_page(SearchGroup.NAME),
@@ -60,7 +61,9 @@ async def search_group(
     await force_custom_plans(session)
     statement = _select_matches(group, _get_trigram_flags(query))
     parameters = _build_parameters(viewer_id, query)
-    page = await PAGINATOR.fetch_page(session, statement, cursor, build_member_summary, parameters)
+    page = await PAGINATOR.fetch_page(
+        session, statement, cursor, MemberSummary.model_validate, parameters
+    )
     return _rank_page(page, query)
 
 

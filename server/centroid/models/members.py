@@ -2,11 +2,14 @@ import secrets
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import Computed, Index, Text, text
+from sqlalchemy import ColumnElement, Computed, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from centroid.models.base import Base, MemberId, PrimaryKey
+
+PROFILE_PHOTO_PATH = "/profile-photos/"
 
 
 def generate_qr_token() -> str:
@@ -80,6 +83,15 @@ class Member(Base):
     search_interests: Mapped[str] = mapped_column(
         Computed("normalize_search_tags(interests)", persisted=True), deferred=True
     )
+
+    @hybrid_property
+    def photo_url(self) -> str | None:
+        return PROFILE_PHOTO_PATH + self.photo_key if self.photo_key else None
+
+    @photo_url.inplace.expression
+    @classmethod
+    def _select_photo_url(cls) -> ColumnElement[str | None]:
+        return (PROFILE_PHOTO_PATH + cls.photo_key).label("photo_url")
 
 
 class Block(Base):

@@ -6,10 +6,11 @@ from sqlalchemy import case, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from centroid.core.pagination import AnyRow, Page, Paginator
+from centroid.core.pagination import Page, Paginator
+from centroid.core.records import Record
 from centroid.images.errors import PhotoNotFoundError
 from centroid.images.storage import is_storage_key
-from centroid.members.summary import MemberSummary, build_member_summary
+from centroid.members.summary import MemberSummary
 from centroid.models.events import Event
 from centroid.models.members import Member, MemberStatus
 from centroid.models.moderation import ModerationAction, ModerationActionKind, Report, ReportState
@@ -88,16 +89,17 @@ async def check_review_access(session: AsyncSession, key: str) -> None:
         raise PhotoNotFoundError
 
 
-def _build_queued_report(row: AnyRow) -> QueuedReport:
+def _build_queued_report(record: Record) -> QueuedReport:
+    report, photo = record["Report"], record["Photo"]
     return QueuedReport(
-        id=row.Report.id,
-        target_type=row.Report.target_type,
-        reason=row.Report.reason,
-        text=row.Report.text,
-        reporter_name=row.reporter_name,
-        member=_build_reported_member(row.Member),
-        photo=_build_reported_photo(row.Photo, row.event_title) if row.Photo else None,
-        created_at=row.Report.created_at,
+        id=report.id,
+        target_type=report.target_type,
+        reason=report.reason,
+        text=report.text,
+        reporter_name=record["reporter_name"],
+        member=_build_reported_member(record["Member"]),
+        photo=_build_reported_photo(photo, record["event_title"]) if photo else None,
+        created_at=report.created_at,
     )
 
 
@@ -121,16 +123,16 @@ def _build_reported_photo(photo: Photo, event_title: str) -> ReportedPhoto:
     )
 
 
-def _build_suspension(row: AnyRow) -> SuspendedMember:
+def _build_suspension(record: Record) -> SuspendedMember:
     return SuspendedMember(
-        member=_build_review_summary(row.Member),
-        suspended_at=row.created_at,
-        suspended_by_name=row.name,
+        member=_build_review_summary(record["Member"]),
+        suspended_at=record["created_at"],
+        suspended_by_name=record["name"],
     )
 
 
 def _build_review_summary(member: Member) -> MemberSummary:
-    summary = build_member_summary(member)
+    summary = MemberSummary.model_validate(member)
     summary.photo_url = _build_review_url(member.photo_key) if member.photo_key else None
     return summary
 

@@ -17,10 +17,8 @@ PAGINATOR = Paginator(Notification.created_at, Notification.id, page_size=30, de
 async def list_notifications(
     session: AsyncSession, member_id: UUID, cursor: str | None
 ) -> Page[InboxNotification]:
-    statement = select(Notification).where(Notification.member_id == member_id)
-    return await PAGINATOR.fetch_page(
-        session, statement, cursor, lambda row: InboxNotification.model_validate(row.Notification)
-    )
+    statement = select(Notification.__table__).where(Notification.member_id == member_id)
+    return await PAGINATOR.fetch_page(session, statement, cursor, InboxNotification.model_validate)
 
 
 async def mark_notifications_read(

@@ -5,11 +5,12 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from centroid.core.pagination import AnyRow, Page, Paginator
+from centroid.core.pagination import Page, Paginator
+from centroid.core.records import Record, find_record
 from centroid.events.visibility import get_visible_event, is_event_visible_to
 from centroid.images.errors import PhotoNotFoundError
 from centroid.images.storage import is_storage_key
-from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, build_member_summary
+from centroid.members.summary import MEMBER_SUMMARY_COLUMNS
 from centroid.members.visibility import VIEWER_ID, is_visible_to
 from centroid.models.events import Event
 from centroid.models.members import Member
@@ -51,10 +52,10 @@ async def list_photos(
 
 async def get_photo(session: AsyncSession, viewer_id: UUID, photo_id: UUID) -> EventPhoto:
     parameters = {"viewer_id": viewer_id, "photo_id": photo_id}
-    row = (await session.execute(PHOTO_BY_ID, parameters)).first()
-    if row is None:
+    record = await find_record(session, PHOTO_BY_ID, parameters)
+    if record is None:
         raise PhotoNotFoundError
-    return _build_photo(row)
+    return _build_photo(record)
 
 
 async def check_photo_access(session: AsyncSession, viewer_id: UUID, key: str) -> None:
@@ -63,14 +64,8 @@ async def check_photo_access(session: AsyncSession, viewer_id: UUID, key: str) -
         raise PhotoNotFoundError
 
 
-def _build_photo(row: AnyRow) -> EventPhoto:
-    return EventPhoto(
-        id=row.photo_id,
-        event_id=row.event_id,
-        storage_key=row.storage_key,
-        url=f"/photos/{row.storage_key}",
-        width=row.width,
-        height=row.height,
-        uploader=build_member_summary(row),
-        created_at=row.created_at,
+def _build_photo(record: Record) -> EventPhoto:
+    url = f"/photos/{record['storage_key']}"
+    return EventPhoto.model_validate(
+        record | {"id": record["photo_id"], "url": url, "uploader": record}
     )

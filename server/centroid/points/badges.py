@@ -7,10 +7,10 @@ from sqlalchemy import Insert, Uuid, any_, bindparam, func, literal, select, uni
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from centroid.core.database import NOW
 from centroid.models.members import Member
 from centroid.models.photos import Photo, PhotoState
 from centroid.models.points import BadgeCode, CheckIn, MemberBadge, PointKind
-from centroid.points.ledger import NOW
 
 
 @dataclass(frozen=True)

@@ -6,9 +6,10 @@ from sqlalchemy import Text, Uuid, bindparam, literal, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from centroid.core.database import NOW
 from centroid.models.points import CheckIn, PointKind
 from centroid.points.badges import grant_earned_badges
-from centroid.points.ledger import NOW, build_ledger_insert
+from centroid.points.ledger import build_ledger_insert
 from centroid.points.seasons import get_season
 from centroid.realtime.publishing import publish_points_change
 

@@ -15,7 +15,8 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, build_member_summary
+from centroid.core.records import fetch_records
+from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary
 from centroid.members.visibility import VIEWER_ID, is_visible_to, select_invisible_member_ids
 from centroid.models.members import Member
 from centroid.models.points import PointTotal
@@ -66,10 +67,12 @@ VIEWER_RANK = _build_viewer_rank_query()
 
 async def get_leaderboard(session: AsyncSession, viewer: Member, period: str) -> Leaderboard:
     """Return the top members of `period`, which is a season or `ALL_TIME_PERIOD`."""
-    rows = await session.execute(TOP_MEMBERS, {"viewer_id": viewer.id, "period": period})
+    records = await fetch_records(session, TOP_MEMBERS, {"viewer_id": viewer.id, "period": period})
     items = [
-        LeaderboardEntry(rank=rank, member=build_member_summary(row), points=row.points)
-        for rank, row in enumerate(rows, start=1)
+        LeaderboardEntry.model_validate(
+            {"rank": rank, "member": record, "points": record["points"]}
+        )
+        for rank, record in enumerate(records, start=1)
     ]
     viewer_entry = next((item for item in items if item.member.id == viewer.id), None)
     return Leaderboard(
@@ -83,4 +86,6 @@ async def get_viewer_entry(
     row = (await session.execute(VIEWER_RANK, {"viewer_id": viewer.id, "period": period})).first()
     if row is None:
         return None
-    return LeaderboardEntry(rank=row.rank, member=build_member_summary(viewer), points=row.points)
+    return LeaderboardEntry(
+        rank=row.rank, member=MemberSummary.model_validate(viewer), points=row.points
+    )

@@ -1,18 +1,16 @@
 """The only way to write the ledger, which keeps `point_totals` equal to its sums."""
 
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BindParameter, DateTime, Select, bindparam, func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.dialects.postgresql import array, insert
 from sqlalchemy.sql.dml import ReturningInsert
 
+from centroid.core.database import NOW
 from centroid.models.points import ALL_TIME_PERIOD, PointEvent, PointTotal
 
 # Selects member_id, event_id, kind, ref_id, points and season, at most one row per member.
 LedgerEntries = Select[UUID, UUID, str, UUID, int, str]
-
-NOW: BindParameter[datetime] = bindparam("now", type_=DateTime(timezone=True))
 
 
 def build_ledger_insert(entries: LedgerEntries) -> ReturningInsert[UUID]:

@@ -9,15 +9,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.context import AppContext
 from centroid.events.attendance import set_spots_left
-from centroid.events.sales import is_registration_open
-from centroid.events.visibility import get_visible_event
+from centroid.events.sales import IS_REGISTRATION_OPEN
 from centroid.models.events import Event
 from centroid.models.members import Member
 from centroid.models.notifications import NotificationKind
 from centroid.models.registrations import AvailabilityAlert
 from centroid.notifications.outbox import NotificationContent, enqueue_notification
-from centroid.registrations.validation import check_registration_open
+from centroid.registrations.validation import get_open_event
 
+OPEN_EVENTS_WITH_ALERTS = select(Event).where(
+    Event.is_public, IS_REGISTRATION_OPEN, Event.id.in_(select(AvailabilityAlert.event_id))
+)
 DELETE_ALERT = (
     delete(AvailabilityAlert)
     .where(
@@ -31,7 +33,7 @@ DELETE_ALERT = (
 async def create_alert(
     session: AsyncSession, member_id: UUID, event_id: UUID, now: datetime
 ) -> None:
-    check_registration_open(await get_visible_event(session, member_id, event_id), now)
+    await get_open_event(session, member_id, event_id, now)
     await session.execute(
         insert(AvailabilityAlert)
         .values(member_id=member_id, event_id=event_id)
@@ -50,10 +52,7 @@ async def send_availability_alerts(context: AppContext) -> None:
         await session.execute(
             delete(AvailabilityAlert).where(AvailabilityAlert.event_id.in_(ended_event_ids))
         )
-        events = await session.scalars(
-            select(Event).where(Event.is_public, Event.id.in_(select(AvailabilityAlert.event_id)))
-        )
-        open_events = [event for event in events if is_registration_open(event, now)]
+        open_events = (await session.scalars(OPEN_EVENTS_WITH_ALERTS, {"now": now})).all()
         await session.commit()
     for event in open_events:
         # `Event.spots_left` can lag, and a false positive would consume the member's one alert.

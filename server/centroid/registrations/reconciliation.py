@@ -7,11 +7,10 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.context import AppContext
-from centroid.core.pagination import AnyRow
 from centroid.events.attendance import adjust_attendance
 from centroid.gateways.booking_platform import Booking
 from centroid.members.locking import lock_member_status
@@ -52,7 +51,9 @@ async def reconcile_bookings(context: AppContext, bookings: Sequence[Booking]) -
                 await session.commit()
 
 
-async def _list_holders(session: AsyncSession, booking_id: str, now: datetime) -> Sequence[AnyRow]:
+async def _list_holders(
+    session: AsyncSession, booking_id: str, now: datetime
+) -> Sequence[Row[UUID, UUID, str]]:
     """Return the registrations for unfinished events that refer to the booking."""
     rows = await session.execute(
         select(Registration.event_id, Registration.member_id, Member.email)

@@ -17,7 +17,7 @@ from centroid.registrations.transitions import (
     lock_registration,
     mark_pending,
 )
-from centroid.registrations.validation import check_registration_open
+from centroid.registrations.validation import get_open_event
 
 STATES_BY_OUTCOME = {
     BookingOutcome.REGISTERED: RegistrationState.REGISTERED,
@@ -31,8 +31,7 @@ async def register_member(
     session: AsyncSession, context: AppContext, member: Member, event_id: UUID
 ) -> RegistrationState:
     now = context.clock.now()
-    event = await get_visible_event(session, member.id, event_id)
-    check_registration_open(event, now)
+    event = await get_open_event(session, member.id, event_id, now)
     if await lock_member_status(session, member.id) is not MemberStatus.ACTIVE:
         raise NotFoundError
     registration = await lock_registration(session, member.id, event_id)

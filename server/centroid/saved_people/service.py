@@ -6,10 +6,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.core.errors import ApiError, InvalidInputError, NotFoundError
-from centroid.core.pagination import AnyRow, Page, Paginator
+from centroid.core.pagination import Page, Paginator
+from centroid.core.records import Record, find_record
 from centroid.members.profiles import get_visible_member
-from centroid.members.saved_entries import VIEWER_SAVED_ENTRIES, build_saved_entry
-from centroid.members.schemas import MEMBER_DETAILS_COLUMNS, build_member_details
+from centroid.members.saved_entries import VIEWER_SAVED_ENTRIES, get_meeting_event
+from centroid.members.schemas import MEMBER_DETAILS_COLUMNS
 from centroid.members.visibility import VIEWER_ID, is_visible_to
 from centroid.models.members import Member
 from centroid.models.saved_people import SavedPerson, SaveSource
@@ -133,10 +134,10 @@ async def _get_saved_person(
     session: AsyncSession, owner_id: UUID, saved_id: UUID
 ) -> schemas.SavedPerson:
     statement = VIEWER_SAVED_PEOPLE.where(SavedPerson.saved_id == saved_id)
-    row = (await session.execute(statement, {"viewer_id": owner_id})).first()
-    if row is None:
+    record = await find_record(session, statement, {"viewer_id": owner_id})
+    if record is None:
         raise NotSavedError
-    return _build_saved_person(row)
+    return _build_saved_person(record)
 
 
 def _build_entry_values(
@@ -152,5 +153,7 @@ def _build_entry_values(
     }
 
 
-def _build_saved_person(row: AnyRow) -> schemas.SavedPerson:
-    return schemas.SavedPerson(**vars(build_saved_entry(row)), member=build_member_details(row))
+def _build_saved_person(record: Record) -> schemas.SavedPerson:
+    return schemas.SavedPerson.model_validate(
+        record | {"member": record, "event": get_meeting_event(record)}
+    )

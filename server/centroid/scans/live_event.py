@@ -4,11 +4,12 @@ from uuid import UUID
 from sqlalchemy import BindParameter, ColumnElement, Uuid, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from centroid.events.sales import is_registration_open
+from centroid.core.database import NOW
+from centroid.core.records import find_record
+from centroid.events.sales import IS_REGISTRATION_OPEN
 from centroid.events.visibility import is_event_visible_to
 from centroid.models.events import LIVE_WINDOW_MARGIN, Event
 from centroid.models.registrations import Registration, RegistrationState
-from centroid.points.ledger import NOW
 from centroid.scans.schemas import ScanEvent
 
 
@@ -30,10 +31,7 @@ BEST_LIVE_EVENT = (
         Event.title,
         IS_SCANNER_REGISTERED.label("is_scanner_registered"),
         IS_SCANNED_MEMBER_REGISTERED.label("is_scanned_member_registered"),
-        Event.is_cancelled,
-        Event.ends_at,
-        Event.sales_start_at,
-        Event.sales_end_at,
+        IS_REGISTRATION_OPEN,
     )
     .where(
         ~Event.is_cancelled,
@@ -57,9 +55,5 @@ async def find_live_event(
 ) -> ScanEvent | None:
     """Prefer the event with more of the two registered, then in progress, then nearest start."""
     parameters = {"scanner_id": scanner_id, "scanned_id": scanned_id, "now": now}
-    row = (await session.execute(BEST_LIVE_EVENT, parameters)).first()
-    if row is None:
-        return None
-    return ScanEvent.model_validate(
-        row._asdict() | {"is_registration_open": is_registration_open(row, now)}
-    )
+    record = await find_record(session, BEST_LIVE_EVENT, parameters)
+    return ScanEvent.model_validate(record) if record else None

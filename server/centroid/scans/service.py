@@ -6,7 +6,7 @@ from sqlalchemy.orm import aliased
 
 from centroid.context import AppContext
 from centroid.core.errors import ApiError
-from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary, build_member_summary
+from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary
 from centroid.members.visibility import VIEWER_ID, is_visible_to
 from centroid.models.members import Member
 from centroid.points.check_ins import CHECK_IN_POINTS, check_in_pair
@@ -70,4 +70,4 @@ async def _get_scanned_member(
         raise CodeNotRecognisedError
     if row.id == scanner_id:
         raise OwnCodeError
-    return build_member_summary(row)
+    return MemberSummary.model_validate(row)

@@ -8,10 +8,11 @@ from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.core.pagination import AnySelect
+from centroid.core.records import fetch_records
 from centroid.events.visibility import is_registered_for
 from centroid.members.saved_entries import EVENT_REFERENCE
 from centroid.members.schemas import EventReference
-from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, build_member_summary
+from centroid.members.summary import MEMBER_SUMMARY_COLUMNS
 from centroid.members.visibility import VIEWER_ID, is_listed_for
 from centroid.models.events import Event
 from centroid.models.members import Member
@@ -63,14 +64,12 @@ SUGGESTIONS = _select_suggestions()
 async def list_suggestions(
     session: AsyncSession, viewer: Member, event_id: UUID
 ) -> list[Suggestion]:
-    rows = await session.execute(
+    records = await fetch_records(
+        session,
         SUGGESTIONS,
         {"viewer_id": viewer.id, "viewer_interests": viewer.interests, "event_id": event_id},
     )
-    return [
-        Suggestion(member=build_member_summary(row), shared_interests=row.shared_interests)
-        for row in rows
-    ]
+    return [Suggestion.model_validate(record | {"member": record}) for record in records]
 
 
 async def get_next_event_suggestions(

@@ -1,4 +1,5 @@
 import base64
+from operator import itemgetter
 
 import pytest
 from sqlalchemy import select
@@ -12,7 +13,7 @@ PAGINATOR = Paginator(Member.name, Member.created_at, Member.id, page_size=2)
 
 async def fetch_id_page(database, cursor):
     async with database.open_session() as session:
-        return await PAGINATOR.fetch_page(session, select(Member.id), cursor, lambda row: row.id)
+        return await PAGINATOR.fetch_page(session, select(Member.id), cursor, itemgetter("id"))
 
 
 async def test_pages_hold_each_tied_row_once(factory, database):

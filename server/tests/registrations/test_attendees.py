@@ -92,4 +92,4 @@ async def test_list_takes_two_statements_besides_the_session_lookup(
     for _ in range(3):
         await add_attendee(factory, event)
 
-    assert await count_queries(client.get(f"/events/{event.id}/attendees")) == 3
+    assert await count_queries(client.get(f"/events/{event.id}/attendees")) == 2

@@ -1,0 +1,26 @@
+"""Rows as dicts. A schema validates a dict in a fraction of the time that `Row` attributes take.
+
+A statement labels its columns like the schema's fields, and the schema ignores the other columns.
+"""
+
+from collections.abc import Mapping
+from typing import Any
+
+from sqlalchemy import Executable
+from sqlalchemy.ext.asyncio import AsyncSession
+
+Record = dict[str, Any]
+
+
+async def fetch_records(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object] | None = None
+) -> list[Record]:
+    result = await session.execute(statement, parameters)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+async def find_record(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
+) -> Record | None:
+    return next(iter(await fetch_records(session, statement, parameters)), None)
