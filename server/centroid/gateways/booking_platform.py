@@ -87,6 +87,9 @@ class BookingPlatform(Protocol):
     async def get_spots_left(self, event_external_id: str) -> int | None:
         """Return the current capacity; None is unlimited."""
 
+    async def is_sold_out(self, event_external_id: str) -> bool:
+        """Concurrent callers share one lookup, which may have begun just before the call."""
+
     def generate_booking_id(self) -> str:
         """Return an unused id for `create_booking`.
 

@@ -75,7 +75,7 @@ async def _find_or_create_booking(context: AppContext, attempt: BookingAttempt) 
         # Its cancellation is still queued, and it may hold the last spot.
         await platform.cancel_booking(booking_id=booking_id, event_external_id=event_external_id)
     # Once the event looks full, a read spares the platform an order that it would refuse.
-    if attempt.event.spots_left == 0 and await platform.get_spots_left(event_external_id) == 0:
+    if attempt.event.spots_left == 0 and await platform.is_sold_out(event_external_id):
         raise SoldOutError(f"event {event_external_id} is sold out")
     booking = await platform.create_booking(
         booking_id=attempt.booking_id,

@@ -1,5 +1,6 @@
 """`BookingPlatform` on the dates (subevents) of one pretix event series."""
 
+import asyncio
 import secrets
 from collections.abc import Iterable, Sequence
 from datetime import datetime
@@ -62,6 +63,7 @@ class PretixBookingPlatform:
     ) -> None:
         series_path = f"/api/v1/organizers/{organizer_slug}/events/{series_slug}/"
         self._product_id = product_id
+        self._capacity_lookups: dict[str, asyncio.Task[int | None]] = {}
         self._client = QueuingClient(
             base_url=base_url.rstrip("/") + series_path,
             headers={"Authorization": f"Token {api_token}"},
@@ -110,6 +112,14 @@ class PretixBookingPlatform:
             response = await send_request(self._client, "GET", f"quotas/{quota.id}/availability/")
             availabilities.append(parse_response(response, Availability))
         return _get_smallest_capacity(availabilities)
+
+    async def is_sold_out(self, event_external_id: str) -> bool:
+        lookup = self._capacity_lookups.get(event_external_id)
+        if lookup is None or lookup.done():
+            lookup = asyncio.create_task(self.get_spots_left(event_external_id))
+            self._capacity_lookups[event_external_id] = lookup
+        # One caller's timeout must not cancel the lookup of the others.
+        return await asyncio.shield(lookup) == 0
 
     def generate_booking_id(self) -> str:
         return "".join(secrets.choice(ORDER_CODE_ALPHABET) for _ in range(ORDER_CODE_LENGTH))
