@@ -18,10 +18,13 @@ Context = Annotated[AppContext, Depends(get_context)]
 
 async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
     database = (await get_context(request)).database
-    open_session = database.open_read_session if request.method == "GET" else database.open_session
-    async with open_session() as session:
-        yield session
-        await session.commit()
+    if request.method == "GET":
+        async with database.open_read_session() as session:
+            yield session
+    else:
+        async with database.open_session() as session:
+            yield session
+            await session.commit()
 
 
 # The "function" scope commits before the response is sent, so an acknowledged write is durable.

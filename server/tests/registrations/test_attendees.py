@@ -86,7 +86,7 @@ async def test_attendees_of_a_private_event_are_not_found(factory, client):
     assert (await client.get(f"/events/{event.id}/attendees")).status_code == 404
 
 
-async def test_list_takes_two_statements_besides_the_session_lookup(
+async def test_list_takes_one_statement_besides_the_session_lookup(
     factory, client, event, count_queries
 ):
     for _ in range(3):
