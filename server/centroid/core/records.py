@@ -15,12 +15,14 @@ Record = dict[str, Any]
 async def fetch_records(
     session: AsyncSession, statement: Executable, parameters: Mapping[str, object] | None = None
 ) -> list[Record]:
-    result = await session.execute(statement, parameters)
+    """Run `statement`, which selects columns and no models, without the ORM's row processing."""
+    await session.flush()
+    result = await (await session.connection()).execute(statement, parameters)
     column_names = tuple(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 async def find_record(
-    session: AsyncSession, statement: Executable, parameters: Mapping[str, object]
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object] | None = None
 ) -> Record | None:
     return next(iter(await fetch_records(session, statement, parameters)), None)

@@ -3,9 +3,11 @@ from uuid import UUID
 from sqlalchemy import bindparam, intersect, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from centroid.core.records import fetch_records
 from centroid.members.errors import MemberNotFoundError
-from centroid.members.saved_entries import EVENT_REFERENCE, find_saved_entry
+from centroid.members.saved_entries import find_saved_entry
 from centroid.members.schemas import (
+    EVENT_REFERENCE_COLUMNS,
     MEMBER_DETAILS_COLUMNS,
     EventReference,
     MemberDetails,
@@ -31,7 +33,7 @@ SHARED_EVENT_IDS = intersect(
     ),
 )
 SHARED_EVENTS = (
-    select(EVENT_REFERENCE)
+    select(*EVENT_REFERENCE_COLUMNS)
     .where(Event.id.in_(SHARED_EVENT_IDS), ~Event.is_cancelled)
     .order_by(Event.starts_at.desc(), Event.id)
     .limit(SHARED_EVENT_LIMIT)
@@ -50,7 +52,8 @@ async def get_visible_member(
 
 async def get_profile(session: AsyncSession, viewer_id: UUID, member_id: UUID) -> MemberProfile:
     member = await get_visible_member(session, viewer_id, member_id)
-    events = await session.scalars(SHARED_EVENTS, {"viewer_id": viewer_id, "member_id": member_id})
+    parameters = {"viewer_id": viewer_id, "member_id": member_id}
+    events = await fetch_records(session, SHARED_EVENTS, parameters)
     return MemberProfile(
         **vars(member),
         shared_events=[EventReference.model_validate(event) for event in events],

@@ -5,11 +5,19 @@ from uuid import UUID
 from centroid.core.pagination import Page
 from centroid.core.schemas import ApiSchema
 from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary
-from centroid.models.events import EventType
+from centroid.models.events import Event, EventType
 from centroid.models.members import Member
 from centroid.models.saved_people import SaveSource
 
 MEMBER_DETAILS_COLUMNS = (*MEMBER_SUMMARY_COLUMNS, Member.interests, Member.link_url)
+EVENT_REFERENCE_COLUMNS = (
+    Event.id,
+    Event.type,
+    Event.title,
+    Event.starts_at,
+    Event.ends_at,
+    Event.time_zone,
+)
 
 
 class MemberDetails(MemberSummary):

@@ -40,9 +40,9 @@ PAGINATOR = Paginator(Member.profile_completed_at, Member.id, page_size=20, desc
 
 async def search_members(session: AsyncSession, viewer_id: UUID, query: str) -> MemberSearchResults:
     """Return the first page of each group."""
-    await force_custom_plans(session)
     statement = _select_first_pages(_get_trigram_flags(query))
-    records = await fetch_records(session, statement, _build_parameters(viewer_id, query))
+    async with force_custom_plans(session):
+        records = await fetch_records(session, statement, _build_parameters(viewer_id, query))
 
     def build_group_page(group: SearchGroup) -> Page[MemberSummary]:
         group_records = [record for record in records if record["search_group"] == group]
@@ -58,12 +58,12 @@ async def search_members(session: AsyncSession, viewer_id: UUID, query: str) -> 
 async def search_group(
     session: AsyncSession, viewer_id: UUID, group: SearchGroup, query: str, cursor: str | None
 ) -> Page[MemberSummary]:
-    await force_custom_plans(session)
     statement = _select_matches(group, _get_trigram_flags(query))
     parameters = _build_parameters(viewer_id, query)
-    page = await PAGINATOR.fetch_page(
-        session, statement, cursor, MemberSummary.model_validate, parameters
-    )
+    async with force_custom_plans(session):
+        page = await PAGINATOR.fetch_page(
+            session, statement, cursor, MemberSummary.model_validate, parameters
+        )
     return _rank_page(page, query)
 
 

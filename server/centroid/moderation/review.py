@@ -10,19 +10,30 @@ from centroid.core.pagination import Page, Paginator
 from centroid.core.records import Record
 from centroid.images.errors import PhotoNotFoundError
 from centroid.images.storage import is_storage_key
-from centroid.members.summary import MemberSummary
 from centroid.models.events import Event
 from centroid.models.members import Member, MemberStatus
 from centroid.models.moderation import ModerationAction, ModerationActionKind, Report, ReportState
 from centroid.models.photos import Photo, PhotoState
 from centroid.moderation.schemas import (
     QueuedReport,
-    ReportedMember,
     ReportedPhoto,
     SuspendedMember,
 )
 
 PAGE_SIZE = 20
+REVIEW_PHOTO_PATH = "/organizer/photos/"
+
+REVIEWED_MEMBER_COLUMNS = (
+    Member.id,
+    Member.name,
+    Member.role,
+    Member.company,
+    (REVIEW_PHOTO_PATH + Member.photo_key).label("photo_url"),
+    Member.interests,
+    Member.link_url,
+    Member.is_organizer,
+    (Member.status == MemberStatus.SUSPENDED).label("is_suspended"),
+)
 
 REPORT_PAGINATOR = Paginator(Report.created_at, Report.id, page_size=PAGE_SIZE)
 SUSPENSION_PAGINATOR = Paginator(Member.name, Member.id, page_size=PAGE_SIZE)
@@ -36,7 +47,20 @@ async def list_open_reports(
     # The target never learns who reported, also when the target is an organizer.
     reporter_name = case((Member.id != organizer_id, reporter.name)).label("reporter_name")
     statement = (
-        select(Report, Member, Photo, Event.title.label("event_title"), reporter_name)
+        select(
+            Report.id.label("report_id"),
+            Report.target_type,
+            Report.reason,
+            Report.text,
+            Report.created_at,
+            reporter_name,
+            *REVIEWED_MEMBER_COLUMNS,
+            Photo.id.label("photo_id"),
+            Photo.storage_key,
+            Photo.width,
+            Photo.height,
+            Event.title.label("event_title"),
+        )
         .select_from(Report)
         .join(Member, Member.id == Report.reported_member_id)
         .join(reporter, reporter.id == Report.reporter_id)
@@ -52,7 +76,10 @@ async def list_suspended_members(
 ) -> Page[SuspendedMember]:
     organizer = aliased(Member)
     suspension = (
-        select(ModerationAction.created_at, organizer.name)
+        select(
+            ModerationAction.created_at.label("suspended_at"),
+            organizer.name.label("suspended_by_name"),
+        )
         .outerjoin(organizer, organizer.id == ModerationAction.organizer_id)
         .where(
             ModerationAction.member_id == Member.id,
@@ -63,7 +90,7 @@ async def list_suspended_members(
         .lateral()
     )
     statement = (
-        select(Member, suspension)
+        select(*REVIEWED_MEMBER_COLUMNS, suspension)
         .outerjoin_from(Member, suspension, true())
         .where(Member.status == MemberStatus.SUSPENDED)
     )
@@ -90,52 +117,16 @@ async def check_review_access(session: AsyncSession, key: str) -> None:
 
 
 def _build_queued_report(record: Record) -> QueuedReport:
-    report, photo = record["Report"], record["Photo"]
-    return QueuedReport(
-        id=report.id,
-        target_type=report.target_type,
-        reason=report.reason,
-        text=report.text,
-        reporter_name=record["reporter_name"],
-        member=_build_reported_member(record["Member"]),
-        photo=_build_reported_photo(photo, record["event_title"]) if photo else None,
-        created_at=report.created_at,
+    photo = _build_reported_photo(record) if record["photo_id"] else None
+    return QueuedReport.model_validate(
+        record | {"id": record["report_id"], "member": record, "photo": photo}
     )
 
 
-def _build_reported_member(member: Member) -> ReportedMember:
-    return ReportedMember(
-        **vars(_build_review_summary(member)),
-        interests=member.interests,
-        link_url=member.link_url,
-        is_organizer=member.is_organizer,
-        is_suspended=member.status is MemberStatus.SUSPENDED,
-    )
-
-
-def _build_reported_photo(photo: Photo, event_title: str) -> ReportedPhoto:
-    return ReportedPhoto(
-        id=photo.id,
-        url=_build_review_url(photo.storage_key),
-        width=photo.width,
-        height=photo.height,
-        event_title=event_title,
-    )
+def _build_reported_photo(record: Record) -> ReportedPhoto:
+    url = REVIEW_PHOTO_PATH + record["storage_key"]
+    return ReportedPhoto.model_validate(record | {"id": record["photo_id"], "url": url})
 
 
 def _build_suspension(record: Record) -> SuspendedMember:
-    return SuspendedMember(
-        member=_build_review_summary(record["Member"]),
-        suspended_at=record["created_at"],
-        suspended_by_name=record["name"],
-    )
-
-
-def _build_review_summary(member: Member) -> MemberSummary:
-    summary = MemberSummary.model_validate(member)
-    summary.photo_url = _build_review_url(member.photo_key) if member.photo_key else None
-    return summary
-
-
-def _build_review_url(key: str) -> str:
-    return f"/organizer/photos/{key}"
+    return SuspendedMember.model_validate(record | {"member": record})

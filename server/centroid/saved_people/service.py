@@ -9,7 +9,7 @@ from centroid.core.errors import ApiError, InvalidInputError, NotFoundError
 from centroid.core.pagination import Page, Paginator
 from centroid.core.records import Record, find_record
 from centroid.members.profiles import get_visible_member
-from centroid.members.saved_entries import VIEWER_SAVED_ENTRIES, get_meeting_event
+from centroid.members.saved_entries import VIEWER_SAVED_ENTRIES
 from centroid.members.schemas import MEMBER_DETAILS_COLUMNS
 from centroid.members.visibility import VIEWER_ID, is_visible_to
 from centroid.models.members import Member
@@ -21,7 +21,7 @@ PAGINATOR = Paginator(SavedPerson.created_at, SavedPerson.saved_id, page_size=10
 
 VIEWER_SAVED_PEOPLE = (
     VIEWER_SAVED_ENTRIES.add_columns(*MEMBER_DETAILS_COLUMNS)
-    .join(Member, Member.id == SavedPerson.saved_id)
+    .join_from(SavedPerson, Member, Member.id == SavedPerson.saved_id)
     .where(is_visible_to(VIEWER_ID))
 )
 
@@ -154,6 +154,4 @@ def _build_entry_values(
 
 
 def _build_saved_person(record: Record) -> schemas.SavedPerson:
-    return schemas.SavedPerson.model_validate(
-        record | {"member": record, "event": get_meeting_event(record)}
-    )
+    return schemas.SavedPerson.model_validate(record | {"member": record})

@@ -8,10 +8,9 @@ from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.core.pagination import AnySelect
-from centroid.core.records import fetch_records
+from centroid.core.records import fetch_records, find_record
 from centroid.events.visibility import is_registered_for
-from centroid.members.saved_entries import EVENT_REFERENCE
-from centroid.members.schemas import EventReference
+from centroid.members.schemas import EVENT_REFERENCE_COLUMNS, EventReference
 from centroid.members.summary import MEMBER_SUMMARY_COLUMNS
 from centroid.members.visibility import VIEWER_ID, is_listed_for
 from centroid.models.events import Event
@@ -75,8 +74,9 @@ async def list_suggestions(
 async def get_next_event_suggestions(
     session: AsyncSession, viewer: Member, now: datetime
 ) -> NextEventSuggestions:
-    event = await session.scalar(
-        select(EVENT_REFERENCE)
+    event = await find_record(
+        session,
+        select(*EVENT_REFERENCE_COLUMNS)
         .join(Registration, Registration.event_id == Event.id)
         .where(
             Registration.member_id == viewer.id,
@@ -85,11 +85,11 @@ async def get_next_event_suggestions(
             ~Event.is_cancelled,
         )
         .order_by(Event.starts_at, Event.id)
-        .limit(1)
+        .limit(1),
     )
     if event is None:
         return NextEventSuggestions(event=None, items=[])
     return NextEventSuggestions(
         event=EventReference.model_validate(event),
-        items=await list_suggestions(session, viewer, event.id),
+        items=await list_suggestions(session, viewer, event["id"]),
     )
