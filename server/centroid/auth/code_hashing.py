@@ -4,8 +4,9 @@ from concurrent.futures import ThreadPoolExecutor
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
 
-# OWASP's minimum for Argon2id. With two threads, a rush of sign-ins takes at most 38 MiB.
-_hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
+# Of OWASP's equally strong Argon2id settings, this one needs the least memory. The allocator keeps
+# that memory for each thread after a rush of sign-ins.
+_hasher = PasswordHasher(time_cost=5, memory_cost=7 * 1024, parallelism=1)
 _executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="code-hashing")
 
 

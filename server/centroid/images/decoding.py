@@ -12,7 +12,7 @@ from centroid.images.errors import ImageTooLargeError, UnsupportedImageError
 
 MAX_PIXEL_COUNT = 50_000_000
 # A PNG or a progressive JPEG is in memory at full size, at up to 12 bytes per pixel. The limit
-# admits the 4032 by 3024 pixels of a phone camera and keeps a worker under 300 MB.
+# admits the 4032 by 3024 pixels of a phone camera and keeps a decode under 150 MB.
 MAX_FULLY_DECODED_PIXEL_COUNT = 12_500_000
 # JPEG's own limit. Resampling a longer, one-pixel-high PNG would allocate gigabytes.
 MAX_SOURCE_EDGE = 65_500
