@@ -15,8 +15,8 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from centroid.core.records import fetch_records
-from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary
+from centroid.core.records import fetch_records, find_record
+from centroid.members.summary import MEMBER_SUMMARY_COLUMNS
 from centroid.members.visibility import VIEWER_ID, is_visible_to, select_invisible_member_ids
 from centroid.models.members import Member
 from centroid.models.points import PointTotal
@@ -83,9 +83,5 @@ async def get_leaderboard(session: AsyncSession, viewer: Member, period: str) ->
 async def get_viewer_entry(
     session: AsyncSession, viewer: Member, period: str
 ) -> LeaderboardEntry | None:
-    row = (await session.execute(VIEWER_RANK, {"viewer_id": viewer.id, "period": period})).first()
-    if row is None:
-        return None
-    return LeaderboardEntry(
-        rank=row.rank, member=MemberSummary.model_validate(viewer), points=row.points
-    )
+    record = await find_record(session, VIEWER_RANK, {"viewer_id": viewer.id, "period": period})
+    return LeaderboardEntry.model_validate(record | {"member": viewer}) if record else None
