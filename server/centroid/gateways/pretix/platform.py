@@ -117,6 +117,7 @@ class PretixBookingPlatform:
         lookup = self._capacity_lookups.get(event_external_id)
         if lookup is None or lookup.done():
             lookup = asyncio.create_task(self.get_spots_left(event_external_id))
+            lookup.add_done_callback(_retrieve_exception)
             self._capacity_lookups[event_external_id] = lookup
         # One caller's timeout must not cancel the lookup of the others.
         return await asyncio.shield(lookup) == 0
@@ -181,9 +182,11 @@ class PretixBookingPlatform:
         if len(position_ids) == len(positions):
             path = f"orders/{booking_id}/mark_canceled/"
             await send_request(self._client, "POST", path, json={"send_email": False})
-            return
-        for position_id in position_ids:
-            await send_request(self._client, "DELETE", f"orderpositions/{position_id}/")
+        else:
+            for position_id in position_ids:
+                await send_request(self._client, "DELETE", f"orderpositions/{position_id}/")
+        # A lookup in flight may have read the capacity before this cancellation.
+        self._capacity_lookups.pop(event_external_id, None)
 
     async def _get_if_exists(self, path: str) -> httpx.Response | None:
         response = await send_request(
@@ -193,6 +196,12 @@ class PretixBookingPlatform:
 
     def _build_quota_filter(self, event_external_ids: Sequence[str]) -> dict[str, str]:
         return {"subevent__in": ",".join(event_external_ids), "items__in": str(self._product_id)}
+
+
+def _retrieve_exception(lookup: asyncio.Task[int | None]) -> None:
+    """Keep asyncio from logging the failure of a lookup whose callers have all timed out."""
+    if not lookup.cancelled():
+        lookup.exception()
 
 
 def _get_smallest_capacity(availabilities: Iterable[Availability]) -> int | None:
