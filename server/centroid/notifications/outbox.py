@@ -55,9 +55,14 @@ async def enqueue_notification(
         .returning(Notification.id, Notification.member_id)
         .cte("created")
     )
-    pushes = select(created.c.id, DeviceToken.token, literal(now)).join(
-        DeviceToken, DeviceToken.member_id == created.c.member_id
+    devices = (
+        select(created.c.id, DeviceToken.token)
+        .join(DeviceToken, DeviceToken.member_id == created.c.member_id)
+        # Likewise skips a token that is being deleted, as at sign-out.
+        .with_for_update(of=DeviceToken, read=True, key_share=True)
+        .cte("devices")
     )
+    pushes = select(devices.c.id, devices.c.token, literal(now))
     emails = select(created.c.id, null(), literal(now))
     await session.execute(
         insert(Delivery).from_select(

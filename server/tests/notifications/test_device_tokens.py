@@ -1,4 +1,11 @@
+import asyncio
+
+import pytest
+from sqlalchemy import delete
+
+from centroid.models.notifications import DeviceToken, NotificationKind
 from centroid.notifications.delivery import deliver_pushes
+from tests.lock_waits import wait_for_blocked_connections
 from tests.notifications.helpers import notify_member
 
 
@@ -60,3 +67,19 @@ async def test_signing_out_removes_the_token(context, member, device_client):
     await notify_member(context, member)
 
     assert await list_pushed_tokens(context) == []
+
+
+@pytest.mark.parametrize("kind", [NotificationKind.NEWS, NotificationKind.EVENT_CANCELLED])
+async def test_token_that_is_being_removed_does_not_fail_the_notification(
+    context, factory, database, member, device_client, kind
+):
+    await register_token(await factory.create_client(member), "tablet")
+
+    async with database.open_session() as session:
+        await session.execute(delete(DeviceToken).where(DeviceToken.token == "phone"))
+        notification = asyncio.create_task(notify_member(context, member, kind))
+        await wait_for_blocked_connections(database, 1)
+        await session.commit()
+    await notification
+
+    assert await list_pushed_tokens(context) == ["tablet"]
