@@ -71,6 +71,19 @@ async def test_report_stays_open_when_the_uploader_deletes_the_photo(
     assert (report["photo"], report["member"]["name"]) == (None, "Tom Becker")
 
 
+async def test_queue_marks_only_suspended_members(
+    factory, clock, client, organizer_client, target, photo
+):
+    await create_report(client, "photo", photo["id"])
+    clock.advance(seconds=1)
+    await create_report(client, "member", (await factory.create_member()).id)
+
+    await suspend_member(organizer_client, target)
+
+    reports = await list_reports(organizer_client)
+    assert [report["member"]["isSuspended"] for report in reports] == [True, False]
+
+
 async def test_reported_organizer_does_not_see_the_reporter(factory, client, target, target_client):
     await factory.update_row(target, is_organizer=True)
     await create_report(client, "member", target.id)

@@ -9,6 +9,8 @@ from centroid.models.notifications import Notification
 from centroid.notifications import news
 from tests.notifications.helpers import list_inbox, send_news
 
+MAX_MEMBER_ID = UUID(int=2**128 - 1)
+
 
 async def test_news_reaches_a_member(client, organizer_client):
     await send_news(organizer_client, title="  New\nvenue ", body="<b>Canal Yard</b>")
@@ -58,10 +60,20 @@ async def test_job_brings_news_to_all_other_members(factory, context, organizer_
 
 
 @pytest.mark.usefixtures("three_batches_of_members")
+async def test_toggle_turns_news_off_in_a_later_batch(factory, context, organizer_client):
+    last_member = await factory.create_member(id=MAX_MEMBER_ID, news_enabled=False)
+    await send_news(organizer_client)
+
+    await news.enqueue_remaining_news(context)
+
+    assert await list_inbox(await factory.create_client(last_member)) == []
+
+
+@pytest.mark.usefixtures("three_batches_of_members")
 async def test_finished_news_does_not_reach_a_later_member(factory, context, organizer_client):
     await send_news(organizer_client)
     await news.enqueue_remaining_news(context)
-    later_client = await factory.create_client(await factory.create_member(id=UUID(int=2**128 - 1)))
+    later_client = await factory.create_client(await factory.create_member(id=MAX_MEMBER_ID))
 
     await news.enqueue_remaining_news(context)
 

@@ -86,6 +86,14 @@ async def test_attendees_of_a_private_event_are_not_found(factory, client):
     assert (await client.get(f"/events/{event.id}/attendees")).status_code == 404
 
 
+async def test_private_event_shows_its_attendees_only_to_them(factory, client):
+    event = await factory.create_event(is_public=False)
+    attendee = await add_attendee(factory, event, name="Ana")
+
+    assert (await client.get(f"/events/{event.id}/attendees")).status_code == 404
+    assert await list_names(await factory.create_client(attendee), event) == ["Ana"]
+
+
 async def test_list_takes_one_statement_besides_the_session_lookup(
     factory, client, event, count_queries
 ):

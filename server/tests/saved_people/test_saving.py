@@ -91,6 +91,27 @@ async def test_scan_records_the_event_for_a_member_saved_earlier(
     assert entry["event"]["title"] == "First"
 
 
+async def test_only_the_scanned_entry_names_the_event(client, scan_mei, factory, clock):
+    event = await factory.create_event(title="Demo night")
+    await scan_mei(event)
+    clock.advance(minutes=1)
+    await client.put(f"/saved/{(await factory.create_member()).id}")
+
+    entries = await list_entries(client)
+
+    assert [entry["event"] for entry in entries] == [
+        None,
+        {
+            "id": str(event.id),
+            "type": "talk",
+            "title": "Demo night",
+            "startsAt": "2027-03-17T12:00:00Z",
+            "endsAt": "2027-03-17T15:00:00Z",
+            "timeZone": "Europe/London",
+        },
+    ]
+
+
 async def test_undo_restores_the_whole_entry(client, entry_path, scan_mei, factory, clock):
     await scan_mei(await factory.create_event())
     entry = (await client.put(entry_path, json={"note": "Follow up"})).json()
