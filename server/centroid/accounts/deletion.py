@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from centroid.auth.keyed_hashes import compute_keyed_hash
 from centroid.context import AppContext
+from centroid.events.attendance import refresh_attendee_counts
 from centroid.images.lifecycle import commit_and_delete_images
 from centroid.models.auth import SuspendedAddress
 from centroid.models.members import Member, MemberStatus
@@ -26,8 +27,11 @@ async def delete_account(session: AsyncSession, context: AppContext, member_id: 
     )
     if member.status is MemberStatus.SUSPENDED:
         session.add(SuspendedAddress(email_hash=compute_keyed_hash(context.settings, member.email)))
-    await delete_registrations(session, member.id, context.clock.now())
+    event_ids = await delete_registrations(session, member.id, context.clock.now())
     await session.delete(member)
+    # The cascade locks the rows that refer to the member before the events: see `members.locking`.
+    await session.flush()
+    await refresh_attendee_counts(session, event_ids)
     await close_sockets(session, member.id)
     await publish_points_change(session, [])
     await commit_and_delete_images(session, context, [*photo_keys, member.photo_key])

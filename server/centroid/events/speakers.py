@@ -22,6 +22,13 @@ async def store_speakers(
         .with_for_update(read=True, key_share=True)
     )
     member_ids_by_email: dict[str | None, UUID] = {row.email: row.id for row in members}
+    # A member is locked before the events and before a link to them: see `members.locking`.
+    await session.execute(
+        select(Member.id)
+        .join(Speaker, Speaker.member_id == Member.id)
+        .where(Speaker.event_id.in_(speakers_by_event_id))
+        .with_for_update(of=Member, read=True, key_share=True)
+    )
     # A new event needs its row before its speakers do.
     await session.flush()
     stored_values = await _list_speaker_values(session, list(speakers_by_event_id))

@@ -40,12 +40,17 @@ async def reinstate_registrations(session: AsyncSession, member_id: UUID, now: d
     await refresh_attendee_counts(session, await _list_event_ids(session, member_id))
 
 
-async def delete_registrations(session: AsyncSession, member_id: UUID, now: datetime) -> None:
-    """Free the member's future bookings and delete all. Call it before deleting the member."""
+async def delete_registrations(
+    session: AsyncSession, member_id: UUID, now: datetime
+) -> Sequence[UUID]:
+    """Free the member's future bookings, delete all, and return the ids of events to recount."""
     await _cancel_future_registrations(session, member_id, now)
-    event_ids = await _list_event_ids(session, member_id)
-    await session.execute(delete(Registration).where(Registration.member_id == member_id))
-    await refresh_attendee_counts(session, event_ids)
+    event_ids = await session.scalars(
+        delete(Registration)
+        .where(Registration.member_id == member_id)
+        .returning(Registration.event_id)
+    )
+    return event_ids.all()
 
 
 async def _cancel_future_registrations(

@@ -8,14 +8,16 @@ from sqlalchemy import select
 
 from centroid.accounts.deletion import delete_account
 from centroid.events.sync import sync_events
+from centroid.models.events import Event, Speaker
 from centroid.models.members import Member
+from centroid.models.registrations import Registration
 from centroid.models.saved_people import SavedPerson
 from centroid.registrations.alerts import send_availability_alerts
 from centroid.registrations.settlement import settle_pending_registrations
 from tests.events.helpers import get_date, get_event
 from tests.lock_waits import wait_for_blocked_connections
 from tests.members.helpers import upload_profile_photo
-from tests.moderation.helpers import create_report
+from tests.moderation.helpers import create_report, suspend_member
 from tests.registrations.helpers import register_for_event
 
 
@@ -119,3 +121,43 @@ async def test_members_who_saved_each_other_can_delete_their_accounts_at_once(
         await wait_for_blocked_connections(database, 2)
 
     assert [response.status_code for response in await deletions] == [204, 204]
+
+
+async def test_reporter_can_delete_their_account_during_the_suspension_of_the_target(
+    factory, database, member, client, event, organizer_client
+):
+    target = await factory.create_member()
+    await create_report(client, "member", target.id)
+    await factory.create_registration(member, event)
+    registration = await factory.create_registration(target, event)
+
+    # The lock pauses the suspension between the report and the event, which both must write.
+    async with database.open_session() as session:
+        await session.get(Registration, registration.id, with_for_update=True)
+        suspension = asyncio.create_task(suspend_member(organizer_client, target))
+        await wait_for_blocked_connections(database, 1)
+        deletion = asyncio.create_task(client.delete("/me"))
+        await wait_for_blocked_connections(database, 2)
+
+    assert ((await suspension).status_code, (await deletion).status_code) == (204, 204)
+
+
+async def test_speaker_can_delete_their_account_during_the_sync_that_removes_them(
+    factory, context, database, pretix, member, client, event
+):
+    await factory.create_registration(member, event)
+    await factory.insert_row(
+        Speaker(event_id=event.id, position=0, name=member.name, member_id=member.id)
+    )
+    get_date(pretix, event).title = "Demo night"
+
+    # The lock makes the sync the first to wait for the event, which both must write.
+    async with database.open_session() as session:
+        await session.get(Event, event.id, with_for_update={"key_share": True})
+        sync = asyncio.create_task(sync_events(context))
+        await wait_for_blocked_connections(database, 1)
+        deletion = asyncio.create_task(client.delete("/me"))
+        await wait_for_blocked_connections(database, 2)
+    await sync
+
+    assert (await deletion).status_code == 204

@@ -1,14 +1,11 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import delete, update
+from sqlalchemy import update
 
+from centroid.accounts.deletion import delete_account
 from centroid.models.members import Member, MemberStatus
-from centroid.registrations.membership import (
-    delete_registrations,
-    reinstate_registrations,
-    suspend_registrations,
-)
+from centroid.registrations.membership import reinstate_registrations, suspend_registrations
 from tests.registrations.helpers import (
     get_attendee_count,
     get_registration_state,
@@ -31,9 +28,7 @@ async def suspend_member(context, member):
 
 async def delete_member(context, member):
     async with context.database.open_session() as session:
-        await delete_registrations(session, member.id, context.clock.now())
-        await session.execute(delete(Member).where(Member.id == member.id))
-        await session.commit()
+        await delete_account(session, context, member.id)
 
 
 @pytest.fixture(params=[suspend_member, delete_member])
