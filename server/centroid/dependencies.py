@@ -19,6 +19,7 @@ Context = Annotated[AppContext, Depends(get_context)]
 async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
     database = (await get_context(request)).database
     if request.method == "GET":
+        # Never flushed or committed here, so a GET route must not change a model.
         async with database.open_read_session() as session:
             yield session
     else:

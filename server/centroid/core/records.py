@@ -1,6 +1,7 @@
 """Rows as dicts. A schema validates a dict in a fraction of the time that `Row` attributes take.
 
 A statement labels its columns like the schema's fields, and the schema ignores the other columns.
+One flat record can therefore fill a nested schema too, as in `record | {"member": record}`.
 """
 
 from collections.abc import Mapping
@@ -16,6 +17,7 @@ async def fetch_records(
     session: AsyncSession, statement: Executable, parameters: Mapping[str, object] | None = None
 ) -> list[Record]:
     """Run `statement`, which selects columns and no models, without the ORM's row processing."""
+    # Unlike the session, its connection does not flush pending changes before a statement.
     await session.flush()
     result = await (await session.connection()).execute(statement, parameters)
     column_names = tuple(result.keys())

@@ -14,11 +14,7 @@ from centroid.models.events import Event
 from centroid.models.members import Member, MemberStatus
 from centroid.models.moderation import ModerationAction, ModerationActionKind, Report, ReportState
 from centroid.models.photos import Photo, PhotoState
-from centroid.moderation.schemas import (
-    QueuedReport,
-    ReportedPhoto,
-    SuspendedMember,
-)
+from centroid.moderation.schemas import QueuedReport, ReportedPhoto, SuspendedMember
 
 PAGE_SIZE = 20
 REVIEW_PHOTO_PATH = "/organizer/photos/"

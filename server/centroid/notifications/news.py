@@ -27,7 +27,7 @@ OLDEST_UNFINISHED_POST = (
 async def send_news(
     session: AsyncSession, author_id: UUID, request: NewsRequest, now: datetime
 ) -> None:
-    """Store the post and enqueue its first batch. `enqueue_remaining_news` does the others."""
+    """Store the post and enqueue its first batch. `enqueue_remaining_news` adds the rest."""
     new_post = await session.scalar(
         insert(NewsPost)
         .values(

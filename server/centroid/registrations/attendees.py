@@ -31,6 +31,6 @@ async def list_attendees(
     parameters = {"viewer_id": viewer_id, "event_id": event_id}
     page = await BY_NAME.fetch_page(session, statement, cursor, Attendee.model_validate, parameters)
     if not page.items:
-        # Tells an empty list from a missing event.
+        # The page is also empty for a missing or invisible event, which raises `NotFoundError`.
         await get_visible_event(session, viewer_id, event_id)
     return page
