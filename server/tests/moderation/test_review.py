@@ -54,6 +54,14 @@ async def test_queue_shows_a_profile_photo_despite_a_block(
     assert (await blocked_organizer_client.get(report["member"]["photoUrl"])).status_code == 200
 
 
+async def test_suspension_list_shows_the_profile_photo(organizer_client, target, profile_photo_url):
+    await suspend_member(organizer_client, target)
+
+    [entry] = (await organizer_client.get("/organizer/suspensions")).json()["items"]
+
+    assert (await organizer_client.get(entry["member"]["photoUrl"])).status_code == 200
+
+
 async def test_block_exemption_does_not_cover_unreported_photos(blocked_organizer_client, photo):
     response = await blocked_organizer_client.get(f"/organizer/photos/{photo['storageKey']}")
 

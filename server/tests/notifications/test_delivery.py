@@ -145,6 +145,14 @@ async def test_cancellation_notice_is_emailed(context, member, mailer):
     assert (mail.recipient, mail.subject) == (member.email, "Off Bcc: all")
 
 
+async def test_failed_booking_is_emailed(context, member, mailer):
+    await notify_member(context, member, NotificationKind.BOOKING_FAILED)
+
+    await deliver_emails(context)
+
+    assert [mail.recipient for mail in mailer.sent_mails] == [member.email]
+
+
 async def test_news_is_not_emailed(context, member, mailer):
     await notify_member(context, member, NotificationKind.NEWS)
 

@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 import pytest
 from sqlalchemy import select
 
-from centroid.models.members import Member
+from centroid.models.members import Member, MemberStatus
 from centroid.models.notifications import Notification
 from centroid.notifications import news
 from tests.notifications.helpers import list_inbox, send_news
@@ -25,6 +25,14 @@ async def test_toggle_turns_news_off(factory, member, client, organizer_client):
     await send_news(organizer_client)
 
     assert await list_inbox(client) == []
+
+
+async def test_suspended_member_gets_no_news(factory, member, organizer_client):
+    await factory.update_row(member, status=MemberStatus.SUSPENDED)
+
+    await send_news(organizer_client)
+
+    assert member.id not in await factory.fetch_all(select(Notification.member_id))
 
 
 async def test_double_submit_sends_once(client, organizer_client):

@@ -88,6 +88,15 @@ async def test_cancelled_event_sends_nothing(factory, context, member, event, pr
     assert await list_notifications(factory, member) == []
 
 
+async def test_private_event_sends_nothing(factory, context, member, event, pretix):
+    await factory.update_row(event, is_public=False)
+    get_date(pretix, event).capacity = 1
+
+    await send_availability_alerts(context)
+
+    assert await list_notifications(factory, member) == []
+
+
 async def test_alert_for_an_ended_event_is_refused(clock, client, event):
     clock.advance(days=8)
 

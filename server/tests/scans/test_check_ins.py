@@ -6,6 +6,7 @@ from sqlalchemy import select
 from centroid.models.points import PointEvent
 from tests.photos.helpers import create_started_event
 from tests.points.helpers import get_points
+from tests.registrations.helpers import cancel_registration
 from tests.scans.helpers import create_attendee, list_check_ins, list_saved_people, scan_member
 
 
@@ -40,6 +41,14 @@ async def test_both_members_earn_ten_points(factory, client, scanned):
 
     assert await get_points(client) == 10
     assert await get_points(await factory.create_client(scanned)) == 10
+
+
+async def test_check_in_and_its_points_outlast_a_cancellation(factory, client, event, scanned):
+    await scan_member(client, scanned)
+
+    (await cancel_registration(client, event)).raise_for_status()
+
+    assert (len(await list_check_ins(factory)), await get_points(client)) == (2, 10)
 
 
 async def test_only_the_scanner_saves(factory, client, member, event, scanned):
