@@ -11,8 +11,8 @@ async def member(factory):
     ("path", "expected_count"),
     [
         ("/me", 2),
-        ("/members?q=tally", 3),
-        ("/members/search/company?q=tally", 3),
+        ("/members?q=tally", 2),
+        ("/members/search/company?q=tally", 2),
         ("/members/discovery", 3),
         ("/members/{member_id}", 4),
         ("/saved", 2),
