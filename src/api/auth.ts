@@ -2,8 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 
 import type { GoogleSignIn } from '../services/googleSignIn';
 import { getAuthHeaders } from './client';
+import { storeDeletionAttempt } from './deletionAttempt';
 import {
   deleteAccount,
+  getMe,
   requestSignInCode,
   signInWithIdToken,
   signOut,
@@ -11,6 +13,7 @@ import {
   type CodeSignIn,
   type SignInResult,
 } from './generated';
+import { getSessionRefusal, readSessionMember } from './session';
 
 type StartSession = (result: SignInResult) => Promise<void>;
 
@@ -36,8 +39,25 @@ export function useSignInWithGoogle(googleSignIn: GoogleSignIn, startSession: St
   });
 }
 
+/** Rejects unless the server recognizes the token. A suspended member's token counts. */
+async function verifySession(): Promise<void> {
+  try {
+    await getMe();
+  } catch (error) {
+    if (getSessionRefusal(error) !== 'suspended') throw error;
+  }
+}
+
+async function requestDeletion(): Promise<void> {
+  // Once the attempt is stored, a 401 counts as a deletion, so an earlier expiry must show first.
+  await verifySession();
+  const member = await readSessionMember();
+  if (member) await storeDeletionAttempt(member.id);
+  await deleteAccount();
+}
+
 export function useDeleteAccount(onDeleted: () => Promise<void>) {
-  return useMutation({ mutationFn: () => deleteAccount(), onSuccess: onDeleted });
+  return useMutation({ mutationFn: requestDeletion, onSuccess: onDeleted });
 }
 
 /** Does not wait for the server: signing out works offline, and an unused session expires. */

@@ -18,15 +18,16 @@ export function getSessionRefusal(error: unknown): SessionRefusal | null {
   return code === 'account_suspended' ? 'suspended' : null;
 }
 
+export async function readSessionMember(): Promise<Me | null> {
+  const json = await AsyncStorage.getItem(MEMBER_KEY);
+  return json ? (JSON.parse(json) as Me) : null;
+}
+
 /** Authenticates the API client from storage. Resolves to the member, or null when signed out. */
 export async function restoreSession(tokenStore: TokenStore): Promise<Me | null> {
-  const [token, memberJson] = await Promise.all([
-    tokenStore.getToken(),
-    AsyncStorage.getItem(MEMBER_KEY),
-  ]);
+  const [token, member] = await Promise.all([tokenStore.getToken(), readSessionMember()]);
   // The iOS keychain persists after an uninstall, so a token alone is not a session.
-  if (!token || !memberJson) return null;
-  const member = JSON.parse(memberJson) as Me;
+  if (!token || !member) return null;
   setSessionToken(token);
   return member;
 }

@@ -12,7 +12,7 @@ export interface Auth {
   /** The address of the session that expired, while `stage` is `expired`. */
   expiredEmail: string | null;
   startSession(result: SignInResult): Promise<void>;
-  /** Removes the token and the cached responses from the device. */
+  /** Removes everything that the device holds about the member, unsynced notes included. */
   endSession(): Promise<void>;
 }
 

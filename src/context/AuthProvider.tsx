@@ -1,5 +1,6 @@
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
 
+import { clearFailedDeletionAttempt } from '../api/deletionAttempt';
 import type { Me } from '../api/generated';
 import { useMe } from '../api/me';
 import { storeSessionMember } from '../api/session';
@@ -30,9 +31,11 @@ function MemberProvider({
     if (member) void storeSessionMember(member);
   }, [member]);
 
-  // The server returns the member only while the account is active, so each response lifts a suspension.
+  // The server returns the member only while the account exists and is not suspended.
   useEffect(() => {
-    if (dataUpdatedAt > 0) setIsSuspended(false);
+    if (dataUpdatedAt === 0) return;
+    setIsSuspended(false);
+    void clearFailedDeletionAttempt(dataUpdatedAt);
   }, [dataUpdatedAt, setIsSuspended]);
 
   const auth = useMemo(

@@ -1,13 +1,10 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { readDeletionAttempt } from '../api/deletionAttempt';
 import type { Me, SignInResult } from '../api/generated';
-import {
-  clearSession,
-  restoreSession,
-  storeSession,
-  subscribeToSessionRefusal,
-} from '../api/session';
+import { clearDeletedMemberData, clearMemberData, clearSessionData } from '../api/memberData';
+import { restoreSession, storeSession, subscribeToSessionRefusal } from '../api/session';
 import { useServices } from './ServicesContext';
 
 export interface SessionState {
@@ -20,42 +17,56 @@ const SIGNED_OUT: SessionState = { storedMember: null, expiredEmail: null, isSus
 
 /** Owns the stored session. `state` is null until storage has been read. */
 export function useSession() {
-  const { tokenStore } = useServices();
+  const services = useServices();
   const [state, setState] = useState<SessionState | null>(null);
   const isRestored = state !== null;
+  const member = state?.storedMember;
 
   useEffect(() => {
     if (isRestored) return;
     const setStoredMember = (storedMember: Me | null) =>
       setState((current) => current ?? { ...SIGNED_OUT, storedMember });
-    const readSession = () =>
-      restoreSession(tokenStore).then(setStoredMember, () => {
+
+    async function readSession() {
+      try {
+        const storedMember = await restoreSession(services.tokenStore);
+        if (!storedMember) await clearDeletedMemberData(services);
+        setStoredMember(storedMember);
+      } catch {
         // The system can launch the app in the background while the keychain is locked. That read
         // is repeated in the foreground, where a failure requires a new sign-in.
         if (AppState.currentState === 'active') setStoredMember(null);
-      });
+      }
+    }
+
     void readSession();
     const subscription = AppState.addEventListener('change', () => void readSession());
     return () => subscription.remove();
-  }, [isRestored, tokenStore]);
+  }, [isRestored, services]);
 
   const startSession = useCallback(
     async (result: SignInResult) => {
-      await storeSession(tokenStore, result);
+      await storeSession(services.tokenStore, result);
       setState({ ...SIGNED_OUT, storedMember: result.member });
     },
-    [tokenStore],
+    [services],
   );
 
-  const closeSession = useCallback(
-    async (expiredEmail: string | null) => {
-      setState({ ...SIGNED_OUT, expiredEmail });
-      await clearSession(tokenStore);
-    },
-    [tokenStore],
-  );
+  const endSession = useCallback(async () => {
+    setState(SIGNED_OUT);
+    if (member) await clearMemberData(services, member.id);
+  }, [member, services]);
 
-  const endSession = useCallback(() => closeSession(null), [closeSession]);
+  const handleInvalidToken = useCallback(async () => {
+    if (!member) return;
+    const isDeleted = (await readDeletionAttempt())?.memberId === member.id;
+    if (isDeleted) {
+      await endSession();
+    } else {
+      setState({ ...SIGNED_OUT, expiredEmail: member.email });
+      await clearSessionData(services);
+    }
+  }, [endSession, member, services]);
 
   const setIsSuspended = useCallback((isSuspended: boolean) => {
     setState((current) =>
@@ -67,9 +78,9 @@ export function useSession() {
     () =>
       subscribeToSessionRefusal((refusal) => {
         if (refusal === 'suspended') setIsSuspended(true);
-        else void closeSession(state?.storedMember?.email ?? null);
+        else void handleInvalidToken();
       }),
-    [closeSession, setIsSuspended, state],
+    [handleInvalidToken, setIsSuspended],
   );
 
   return { state, startSession, endSession, setIsSuspended };

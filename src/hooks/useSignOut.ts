@@ -1,33 +1,16 @@
-import { Image } from 'expo-image';
-
 import { revokeSession } from '../api/auth';
-import { clearNoteQueue } from '../api/notes/noteQueue';
-import { stopNotifications } from '../api/notifications/notificationSync';
-import { useAuth, useCurrentMember } from '../context/AuthContext';
-import { useServices } from '../context/ServicesContext';
+import { useAuth } from '../context/AuthContext';
 
 /** Returns a function that ends the session and removes everything the device holds about the member. */
 export function useClearMemberData(): () => Promise<void> {
-  const services = useServices();
-  const { endSession } = useAuth();
-  const member = useCurrentMember();
-
-  return async () => {
-    await endSession();
-    await Promise.allSettled([
-      stopNotifications(services),
-      clearNoteQueue(member.id),
-      Image.clearDiskCache(),
-      Image.clearMemoryCache(),
-    ]);
-  };
+  return useAuth().endSession;
 }
 
 export function useSignOut(): () => void {
-  const clearMemberData = useClearMemberData();
+  const { endSession } = useAuth();
 
   return () => {
     revokeSession();
-    void clearMemberData();
+    void endSession();
   };
 }
