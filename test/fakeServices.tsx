@@ -83,6 +83,8 @@ export function createFakeServices() {
       prepareUpload: jest.fn(({ uri }: PickedImage) =>
         Promise.resolve<UploadFile>({ uri, name: 'photo.jpg', type: 'image/jpeg' }),
       ),
+      deleteFile: jest.fn<void, [PickedImage | UploadFile]>(),
+      deleteAllFiles: jest.fn(),
     },
     links: {
       openUrl: createAsyncMock(),

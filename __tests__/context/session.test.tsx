@@ -1,4 +1,5 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { App } from '../../App';
 import { setSessionToken } from '../../src/api/client';
@@ -37,6 +38,12 @@ test('a token left from an earlier installation is not a session', async () => {
   await renderApp({ member: null, services });
 
   expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('a launch deletes the picked images of an earlier run', async () => {
+  const { services } = await renderApp();
+
+  expect(services.imagePicker.deleteAllFiles).toHaveBeenCalledTimes(1);
 });
 
 test('a network error keeps the session', async () => {
@@ -88,6 +95,14 @@ describe('expiry', () => {
 
     expect(await screen.findByText("You've been signed out")).toBeOnTheScreen();
     expect(await services.tokenStore.getToken()).toBeNull();
+  });
+
+  test('the viewed images are deleted', async () => {
+    server.on('GET /me', UNAUTHENTICATED);
+
+    await renderApp();
+
+    await waitFor(() => expect(Image.clearDiskCache).toHaveBeenCalled());
   });
 
   test('unsynced notes are kept', async () => {

@@ -156,22 +156,38 @@ test('a failed deletion keeps the session and says why', async () => {
   expect(await services.tokenStore.getToken()).toBe(SESSION_TOKEN);
 });
 
-test.each([
+describe.each([
   ['sign-out', /^Sign out/, 'Yes, sign out'],
   ['deletion', 'Delete account', 'Delete my account'],
-])(
-  '%s clears the token, cache, note queue, images and reminders',
-  async (_, action, confirmation) => {
+])('%s', (_, action, confirmation) => {
+  async function endSession() {
     server.on('DELETE /me', null);
     await addUnsyncedNote();
     const { services } = await renderSettings();
-
+    services.imagePicker.deleteAllFiles.mockClear();
     await pressButton(action);
     await pressButton(confirmation);
+    await screen.findByLabelText('Email');
+    return services;
+  }
 
-    await waitFor(() => expect(services.pushGateway.unregister).toHaveBeenCalledTimes(1));
+  test('clears the token, the cache and the note queue', async () => {
+    const { tokenStore } = await endSession();
+
     await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
-    expect(await services.tokenStore.getToken()).toBeNull();
+    expect(await tokenStore.getToken()).toBeNull();
+  });
+
+  test('deletes the viewed and the picked images', async () => {
+    const { imagePicker } = await endSession();
+
     expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
-  },
-);
+    expect(imagePicker.deleteAllFiles).toHaveBeenCalledTimes(1);
+  });
+
+  test('removes the reminders', async () => {
+    const { pushGateway } = await endSession();
+
+    await waitFor(() => expect(pushGateway.unregister).toHaveBeenCalledTimes(1));
+  });
+});

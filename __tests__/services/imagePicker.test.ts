@@ -1,3 +1,4 @@
+import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
 
 import { expoImagePicker, ImageTooLargeError } from '../../src/services/imagePicker';
@@ -5,17 +6,17 @@ import { expoImagePicker, ImageTooLargeError } from '../../src/services/imagePic
 const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 const IMAGE = { uri: 'file:///picked/a.jpg' };
 
-const mockFile = { size: 0 };
+const CONVERTED_PATH = 'ImageManipulator/converted.jpg';
+
 const mockImage = {
   width: 0,
   height: 0,
   release: jest.fn(),
-  saveAsync: jest.fn(async () => ({ uri: 'file:///cache/converted.jpg' })),
+  saveAsync: jest.fn(),
 };
 const mockContext = { resize: jest.fn(), release: jest.fn(), renderAsync: async () => mockImage };
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({ File: jest.fn(() => mockFile) }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: { manipulate: () => mockContext },
@@ -26,9 +27,24 @@ function mockPickedUris(uris: string[] | null) {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue(result as ImagePickerResult);
 }
 
+/** Writes to jest-expo's in-memory file system. */
+function createCacheFile(path: string, byteCount = 1): File {
+  const file = new File(Paths.cache, path);
+  file.parentDirectory.create({ idempotent: true });
+  file.create({ overwrite: true });
+  file.write(new Uint8Array(byteCount));
+  return file;
+}
+
+function mockConvertedFile(byteCount: number): File {
+  const file = createCacheFile(CONVERTED_PATH, byteCount);
+  mockImage.saveAsync.mockResolvedValue({ uri: file.uri });
+  return file;
+}
+
 beforeEach(() => {
   Object.assign(mockImage, { width: 800, height: 600 });
-  mockFile.size = MAX_UPLOAD_BYTES;
+  mockConvertedFile(1);
 });
 
 describe('pickImages', () => {
@@ -54,9 +70,21 @@ describe('pickImages', () => {
   });
 
   test('images beyond maxCount are dropped', async () => {
-    mockPickedUris(['a', 'b', 'c']);
+    mockPickedUris(['file:///a', 'file:///b', 'file:///c']);
 
-    expect(await expoImagePicker.pickImages(2)).toEqual([{ uri: 'a' }, { uri: 'b' }]);
+    expect(await expoImagePicker.pickImages(2)).toEqual([
+      { uri: 'file:///a' },
+      { uri: 'file:///b' },
+    ]);
+  });
+
+  test('the copies of dropped images are deleted', async () => {
+    const files = ['ImagePicker/a.jpg', 'ImagePicker/b.jpg'].map((path) => createCacheFile(path));
+    mockPickedUris(files.map(({ uri }) => uri));
+
+    await expoImagePicker.pickImages(1);
+
+    expect(files.map(({ exists }) => exists)).toEqual([true, false]);
   });
 });
 
@@ -87,16 +115,63 @@ describe('prepareUpload', () => {
   });
 
   test("the result is the part that React Native's FormData takes", async () => {
+    const { uri } = mockConvertedFile(MAX_UPLOAD_BYTES);
+
     expect(await expoImagePicker.prepareUpload(IMAGE)).toEqual({
-      uri: 'file:///cache/converted.jpg',
+      uri,
       name: 'photo.jpg',
       type: 'image/jpeg',
     });
   });
 
   test('a file one byte over the limit is refused', async () => {
-    mockFile.size = MAX_UPLOAD_BYTES + 1;
+    mockConvertedFile(MAX_UPLOAD_BYTES + 1);
 
     await expect(expoImagePicker.prepareUpload(IMAGE)).rejects.toThrow(ImageTooLargeError);
+  });
+
+  test('a refused file is deleted', async () => {
+    const file = mockConvertedFile(MAX_UPLOAD_BYTES + 1);
+
+    await expoImagePicker.prepareUpload(IMAGE).catch(() => undefined);
+
+    expect(file.exists).toBe(false);
+  });
+});
+
+describe('deleteFile', () => {
+  test('deletes that file only', () => {
+    const files = ['ImagePicker/a.jpg', 'ImagePicker/b.jpg'].map((path) => createCacheFile(path));
+
+    expoImagePicker.deleteFile({ uri: files[0]!.uri });
+
+    expect(files.map(({ exists }) => exists)).toEqual([false, true]);
+  });
+
+  test('ignores a file that the system has removed', () => {
+    const { uri } = new File(Paths.cache, 'absent.jpg');
+
+    expect(() => expoImagePicker.deleteFile({ uri })).not.toThrow();
+  });
+});
+
+describe('deleteAllFiles', () => {
+  test('deletes the picked and the converted images, and no other cached file', () => {
+    const paths = ['ImagePicker/a.heic', CONVERTED_PATH, 'fonts/Inter.ttf'];
+    const files = paths.map((path) => createCacheFile(path));
+
+    expoImagePicker.deleteAllFiles();
+
+    expect(files.map(({ exists }) => exists)).toEqual([false, false, true]);
+  });
+
+  test('continues after a directory that does not exist', () => {
+    createCacheFile('ImagePicker/a.heic');
+    new Directory(Paths.cache, 'ImagePicker').delete();
+    const file = createCacheFile(CONVERTED_PATH);
+
+    expoImagePicker.deleteAllFiles();
+
+    expect(file.exists).toBe(false);
   });
 });

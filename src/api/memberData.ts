@@ -8,6 +8,7 @@ import { clearSession } from './session';
 
 /** Removes everything that the device holds about a member except the note queue. Never rejects. */
 export async function clearSessionData(services: Services): Promise<void> {
+  services.imagePicker.deleteAllFiles();
   await Promise.allSettled([
     clearSession(services.tokenStore),
     stopNotifications(services),

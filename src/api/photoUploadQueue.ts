@@ -52,7 +52,10 @@ export function createPhotoUploadQueue({ queryClient, imagePicker, onBatchEnd }:
   }
 
   function removeUpload(uploadId: string) {
-    setUploads(uploads.filter((item) => item.uploadId !== uploadId));
+    const upload = uploads.find((item) => item.uploadId === uploadId);
+    if (!upload) return;
+    setUploads(uploads.filter((item) => item !== upload));
+    imagePicker.deleteFile(upload.image);
   }
 
   const findQueuedUpload = () => uploads.find(({ status }) => status === 'queued');
@@ -67,7 +70,7 @@ export function createPhotoUploadQueue({ queryClient, imagePicker, onBatchEnd }:
       // React Native reports more bytes sent than the total on some platforms.
       onUploadProgress: ({ progress = 0 }) =>
         updateUpload(uploadId, { progress: Math.min(progress, 1) }),
-    });
+    }).finally(() => imagePicker.deleteFile(file));
     prependCachedPhoto(queryClient, photo);
     removeUpload(uploadId);
     return photo;

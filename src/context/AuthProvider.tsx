@@ -6,6 +6,7 @@ import { useMe } from '../api/me';
 import { storeSessionMember } from '../api/session';
 import { AuthContext, type AuthStage } from './AuthContext';
 import { QueryProvider } from './QueryProvider';
+import { useServices } from './ServicesContext';
 import { useSession, type SessionState } from './useSession';
 
 type MemberProviderProps = PropsWithChildren<
@@ -53,7 +54,12 @@ function MemberProvider({
 }
 
 export function AuthProvider({ children }: PropsWithChildren) {
+  const { imagePicker } = useServices();
   const { state, ...actions } = useSession();
+
+  // Uploads do not survive a restart, so every file from an earlier run is unused.
+  useEffect(() => imagePicker.deleteAllFiles(), [imagePicker]);
+
   if (!state) return null;
 
   // The key gives each member a query cache and a navigation history of their own.

@@ -155,3 +155,42 @@ test('queued photos are not prepared after the session ends', async () => {
 
   expect(services.imagePicker.prepareUpload).not.toHaveBeenCalledWith({ uri: 'file:///c' });
 });
+
+describe('files on the device', () => {
+  const CONVERTED_FILE = { uri: 'file:///converted', name: 'photo.jpg', type: 'image/jpeg' };
+
+  async function addConvertedPhoto() {
+    const services = createFakeServices();
+    const { prepareUpload, deleteFile } = services.imagePicker;
+    prepareUpload.mockResolvedValue(CONVERTED_FILE);
+    await addPhotos(['file:///picked'], services);
+    return { listDeletedFiles: () => deleteFile.mock.calls.map(([file]) => file) };
+  }
+
+  test('an upload deletes the converted and the picked file', async () => {
+    const { listDeletedFiles } = await addConvertedPhoto();
+
+    await screen.findByText(/added/);
+
+    expect(listDeletedFiles()).toEqual([CONVERTED_FILE, { uri: 'file:///picked' }]);
+  });
+
+  test('a failed upload keeps only the picked file, for its retry', async () => {
+    server.on(UPLOAD_ROUTE, NETWORK_FAILURE);
+    const { listDeletedFiles } = await addConvertedPhoto();
+
+    await screen.findByLabelText('Retry photo');
+
+    expect(listDeletedFiles()).toEqual([CONVERTED_FILE]);
+  });
+
+  test('discarding a photo deletes the picked file', async () => {
+    server.on(UPLOAD_ROUTE, NETWORK_FAILURE);
+    const { listDeletedFiles } = await addConvertedPhoto();
+    await screen.findByLabelText('Retry photo');
+
+    await pressButton('Discard photo');
+
+    expect(listDeletedFiles()).toContainEqual({ uri: 'file:///picked' });
+  });
+});

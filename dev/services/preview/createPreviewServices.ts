@@ -25,6 +25,9 @@ const tokenStore: TokenStore = {
 
 const imagePicker: ImagePicker = {
   ...expoImagePicker,
+  // The browser keeps picked and converted images in memory.
+  deleteFile: () => undefined,
+  deleteAllFiles: () => undefined,
   async prepareUpload(image) {
     const response = await fetch(await convertToJpeg(image));
     return response.blob();
