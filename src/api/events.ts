@@ -2,11 +2,12 @@ import {
   type InfiniteData,
   type QueryClient,
   useInfiniteQuery,
-  useQueries,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { patchQueryData } from './cache/patchQueryData';
 import { getErrorStatus } from './errors';
 import type { EventDetail, EventScope, EventSummary, ListEventsResponse } from './generated';
 import {
@@ -20,44 +21,70 @@ import { cursorPagination, selectItems } from './pagination';
 type EventPages = InfiniteData<ListEventsResponse>;
 
 const PENDING_POLL_INTERVAL_MS = 3000;
+const MAX_PREFETCH_COUNT = 20;
+const MAX_PREFETCHED_AGE_MS = 12 * 3_600_000;
 // Without a scope, the key matches the list of every scope.
 const EVENT_LISTS_FILTER = { queryKey: listEventsInfiniteQueryKey() };
 
-/** Keeps the next registered event's description and speakers readable offline at the venue. */
-function useNextEventPrefetch(upcomingEvents: EventSummary[] = []): void {
-  useQueries({
-    queries: upcomingEvents
-      .filter((event) => event.registrationState === 'registered' && event.status !== 'cancelled')
-      .slice(0, 1)
-      .map(({ id }) => ({
-        ...getEventOptions({ path: { event_id: id } }),
-        notifyOnChangeProps: [],
-      })),
-  });
+function getEventListOptions(scope: EventScope) {
+  return {
+    ...listEventsInfiniteOptions({ query: { scope } }),
+    ...cursorPagination,
+    select: selectItems<EventSummary>,
+  };
+}
+
+/** Requests one detail at a time, and none that is cached and recent, even if invalidated. */
+async function prefetchDetails(queryClient: QueryClient, signal: AbortSignal): Promise<void> {
+  const list = queryClient.getQueryData<EventPages>(getEventListOptions('registered').queryKey);
+  const events = list ? selectItems(list) : [];
+  for (const { id } of events.slice(0, MAX_PREFETCH_COUNT)) {
+    if (signal.aborted) return;
+    const options = getEventOptions({ path: { event_id: id } });
+    const updatedAt = queryClient.getQueryState(options.queryKey)?.dataUpdatedAt ?? 0;
+    if (Date.now() - updatedAt > MAX_PREFETCHED_AGE_MS) await queryClient.prefetchQuery(options);
+  }
+}
+
+/** Keeps the Going list, and the description and speakers of its events, readable offline. */
+function useRegisteredEventsPrefetch(): void {
+  const queryClient = useQueryClient();
+  const { dataUpdatedAt } = useInfiniteQuery(getEventListOptions('registered'));
+
+  useEffect(() => {
+    const abortController = new AbortController();
+    void prefetchDetails(queryClient, abortController.signal);
+    return () => abortController.abort();
+  }, [dataUpdatedAt, queryClient]);
 }
 
 export function useEvents(scope: EventScope) {
-  const eventsQuery = useInfiniteQuery({
-    ...listEventsInfiniteOptions({ query: { scope } }),
-    ...cursorPagination,
-    select: selectItems,
-  });
-  useNextEventPrefetch(scope === 'upcoming' ? eventsQuery.data : []);
+  const eventsQuery = useInfiniteQuery(getEventListOptions(scope));
+  useRegisteredEventsPrefetch();
   return eventsQuery;
 }
 
-function findListedEvent(queryClient: QueryClient, eventId: string): EventSummary | undefined {
+/** Searches the cached lists that were fetched after `fetchedAfter`, the most recent first. */
+function findListedEvent(
+  queryClient: QueryClient,
+  eventId: string,
+  fetchedAfter: number,
+): EventSummary | undefined {
   return queryClient
-    .getQueriesData<EventPages>(EVENT_LISTS_FILTER)
-    .flatMap(([, pages]) => (pages ? selectItems(pages) : []))
+    .getQueryCache()
+    .findAll(EVENT_LISTS_FILTER)
+    .filter(({ state }) => state.dataUpdatedAt > fetchedAfter)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .flatMap(({ state }) => selectItems(state.data as EventPages))
     .find((event) => event.id === eventId);
 }
 
-/** Until the detail has loaded, `data` is the event's summary from a cached list, if there is one. */
+/** Until the detail has been fetched, `data` is the most recent copy in a cached list or detail. */
 export function useEvent(eventId: string) {
   const queryClient = useQueryClient();
   const {
     data: detail,
+    dataUpdatedAt,
     error,
     isFetching,
     isPaused,
@@ -68,9 +95,12 @@ export function useEvent(eventId: string) {
     refetchInterval: ({ state }) =>
       state.data?.registrationState === 'pending' && PENDING_POLL_INTERVAL_MS,
   });
-  const data: EventSummary | undefined = detail ?? findListedEvent(queryClient, eventId);
+  const isDetailCurrent = !isFetching && !isPaused && !error;
+  const summary = isDetailCurrent
+    ? undefined
+    : findListedEvent(queryClient, eventId, dataUpdatedAt);
   const isMissing = getErrorStatus(error) === 404;
-  return { data, detail, isMissing, error, isFetching, isPaused, refetch };
+  return { data: summary ?? detail, detail, isMissing, error, isFetching, isPaused, refetch };
 }
 
 export type EventQuery = ReturnType<typeof useEvent>;
@@ -81,21 +111,15 @@ export function updateCachedEvent(
   eventId: string,
   changes: Partial<EventSummary>,
 ): void {
-  queryClient.setQueryData<EventDetail>(
-    getEventQueryKey({ path: { event_id: eventId } }),
-    (event) => event && { ...event, ...changes },
-  );
-  queryClient.setQueriesData<EventPages>(
-    EVENT_LISTS_FILTER,
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({
-          ...page,
-          items: page.items.map((event) =>
-            event.id === eventId ? { ...event, ...changes } : event,
-          ),
-        })),
-      },
-  );
+  const detailKey = getEventQueryKey({ path: { event_id: eventId } });
+  patchQueryData<EventDetail>(queryClient, detailKey, (event) => ({ ...event, ...changes }));
+  for (const { queryKey } of queryClient.getQueryCache().findAll(EVENT_LISTS_FILTER)) {
+    patchQueryData<EventPages>(queryClient, queryKey, (list) => ({
+      ...list,
+      pages: list.pages.map((page) => ({
+        ...page,
+        items: page.items.map((event) => (event.id === eventId ? { ...event, ...changes } : event)),
+      })),
+    }));
+  }
 }

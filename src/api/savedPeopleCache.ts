@@ -1,5 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
+import { patchQueryData } from './cache/patchQueryData';
 import type { MemberProfile, SavedEntry, SavedPerson } from './generated';
 import {
   getMemberProfileQueryKey,
@@ -15,9 +16,7 @@ async function patchQuery<Data>(
   // A response in flight may predate the change, so its request starts again.
   const wasFetching = queryClient.isFetching({ queryKey }) > 0;
   if (wasFetching) await queryClient.cancelQueries({ queryKey });
-  // The rest of the response is no fresher than before.
-  const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
-  queryClient.setQueryData<Data>(queryKey, (data) => data && applyChange(data), { updatedAt });
+  patchQueryData(queryClient, queryKey, applyChange);
   if (wasFetching) void queryClient.invalidateQueries({ queryKey });
 }
 

@@ -1,21 +1,31 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { invalidateTags } from '../../../src/api/cache/invalidateTags';
+import { getEventQueryKey } from '../../../src/api/generated/@tanstack/react-query.gen';
 import { setScreenTime } from '../../../test/clock';
 import { buildAttendee, buildEvent } from '../../../test/fixtures/events';
 import { renderScreen, setOnline } from '../../../test/render';
+import { serveEvents } from '../../../test/serveEvents';
 import { createErrorReply, server } from '../../../test/server';
 import { renderEventDetail } from './helpers';
 
-async function renderListedEvent() {
-  server.on('GET /events', { items: [buildEvent()], nextCursor: null });
-  const { user } = await renderScreen('Tabs', { screen: 'Events' });
+async function renderListedEvent(event = buildEvent()) {
+  serveEvents([event]);
+  const { user, queryClient } = await renderScreen('Tabs', { screen: 'Events' });
   const card = await screen.findByRole('button', { name: /Evals/ });
-  return { openEvent: () => user.press(card) };
+  return { queryClient, openEvent: () => user.press(card) };
+}
+
+async function renderPrefetchedEvent() {
+  const rendered = await renderListedEvent(buildEvent({ registrationState: 'registered' }));
+  const detailKey = getEventQueryKey({ path: { event_id: buildEvent().id } });
+  await waitFor(() => expect(rendered.queryClient.getQueryData(detailKey)).toBeDefined());
+  return rendered;
 }
 
 test("the screen opens from the list's data before the detail arrives", async () => {
-  server.hold('GET /events/:id');
   const { openEvent } = await renderListedEvent();
+  server.hold('GET /events/:id');
 
   await openEvent();
 
@@ -31,6 +41,26 @@ test('offline, an event opened for the first time lacks only its description', a
 
   expect(screen.getByText('1 Sample Street, London')).toBeOnTheScreen();
   expect(screen.getByText('Speakers and details need a connection.')).toBeOnTheScreen();
+});
+
+test('offline, a registered event opened for the first time has its description', async () => {
+  const { openEvent } = await renderPrefetchedEvent();
+  setOnline(false);
+
+  await openEvent();
+
+  expect(screen.getByText('Two short talks, then questions.')).toBeOnTheScreen();
+});
+
+test('offline, a venue that changed after the detail was cached comes from the list', async () => {
+  const { openEvent, queryClient } = await renderPrefetchedEvent();
+  serveEvents([buildEvent({ registrationState: 'registered', venueAddress: '9 New Road' })]);
+  await invalidateTags(queryClient, ['events']);
+  setOnline(false);
+
+  await openEvent();
+
+  expect(screen.getByText('9 New Road')).toBeOnTheScreen();
 });
 
 test('a removed event is reported as not available', async () => {
