@@ -2,10 +2,13 @@ import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import { createQueryClient } from '../../src/api/cache/queryClient';
+import { getErrorStatus } from '../../src/api/errors';
+import { getMemberProfileOptions } from '../../src/api/generated/@tanstack/react-query.gen';
 import { savedPeopleOptions } from '../../src/api/savedPeople';
-import { cacheSavedEntry } from '../../src/api/savedPeopleCache';
+import { cacheSavedEntry, evictSavedPerson } from '../../src/api/savedPeopleCache';
+import { buildMemberProfile } from '../../test/fixtures/members';
 import { buildSavedEntry, buildSavedPerson } from '../../test/fixtures/savedPeople';
-import { server } from '../../test/server';
+import { createErrorReply, server } from '../../test/server';
 
 test('a late note response does not restore an unsaved person', async () => {
   const queryClient = createQueryClient();
@@ -29,4 +32,16 @@ test('a list request that predates an acknowledged note is replaced', async () =
 
   await waitFor(() => expect(observer.getCurrentResult().data?.[0]?.note).toBe('New'));
   unsubscribe();
+});
+
+test('evicting a deleted member does not bring back their cached profile', async () => {
+  const queryClient = createQueryClient();
+  const options = getMemberProfileOptions({ path: { member_id: 'member-mei' } });
+  queryClient.setQueryData(options.queryKey, buildMemberProfile());
+  server.on('GET /members/member-mei', createErrorReply(404, 'member_not_found'));
+  await queryClient.prefetchQuery({ ...options, staleTime: 0 });
+
+  await evictSavedPerson(queryClient, 'member-mei');
+
+  expect(getErrorStatus(queryClient.getQueryState(options.queryKey)?.error)).toBe(404);
 });
