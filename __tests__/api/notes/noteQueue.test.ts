@@ -122,3 +122,12 @@ test('clearing leaves nothing in storage, even when a late response follows', as
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
+
+test('a draft that a late Undo restores after clearing is not stored', async () => {
+  const queue = getNoteQueue('member-alex');
+  await clearNoteQueue('member-alex');
+
+  queue.editDraft('member-mei', 'Follow up', 7);
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});

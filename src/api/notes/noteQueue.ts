@@ -25,6 +25,7 @@ export class NoteQueue {
   private readonly listeners = new Set<() => void>();
   /** Until this is true, a write would replace drafts that exist only in storage. */
   private hasReadStorage = false;
+  private isCleared = false;
   /** Resolves after the first attempt to read the stored drafts. Edit no draft before then. */
   readonly loading: Promise<void>;
 
@@ -88,7 +89,9 @@ export class NoteQueue {
     if (this.state.hasStorageError) await this.storeDrafts();
   }
 
+  /** Later edits are ignored, because a response can arrive after the member has signed out. */
   async clear(): Promise<void> {
+    this.isCleared = true;
     await this.loading;
     this.hasReadStorage = true;
     this.setState({ drafts: [] });
@@ -96,6 +99,7 @@ export class NoteQueue {
   }
 
   private setDrafts(drafts: NoteDraft[]): void {
+    if (this.isCleared) return;
     this.setState({ drafts });
     void this.storeDrafts();
   }
