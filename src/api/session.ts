@@ -40,7 +40,10 @@ export async function storeSession(
   tokenStore: TokenStore,
   { token, member }: SignInResult,
 ): Promise<void> {
-  await Promise.all([tokenStore.setToken(token), storeSessionMember(member)]);
+  // In this order, a failed write cannot pair one member's token with another's cache and notes.
+  await AsyncStorage.removeItem(MEMBER_KEY);
+  await tokenStore.setToken(token);
+  await storeSessionMember(member);
   setSessionToken(token);
 }
 
