@@ -91,6 +91,18 @@ describe('the background task', () => {
     expect(services.localNotifications.schedule).not.toHaveBeenCalled();
   });
 
+  test("keeps the next member's notifications after a refusal of the earlier session", async () => {
+    const services = await createSignedInServices();
+    server.on('GET /me/reminders', () => {
+      setSessionToken('next-token');
+      return createErrorReply(401, 'unauthenticated');
+    });
+
+    await syncNotificationsInBackground(services);
+
+    expect(services.pushGateway.unregister).not.toHaveBeenCalled();
+  });
+
   test('keeps the notifications while the keychain is unreadable', async () => {
     const services = await createSignedInServices();
     services.tokenStore.getToken.mockRejectedValue(new Error('Locked'));

@@ -37,14 +37,15 @@ export async function stopNotifications({
 export async function syncNotificationsInBackground(services: Services): Promise<void> {
   if (!(await restoreSession(services.tokenStore))) return;
   const { Authorization: authorization } = getAuthHeaders();
+  // The member may open the app and sign out during the requests.
+  const hasSessionEnded = () => getAuthHeaders().Authorization !== authorization;
   try {
     const [inbox, reminders] = await Promise.all([listNotifications(), listReminders()]);
-    // The member may have opened the app and signed out during the requests.
-    if (getAuthHeaders().Authorization !== authorization) return;
+    if (hasSessionEnded()) return;
     await showMissedNotifications(services.localNotifications, inbox.data.items);
     await scheduleReminders(services.localNotifications, reminders.data.items);
   } catch (error) {
     if (!getSessionRefusal(error)) throw error;
-    await stopNotifications(services);
+    if (!hasSessionEnded()) await stopNotifications(services);
   }
 }
