@@ -24,7 +24,11 @@ const createProject = (platform, testPatterns) => ({
   testMatch: testPatterns.map((pattern) => `<rootDir>/__tests__/${pattern}`),
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/mockNativeModules.ts', '<rootDir>/test/setup.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/failOnConsole.ts',
+    '<rootDir>/test/mockNativeModules.ts',
+    '<rootDir>/test/setup.ts',
+  ],
   moduleNameMapper: {
     // The React Native build of axios needs XMLHttpRequest, which Jest's environment lacks.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',

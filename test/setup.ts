@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { httpClient, setApiUrl, setSessionToken } from '../src/api/client';
@@ -10,8 +10,6 @@ import { buildMe } from './fixtures/me';
 import { server } from './server';
 
 configure({ asyncUtilTimeout: 10_000 });
-
-notifyManager.setNotifyFunction((notify) => void act(notify));
 
 // A finished mutation is collected after five minutes, and that timer would keep Jest running.
 timeoutManager.setTimeoutProvider({
