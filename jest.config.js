@@ -43,6 +43,8 @@ module.exports = {
   projects: [createProject('ios', ['**/*.test.{ts,tsx}']), createProject('android', ANDROID_TESTS)],
   // The default leaves one core unused, which halves the speed of a two-core machine.
   maxWorkers: process.env.CI ? '100%' : '50%',
+  // Jest allows a worker 500 ms to exit, and releasing a 1 GB heap takes longer than that.
+  workerIdleMemoryLimit: '300MB',
   // With an empty cache, a file's first test also waits for Babel to compile React Native.
   testTimeout: 60_000,
 };
