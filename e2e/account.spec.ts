@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Me, MemberSearchResults } from '../src/api/generated';
 import { openTab, pressButton } from './harness/navigation';
 import { expect, test } from './harness/test';
+import { getNoteInput, openSavedProfile, writeNote } from './people';
 import { signInWithCode } from './signIn';
 
 const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
@@ -27,6 +28,34 @@ test('acceptance check 12: deleting the account signs out and removes the profil
   expect(await searchForMina()).toEqual([]);
   await signInWithCode(page, api, mina.email);
   await expect(page.getByText('Set up your profile')).toBeVisible();
+});
+
+test('a deletion whose response is lost leaves no unsynced note on the device', async ({
+  api,
+  openApp,
+}) => {
+  const mina = await api.createMember('Mina Ito');
+  const omar = await api.createMember('Omar Haddad');
+  await writeNote(api, mina, omar, 'Synced');
+  const page = await openApp(mina);
+  await page.route(`${api.url}/saved/*`, (route) => route.abort());
+  await page.route(`${api.url}/me`, async (route) => {
+    if (route.request().method() !== 'DELETE') return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+  await openSavedProfile(page, 'Omar Haddad');
+  await getNoteInput(page).fill('Unsynced');
+  await expect.poll(() => readStorage(page)).toContain('Unsynced');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Me');
+  await pressButton(page, 'Settings');
+
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+
+  await expect(page.getByLabel('Email', { exact: true })).toBeVisible();
+  await expect.poll(() => readStorage(page)).not.toMatch(new RegExp(`${mina.id}|Unsynced`));
 });
 
 test('signing out leaves nothing about the member on the device', async ({ api, openApp }) => {

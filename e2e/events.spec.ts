@@ -181,3 +181,25 @@ test('an attendee is found without accents and opens their profile', async ({ ap
   await pressButton(page, /José Díaz/);
   await expect(page.getByRole('heading', { name: 'José Díaz' })).toBeVisible();
 });
+
+test('a registered event that was never opened is readable offline', async ({ api, openApp }) => {
+  const description = 'Bring a laptop.';
+  await api.registerMembers(await api.createEvent(), ana);
+  const event = await api.createEvent({
+    title: 'Agents workshop',
+    startsInMinutes: 10 * DAY_IN_MINUTES,
+    description,
+  });
+  await api.registerMembers(event, ana);
+  const page = await openApp(ana);
+  await page.waitForFunction(
+    (text) => Object.values(localStorage).join().includes(text),
+    description,
+  );
+  await page.context().setOffline(true);
+
+  await page.getByRole('tab', { name: 'Going' }).click();
+  await pressButton(page, /Agents workshop/);
+
+  await expect(page.getByText(description)).toBeVisible();
+});
