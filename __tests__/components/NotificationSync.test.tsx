@@ -9,6 +9,7 @@ import { createFakeServices } from '../../test/fakeServices';
 import { buildEvent } from '../../test/fixtures/events';
 import { buildMe } from '../../test/fixtures/me';
 import { buildNotification, buildReminder } from '../../test/fixtures/notifications';
+import { pressButton } from '../../test/pressButton';
 import { renderApp, renderComponent } from '../../test/render';
 import { createErrorReply, server } from '../../test/server';
 
@@ -40,14 +41,12 @@ async function renderSync(permission: PermissionStatus = 'granted') {
     getPermission.mockResolvedValue('granted');
     return 'granted';
   });
-  const { user, queryClient } = await renderComponent(<Actions />, {
+  const { queryClient } = await renderComponent(<Actions />, {
     services,
     hosts: <NotificationSync />,
   });
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  const pressButton = async (name: string) =>
-    user.press(await screen.findByRole('button', { name }));
-  return { services, device: services.localNotifications, pressButton };
+  return { services, device: services.localNotifications };
 }
 
 beforeEach(() => {
@@ -66,7 +65,7 @@ describe('reminders', () => {
 
   test('registering for an event schedules its reminder', async () => {
     server.on('GET /me/reminders', { items: [] });
-    const { device, pressButton } = await renderSync();
+    const { device } = await renderSync();
     server.on('GET /me/reminders', { items: [REMINDER] });
 
     await pressButton('Register');
@@ -75,7 +74,7 @@ describe('reminders', () => {
   });
 
   test('turning reminders off cancels them', async () => {
-    const { device, pressButton } = await renderSync();
+    const { device } = await renderSync();
     await waitFor(() => expect(device.schedule).toHaveBeenCalled());
     server.on('PATCH /me', buildMe({ remindersEnabled: false }));
     server.on('GET /me/reminders', { items: [] });
@@ -86,7 +85,7 @@ describe('reminders', () => {
   });
 
   test('a suspension removes them', async () => {
-    const { services, pressButton } = await renderSync();
+    const { services } = await renderSync();
     server.on('POST /events/event-1/register', createErrorReply(403, 'account_suspended'));
 
     await pressButton('Register');
@@ -103,7 +102,7 @@ describe('the permission sheet', () => {
   });
 
   test('schedules the reminders once accepted', async () => {
-    const { device, pressButton } = await renderSync('requestable');
+    const { device } = await renderSync('requestable');
     await pressButton('Register');
 
     await pressButton('Turn on notifications');
@@ -112,7 +111,7 @@ describe('the permission sheet', () => {
   });
 
   test('does not use up the system prompt on Not now', async () => {
-    const { device, pressButton } = await renderSync('requestable');
+    const { device } = await renderSync('requestable');
     await pressButton('Register');
 
     await pressButton('Not now');
@@ -121,13 +120,13 @@ describe('the permission sheet', () => {
   });
 
   test('does not open again after a restart', async () => {
-    const firstLaunch = await renderSync('requestable');
-    await firstLaunch.pressButton('Register');
-    await firstLaunch.pressButton('Not now');
+    await renderSync('requestable');
+    await pressButton('Register');
+    await pressButton('Not now');
     screen.unmount();
-    const secondLaunch = await renderSync('requestable');
+    await renderSync('requestable');
 
-    await secondLaunch.pressButton('Register');
+    await pressButton('Register');
     await screen.findByText('Registered');
 
     expect(screen.queryByText('Turn on notifications')).toBeNull();

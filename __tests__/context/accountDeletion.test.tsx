@@ -4,8 +4,8 @@ import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { readDeletionAttempt, storeDeletionAttempt } from '../../src/api/deletionAttempt';
 import { getMe } from '../../src/api/generated';
-import { getNoteQueue } from '../../src/api/notes/noteQueue';
 import { readDrafts } from '../../src/api/notes/noteStorage';
+import { addUnsyncedNote, UNSYNCED_NOTE } from '../../test/addUnsyncedNote';
 import { createFakeServices } from '../../test/fakeServices';
 import { buildMe } from '../../test/fixtures/me';
 import { pressButton } from '../../test/pressButton';
@@ -13,7 +13,6 @@ import { renderApp, renderScreen } from '../../test/render';
 import { createErrorReply, NETWORK_FAILURE, server } from '../../test/server';
 
 const MEMBER_ID = buildMe().id;
-const NOTE = 'Ask about evals';
 const HOUR_MS = 3_600_000;
 const UNAUTHENTICATED = createErrorReply(401, 'unauthenticated');
 
@@ -48,14 +47,10 @@ async function expectEmptyDevice() {
 
 async function expectExpiryWithNote() {
   await screen.findByText("You've been signed out");
-  expect(await readDrafts(MEMBER_ID)).toMatchObject([{ text: NOTE }]);
+  expect(await readDrafts(MEMBER_ID)).toMatchObject([{ text: UNSYNCED_NOTE }]);
 }
 
-beforeEach(async () => {
-  const queue = getNoteQueue(MEMBER_ID);
-  await queue.loading;
-  queue.editDraft('member-mei', NOTE, 1);
-});
+beforeEach(addUnsyncedNote);
 
 describe('a deletion whose response was lost leaves nothing on the device', () => {
   test('after the next request', async () => {
@@ -119,7 +114,7 @@ describe('unsynced notes are kept', () => {
   test('when the deletion does not reach the server', async () => {
     await failDeletion();
 
-    expect(await readDrafts(MEMBER_ID)).toMatchObject([{ text: NOTE }]);
+    expect(await readDrafts(MEMBER_ID)).toMatchObject([{ text: UNSYNCED_NOTE }]);
   });
 
   test('when the session had expired before the deletion', async () => {

@@ -4,8 +4,9 @@ import { Image } from 'expo-image';
 import { App } from '../../App';
 import { setSessionToken } from '../../src/api/client';
 import { getMe } from '../../src/api/generated';
-import { getNoteQueue } from '../../src/api/notes/noteQueue';
+import { readDrafts } from '../../src/api/notes/noteStorage';
 import { storeSession } from '../../src/api/session';
+import { addUnsyncedNote, UNSYNCED_NOTE } from '../../test/addUnsyncedNote';
 import { setAppState } from '../../test/appState';
 import { createFakeServices } from '../../test/fakeServices';
 import { buildMe } from '../../test/fixtures/me';
@@ -106,16 +107,13 @@ describe('expiry', () => {
   });
 
   test('unsynced notes are kept', async () => {
-    const { id } = buildMe();
-    const queue = getNoteQueue(id);
-    await queue.loading;
-    queue.editDraft('member-mei', 'Ask about evals', 1);
+    await addUnsyncedNote();
     server.on('GET /me', UNAUTHENTICATED);
 
     await renderApp();
 
     await screen.findByText("You've been signed out");
-    expect(getNoteQueue(id).getState().drafts).toMatchObject([{ text: 'Ask about evals' }]);
+    expect(await readDrafts(buildMe().id)).toMatchObject([{ text: UNSYNCED_NOTE }]);
   });
 
   test('a 401 for an earlier token does not end the current session', async () => {

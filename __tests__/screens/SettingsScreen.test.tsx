@@ -3,10 +3,10 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 
-import { getNoteQueue } from '../../src/api/notes/noteQueue';
 import { AccountActions } from '../../src/components/AccountActions';
 import { PhotoUploadProvider } from '../../src/components/PhotoUploadProvider';
 import { usePhotoUploadQueue } from '../../src/context/PhotoUploadContext';
+import { addUnsyncedNote } from '../../test/addUnsyncedNote';
 import { createFakeServices } from '../../test/fakeServices';
 import { buildMe } from '../../test/fixtures/me';
 import { pressButton } from '../../test/pressButton';
@@ -15,12 +15,6 @@ import { NETWORK_FAILURE, server } from '../../test/server';
 
 function renderSettings(services = createFakeServices()) {
   return renderScreen('Settings', undefined, { services });
-}
-
-async function addUnsyncedNote() {
-  const queue = getNoteQueue(buildMe().id);
-  await queue.loading;
-  queue.editDraft('member-mei', 'Ask about evals', 1);
 }
 
 function UploadOnMount() {

@@ -26,7 +26,7 @@ function startSync() {
   stopSync = startNoteSync(queue, createQueryClient());
 }
 
-function reconnect() {
+function restoreConnection() {
   onlineManager.setOnline(false);
   onlineManager.setOnline(true);
 }
@@ -83,7 +83,7 @@ test('a request without a response is repeated before newer text', async () => {
   server.on('PUT /saved/:id', buildSavedPerson({ version: 12 }));
 
   queue.editDraft('member-mei', 'Follow up', 7);
-  reconnect();
+  restoreConnection();
 
   await waitUntilEmpty();
   expect(server.getBodies('PUT /saved/:id').slice(-2)).toEqual([

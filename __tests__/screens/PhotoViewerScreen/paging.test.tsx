@@ -16,7 +16,7 @@ async function renderViewer(photoId: string) {
   return result;
 }
 
-function drag(translationX: number) {
+function dragPhoto(translationX: number) {
   const gesture = getByGestureTestId('photo-pan');
   return act(async () => fireGestureHandler(gesture, [{ translationX: 0 }, { translationX }]));
 }
@@ -36,7 +36,7 @@ test.each([
 ])('a drag of $translationX points shows $position', async ({ translationX, position }) => {
   await renderViewer('photo-2');
 
-  await drag(translationX);
+  await dragPhoto(translationX);
 
   expect(await screen.findByText(position)).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ test('a drag does not change the page while the photo is zoomed', async () => {
   const pinch = getByGestureTestId('photo-pinch');
   await act(async () => fireGestureHandler(pinch, [{ scale: 1 }, { scale: 1 }, { scale: 2 }]));
 
-  await drag(-400);
+  await dragPhoto(-400);
 
   expect(screen.getByText('2 of 3')).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ test('the Next button works like a swipe', async () => {
 test('a page change is announced', async () => {
   await renderViewer('photo-1');
 
-  await drag(-400);
+  await dragPhoto(-400);
 
   await screen.findByText('2 of 3');
   expect(getAnnouncements().at(-1)).toBe('2 of 3 · Photo by Mei Lin');
