@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager, timeoutManager } from '@tanstack/react-query';
-import { cleanup, configure } from '@testing-library/react-native';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { httpClient, setApiUrl, setSessionToken } from '../src/api/client';
@@ -10,6 +10,14 @@ import { buildMe } from './fixtures/me';
 import { server } from './server';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// act() runs an update's effects at once. Inside a user event's asynchronous act(), a second one
+// can close React's queue early, and the next update then warns.
+notifyManager.setNotifyFunction((notify) => {
+  const isInsideAct = Reflect.get(globalThis, 'IS_REACT_ACT_ENVIRONMENT') === true;
+  if (isInsideAct) notify();
+  else act(notify);
+});
 
 // A finished mutation is collected after five minutes, and that timer would keep Jest running.
 timeoutManager.setTimeoutProvider({
