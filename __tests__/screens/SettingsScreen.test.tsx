@@ -35,7 +35,7 @@ describe('preferences', () => {
     await userEvent.press(screen.getByRole('switch', { name: label }));
 
     await waitFor(() => expect(server.getBodies('PATCH /me')).toEqual([{ [field]: value }]));
-    expect(screen.getByRole('switch', { name: label, checked: value })).toBeOnTheScreen();
+    expect(await screen.findByRole('switch', { name: label, checked: value })).toBeOnTheScreen();
   });
 
   test('the caption of the hide switch says where the member remains visible', async () => {

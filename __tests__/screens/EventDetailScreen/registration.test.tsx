@@ -88,7 +88,7 @@ test('confirming a cancellation offers Register again', async () => {
   await pressButton('Cancel registration');
 
   expect(await screen.findByText('Registration cancelled')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Register' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Register' })).toBeOnTheScreen();
 });
 
 test('declining the confirmation sends no cancellation', async () => {

@@ -49,8 +49,9 @@ test('search matches profile fields and not notes', async () => {
   const items = [buildSavedPerson({ note: 'Knows Diaz' }), buildSavedPerson({ member: jose })];
   server.on('GET /saved', { items, nextCursor: null });
   const { user } = await renderSaved();
+  await screen.findByText('Mei Lin');
 
-  await user.paste(await screen.findByRole('searchbox'), 'diaz');
+  await user.paste(screen.getByRole('searchbox'), 'diaz');
 
   await waitFor(() => expect(screen.queryByText('Mei Lin')).not.toBeOnTheScreen());
   expect(screen.getByText('José Díaz')).toBeVisible();
