@@ -7,6 +7,7 @@ from centroid.accounts.router import router as accounts_router
 from centroid.auth.router import router as auth_router
 from centroid.context import AppContext
 from centroid.core.body_limit import BodyLimitMiddleware
+from centroid.core.cache_control import NoStoreMiddleware
 from centroid.core.error_handlers import ErrorResponse, add_error_handlers
 from centroid.core.logs import RequestLogMiddleware
 from centroid.events.router import router as events_router
@@ -55,6 +56,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     for router in ROUTERS:
