@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { BadgeProgress } from '../api/generated';
 import { useMyProgress } from '../api/points';
 import { useIsAppActive } from '../hooks/useIsAppActive';
+import { useIsSheetOpen } from '../hooks/useSheetQueue';
 import { BadgeBanner } from './BadgeBanner';
 
 export function BadgeCelebration() {
@@ -19,10 +20,12 @@ export function BadgeCelebration() {
  */
 function NewBadgeQueue({ earnedBadges }: { earnedBadges: BadgeProgress[] }) {
   const isAppActive = useIsAppActive();
+  // Behind a sheet, the banner would time out unseen.
+  const isSheetOpen = useIsSheetOpen();
   const [seenCodes, setSeenCodes] = useState(() => earnedBadges.map(({ code }) => code));
   const newBadge = earnedBadges.find(({ code }) => !seenCodes.includes(code));
 
-  if (!newBadge || !isAppActive) return null;
+  if (!newBadge || !isAppActive || isSheetOpen) return null;
   return (
     <BadgeBanner
       key={newBadge.code}

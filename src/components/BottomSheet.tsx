@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSheetQueue } from '../hooks/useSheetQueue';
 import { strings } from '../i18n/en';
 import { createThemedStyles, useTheme } from '../styles/theme';
 import { AppText } from './AppText';
@@ -19,10 +20,11 @@ const SLIDE_DISTANCE = 80;
 const SLIDE_DURATION_MS = 220;
 
 interface BottomSheetProps extends PropsWithChildren {
+  /** The sheet opens once every sheet that was requested before it has been dismissed. */
   isVisible: boolean;
   onClose: () => void;
   title?: string;
-  /** Called once the sheet has left the screen. iOS presents no other modal before then. */
+  /** Called once the sheet has left the screen. iOS presents no system dialog before then. */
   onDismiss?: () => void;
 }
 
@@ -33,22 +35,28 @@ export function BottomSheet({ isVisible, onClose, title, onDismiss, children }: 
   const isMotionReduced = useReducedMotion();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useAndroidDismissal(isVisible, onDismiss);
+  const { isPresented, reportDismissal } = useSheetQueue(isVisible);
+  useAndroidDismissal(isPresented, onDismiss);
 
   useEffect(() => {
-    offset.set(withTiming(isVisible ? 0 : SLIDE_DISTANCE, { duration: SLIDE_DURATION_MS }));
-  }, [isVisible, offset]);
+    offset.set(withTiming(isPresented ? 0 : SLIDE_DISTANCE, { duration: SLIDE_DURATION_MS }));
+  }, [isPresented, offset]);
+
+  function handleDismissal() {
+    reportDismissal();
+    onDismiss?.();
+  }
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isPresented}
       aria-label={title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
-      onDismiss={onDismiss}
+      onDismiss={handleDismissal}
     >
       <KeyboardAvoidingView
         behavior="padding"
