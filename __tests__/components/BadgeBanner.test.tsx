@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { invalidateTags } from '../../src/api/cache/invalidateTags';
 import { BadgeCelebration } from '../../src/components/BadgeCelebration';
+import { getAnnouncements } from '../../test/announcements';
 import { buildBadges, buildProgress } from '../../test/fixtures/points';
 import { pressButton } from '../../test/pressButton';
 import { renderScreen } from '../../test/render';
@@ -33,4 +35,16 @@ test('a badge earned behind a sheet is shown once the sheet has closed', async (
   await pressButton('Close');
 
   expect(await screen.findByLabelText(BANNER_LABEL)).toBeOnTheScreen();
+});
+
+test('a badge is announced without interrupting the current speech', async () => {
+  const { earnBadge } = await renderMeTab();
+
+  await earnBadge();
+  await screen.findByLabelText(BANNER_LABEL);
+
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.calls).toEqual([
+    [BANNER_LABEL, { queue: true }],
+  ]);
+  expect(getAnnouncements()).toEqual([]);
 });

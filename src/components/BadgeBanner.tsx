@@ -27,7 +27,7 @@ export function BadgeBanner({ badge, onDismiss }: { badge: BadgeProgress; onDism
   const { haptics } = useServices();
   const dismissBanner = useEffectEvent(onDismiss);
   const label = strings.me.badgeEarnedLabel(badge.title);
-  useAnnouncement(label);
+  useAnnouncement(label, { isQueued: true });
 
   useEffect(() => {
     haptics.playSuccess();

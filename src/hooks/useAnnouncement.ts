@@ -1,9 +1,17 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Sends `message` to the screen reader whenever it changes. iOS has no live regions. */
-export function useAnnouncement(message: string | undefined): void {
+/**
+ * Sends `message` to the screen reader whenever it changes. iOS has no live regions.
+ * With `isQueued`, VoiceOver first finishes its current speech; only iOS has that option.
+ */
+export function useAnnouncement(message: string | undefined, { isQueued = false } = {}): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (!message) return;
+    if (isQueued && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    } else {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message, isQueued]);
 }
