@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../styles/theme';
 import { maxFontScales } from '../styles/typography';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { TabButton } from './TabButton';
 
 /** More segments than this are sized by their labels, which equal shares of 320 points would wrap. */
 const MAX_EQUAL_SEGMENT_COUNT = 3;
@@ -22,13 +22,15 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.track}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <TabButton
             key={option.value}
-            role="tab"
-            aria-selected={isSelected}
+            label={option.label}
+            index={index}
+            count={options.length}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
@@ -47,7 +49,7 @@ export function SegmentedControl<Value extends string>({
                 {option.label}
               </AppText>
             </View>
-          </Touchable>
+          </TabButton>
         );
       })}
     </View>

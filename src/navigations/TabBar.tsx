@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { BrandGradient } from '../components/BrandGradient';
 import { Icon, type IconName } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
+import { TabButton } from '../components/TabButton';
 import { strings } from '../i18n/en';
 import { createThemedStyles } from '../styles/theme';
 import { maxFontScales } from '../styles/typography';
@@ -32,6 +32,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         <Tab
           key={route.key}
           name={route.name as TabName}
+          index={index}
+          count={state.routes.length}
           isSelected={index === state.index}
           onPress={() => selectTab(route)}
         />
@@ -42,22 +44,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 interface TabProps {
   name: TabName;
+  index: number;
+  count: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function Tab({ name, isSelected, onPress }: TabProps) {
+function Tab({ name, isSelected, ...buttonProps }: TabProps) {
   const styles = useStyles();
   const color = isSelected ? 'accent' : 'textSecondary';
   const label = strings.common.tabs[name];
   return (
-    <Touchable
-      role="tab"
-      aria-label={label}
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={styles.tab}
-    >
+    <TabButton label={label} isSelected={isSelected} style={styles.tab} {...buttonProps}>
       {name === 'Scan' ? (
         <BrandGradient style={styles.icon}>
           <Icon name="scan" size={21} color="white" />
@@ -70,7 +68,7 @@ function Tab({ name, isSelected, onPress }: TabProps) {
       <AppText variant="tabLabel" color={color} maxFontSizeMultiplier={maxFontScales.tab}>
         {label}
       </AppText>
-    </Touchable>
+    </TabButton>
   );
 }
 

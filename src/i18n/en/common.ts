@@ -22,6 +22,8 @@ export const common = {
   browseEvents: 'Browse events',
   tooLong: (limit: number) => `Use ${limit} characters or fewer.`,
   characterCount: (count: number, limit: number) => `${count}/${limit}`,
+  tabLabel: (label: string, position: number, count: number) =>
+    `${label}, tab, ${position} of ${count}`,
   tabs: {
     Events: 'Events',
     People: 'People',
