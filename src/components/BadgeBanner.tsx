@@ -10,7 +10,7 @@ import { strings } from '../i18n/en';
 import { createThemedStyles, darkTheme } from '../styles/theme';
 import { AppText } from './AppText';
 import { BadgeEmblem } from './BadgeEmblem';
-import { Constellation } from './Constellation';
+import { CENTER_FOCUS, Constellation } from './Constellation';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -18,7 +18,6 @@ const VISIBLE_DURATION_MS = 5000;
 const EMBLEM_DELAY_MS = 200;
 const EMBLEM_SIZE = 44;
 const ARTWORK_SIZE = 88;
-const ARTWORK_FOCUS = { x: 0.5, y: 0.5 };
 
 /** Sits at the top and is not modal, because a scan shows its result card at the same moment. */
 export function BadgeBanner({ badge, onDismiss }: { badge: BadgeProgress; onDismiss: () => void }) {
@@ -49,7 +48,7 @@ export function BadgeBanner({ badge, onDismiss }: { badge: BadgeProgress; onDism
         style={styles.content}
       >
         <Animated.View entering={ZoomIn.delay(EMBLEM_DELAY_MS)} style={styles.artwork}>
-          <Constellation seed={badge.code} focus={ARTWORK_FOCUS} spread={0.48} />
+          <Constellation seed={badge.code} focus={CENTER_FOCUS} spread={0.48} />
           <BadgeEmblem badge={badge} size={EMBLEM_SIZE} />
         </Animated.View>
         <View style={styles.text}>

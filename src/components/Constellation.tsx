@@ -4,14 +4,18 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { createSeededRandom } from '../utils/random';
 
-const DOT_COUNT = 18;
+const MAX_DOT_COUNT = 18;
+/** Points of radius for each dot, so that the dots of a small drawing do not merge. */
+const RADIUS_PER_DOT = 3;
+
+export const CENTER_FOCUS = { x: 0.5, y: 0.5 };
 
 export interface ConstellationProps {
   /** The same seed always draws the same dots. */
   seed: string;
   /** Position of the bright dot, as fractions of the width and height. Defaults to a point derived from `seed`. */
   focus?: { x: number; y: number };
-  /** Greatest distance of a dot from `focus`, as a fraction of the shorter side. */
+  /** Greatest distance of a dot from `focus`, as a fraction of the shorter side. 0 draws nothing. */
   spread?: number;
   /** Width of the dots' area divided by its height. */
   aspectRatio?: number;
@@ -22,8 +26,9 @@ function generateFocus(getRandom: () => number) {
 }
 
 function generateDots(getRandom: () => number, radius: number, aspectRatio: number) {
-  return Array.from({ length: DOT_COUNT }, (_, index) => {
-    const angle = ((index + 2 * getRandom()) / DOT_COUNT) * 2 * Math.PI;
+  const dotCount = Math.min(MAX_DOT_COUNT, Math.round(radius / RADIUS_PER_DOT));
+  return Array.from({ length: dotCount }, (_, index) => {
+    const angle = ((index + 2 * getRandom()) / dotCount) * 2 * Math.PI;
     const distance = radius * (0.38 + 0.62 * getRandom());
     return {
       x: Math.cos(angle) * distance * aspectRatio,

@@ -1,35 +1,16 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import type { PropsWithChildren } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { coverGradients, coverScrimGradient } from '../styles/colors';
 import { Constellation, type ConstellationProps } from './Constellation';
+import { CoverGradient, type CoverGradientProps } from './CoverGradient';
 
-const DIAGONAL = { start: { x: 0, y: 1 }, end: { x: 1, y: 0 } };
+type CoverProps = CoverGradientProps & ConstellationProps;
 
-interface CoverProps extends PropsWithChildren, ConstellationProps {
-  type: keyof typeof coverGradients;
-  /** Darkens the lower left, where text sits. */
-  hasScrim?: boolean;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function Cover({
-  type,
-  hasScrim = false,
-  style,
-  children,
-  ...constellationProps
-}: CoverProps) {
+export function Cover({ type, hasScrim, style, children, ...constellationProps }: CoverProps) {
   return (
-    <View style={[styles.cover, style]}>
-      <LinearGradient colors={coverGradients[type]} {...DIAGONAL} style={StyleSheet.absoluteFill} />
-      {hasScrim && (
-        <LinearGradient colors={coverScrimGradient} {...DIAGONAL} style={StyleSheet.absoluteFill} />
-      )}
+    <CoverGradient type={type} hasScrim={hasScrim} style={[styles.cover, style]}>
       <Constellation {...constellationProps} />
       {children}
-    </View>
+    </CoverGradient>
   );
 }
 

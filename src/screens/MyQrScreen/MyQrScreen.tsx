@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Cover } from '../../components/Cover';
+import { CENTER_FOCUS, Constellation } from '../../components/Constellation';
+import { CoverGradient } from '../../components/CoverGradient';
 import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { useCurrentMember } from '../../context/AuthContext';
@@ -22,7 +23,7 @@ export function MyQrScreen() {
   useRaisedBrightness();
 
   return (
-    <Cover type="talk" seed={member.id} spread={0.85} style={styles.screen}>
+    <CoverGradient type="talk" style={styles.screen}>
       <LightStatusBar />
       <ScrollView
         onAccessibilityEscape={() => navigation.goBack()}
@@ -30,7 +31,12 @@ export function MyQrScreen() {
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <View style={styles.cardArea}>
-          <QrCard member={member} />
+          <View>
+            <View style={styles.artwork}>
+              <Constellation seed={member.id} focus={CENTER_FOCUS} spread={0.36} />
+            </View>
+            <QrCard member={member} />
+          </View>
         </View>
         <NewCodeButton />
       </ScrollView>
@@ -42,6 +48,6 @@ export function MyQrScreen() {
           onPress={() => navigation.goBack()}
         />
       </View>
-    </Cover>
+    </CoverGradient>
   );
 }

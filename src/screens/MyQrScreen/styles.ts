@@ -2,6 +2,7 @@ import { lightColors } from '../../styles/colors';
 import { createThemedStyles } from '../../styles/theme';
 
 export const AVATAR_SIZE = 84;
+const ARTWORK_HEIGHT = 320;
 
 // The card is white in both themes, because many scanners cannot read an inverted code.
 export const useStyles = createThemedStyles(({ radii, spacing }) => ({
@@ -15,6 +16,14 @@ export const useStyles = createThemedStyles(({ radii, spacing }) => ({
     paddingTop: spacing.lg,
   },
   cardArea: { flexGrow: 1, width: '100%', maxWidth: 380, justifyContent: 'center' },
+  // Centred on the avatar, away from both buttons, and dimmed so that no dot merges with the card.
+  artwork: {
+    position: 'absolute',
+    top: (AVATAR_SIZE - ARTWORK_HEIGHT) / 2,
+    width: '100%',
+    height: ARTWORK_HEIGHT,
+    opacity: 0.6,
+  },
   card: {
     alignItems: 'center',
     marginTop: AVATAR_SIZE / 2,

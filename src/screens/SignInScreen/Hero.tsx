@@ -1,28 +1,20 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
-import { Constellation } from '../../components/Constellation';
+import { CENTER_FOCUS, Constellation } from '../../components/Constellation';
+import { CoverGradient } from '../../components/CoverGradient';
 import { strings } from '../../i18n/en';
-import { coverGradients } from '../../styles/colors';
 import { useStyles } from './styles';
-
-const ARTWORK_FOCUS = { x: 0.5, y: 0.5 };
 
 export function Hero() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
   return (
-    <LinearGradient
-      colors={coverGradients.talk}
-      start={{ x: 0, y: 1 }}
-      end={{ x: 1, y: 0 }}
-      style={[styles.hero, { paddingTop: insets.top }]}
-    >
+    <CoverGradient type="talk" style={[styles.hero, { paddingTop: insets.top }]}>
       <View style={styles.artwork}>
-        <Constellation seed={strings.auth.appName} focus={ARTWORK_FOCUS} spread={0.46} />
+        <Constellation seed={strings.auth.appName} focus={CENTER_FOCUS} spread={0.46} />
       </View>
       <View style={styles.heroText}>
         <AppText
@@ -38,6 +30,6 @@ export function Hero() {
           {strings.auth.tagline}
         </AppText>
       </View>
-    </LinearGradient>
+    </CoverGradient>
   );
 }
