@@ -86,6 +86,8 @@ const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
     paddingLeft: 14,
     borderRadius: radii.control,
     backgroundColor: colors.fill,

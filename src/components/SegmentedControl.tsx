@@ -56,8 +56,14 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, shadows, sizes }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.fill },
+const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+  track: {
+    flexDirection: 'row',
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.fill,
+  },
   segment: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minHeight: sizes.touchTarget, padding: 3 },
   fittedSegment: { flexBasis: 'auto' },
   thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.control - 3 },

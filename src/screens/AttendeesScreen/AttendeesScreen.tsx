@@ -50,9 +50,9 @@ export function AttendeesScreen({ navigation, route }: RootStackScreenProps<'Att
     <Screen>
       <BackHeader title={text.title} subtitle={event?.title} />
       <OfflineBanner />
-      <View style={styles.search}>
-        <SearchField placeholder={text.searchPlaceholder} onSearch={setSearchQuery} />
-      </View>
+
+      <SearchField placeholder={text.searchPlaceholder} onSearch={setSearchQuery} />
+
       <QueryList
         // The key returns the list to its first row when the query changes.
         key={searchQuery}

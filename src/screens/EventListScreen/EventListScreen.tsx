@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { EventScope } from '../../api/generated';
 import { InboxButton } from '../../components/InboxButton';
@@ -9,21 +8,19 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
 import { strings } from '../../i18n/en';
 import { EventList } from './EventList';
-import { useStyles } from './styles';
 
 const SCOPES: EventScope[] = ['upcoming', 'registered', 'past'];
 const SCOPE_OPTIONS = SCOPES.map((value) => ({ value, label: strings.events.scopes[value] }));
 
 export function EventListScreen() {
-  const styles = useStyles();
   const [scope, setScope] = useState<EventScope>('upcoming');
   return (
     <Screen>
       <TabHeader title={strings.events.title} action={<InboxButton />} />
       <OfflineBanner />
-      <View style={styles.scopes}>
-        <SegmentedControl options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
-      </View>
+
+      <SegmentedControl options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
+
       {/* The key resets the scroll position when the scope changes. */}
       <EventList key={scope} scope={scope} onChangeScope={setScope} />
     </Screen>

@@ -1,7 +1,6 @@
 import { createThemedStyles } from '../../styles/theme';
 
 export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  scopes: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   row: { marginBottom: spacing.md },
   dateHeader: {
     flexDirection: 'row',

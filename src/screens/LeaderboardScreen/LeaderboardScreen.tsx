@@ -26,7 +26,6 @@ const periodOptions = [
 ] as const;
 
 export function LeaderboardScreen({ navigation }: RootStackScreenProps<'Leaderboard'>) {
-  const styles = useStyles();
   const [period, setPeriod] = useState<LeaderboardPeriod>('season');
   const leaderboardQuery = useLeaderboard(period);
 
@@ -45,10 +44,9 @@ export function LeaderboardScreen({ navigation }: RootStackScreenProps<'Leaderbo
   return (
     <Screen>
       <BackHeader title={strings.leaderboard.title} />
-      <View style={styles.periods}>
-        <SegmentedControl options={periodOptions} value={period} onChange={setPeriod} />
-      </View>
+
       <OfflineBanner />
+      <SegmentedControl options={periodOptions} value={period} onChange={setPeriod} />
       <QueryView query={leaderboardQuery} skeleton={<LeaderboardSkeleton />}>
         {({ items, viewerEntry }) => (
           <>

@@ -9,7 +9,6 @@ export const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }
   } as const;
 
   return {
-    periods: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
     podium: {
       flexDirection: 'row',
       alignItems: 'flex-end',

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { ModerationAction } from '../../api/organizer';
 import { BackHeader } from '../../components/BackHeader';
@@ -14,7 +13,6 @@ import { strings } from '../../i18n/en';
 import { AuditLog } from './AuditLog';
 import { ReportQueue } from './ReportQueue';
 import { StatusTab } from './StatusTab';
-import { useStyles } from './styles';
 import { SuspendedMemberList } from './SuspendedMemberList';
 
 const tabOptions = (['reports', 'suspended', 'history', 'status'] as const).map((value) => ({
@@ -25,7 +23,6 @@ const tabOptions = (['reports', 'suspended', 'history', 'status'] as const).map(
 type Tab = (typeof tabOptions)[number]['value'];
 
 export function OrganizerPanelScreen({ navigation }: RootStackScreenProps<'OrganizerPanel'>) {
-  const styles = useStyles();
   const [tab, setTab] = useState<Tab>('reports');
   // The action outlives the sheet's visibility, so that its text stays while the sheet closes.
   const [action, setAction] = useState<ModerationAction>();
@@ -39,10 +36,9 @@ export function OrganizerPanelScreen({ navigation }: RootStackScreenProps<'Organ
   return (
     <Screen>
       <BackHeader title={strings.organizer.title} />
-      <View style={styles.tabs}>
-        <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />
-      </View>
+
       <OfflineBanner message={strings.organizer.offlineMessage} />
+      <SegmentedControl options={tabOptions} value={tab} onChange={setTab} />
       {tab === 'reports' && <ReportQueue onAction={confirmAction} />}
       {tab === 'suspended' && <SuspendedMemberList onAction={confirmAction} />}
       {tab === 'history' && <AuditLog />}

@@ -1,7 +1,6 @@
 import { createThemedStyles } from '../../styles/theme';
 
 export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  tabs: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   skeletonCards: { gap: spacing.lg },
   reportCard: { paddingBottom: spacing.lg },
   reportDetails: { gap: spacing.md, padding: spacing.lg },

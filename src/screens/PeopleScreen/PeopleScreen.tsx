@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -8,10 +6,8 @@ import type { TabScreenProps } from '../../constants/routes';
 import { strings } from '../../i18n/en';
 import { Discovery } from './Discovery';
 import { SearchResults } from './SearchResults';
-import { useStyles } from './styles';
 
 export function PeopleScreen({ navigation, route }: TabScreenProps<'People'>) {
-  const styles = useStyles();
   // The text is a route parameter, so that an interest chip on a profile can set it.
   const searchText = route.params?.query ?? '';
   const setSearchText = (query: string) => navigation.setParams({ query });
@@ -20,13 +16,13 @@ export function PeopleScreen({ navigation, route }: TabScreenProps<'People'>) {
     <Screen>
       <TabHeader title={strings.people.title} />
       <OfflineBanner message={strings.people.offlineMessage} />
-      <View style={styles.search}>
-        <SearchField
-          placeholder={strings.people.searchPlaceholder}
-          query={searchText}
-          onSearch={setSearchText}
-        />
-      </View>
+
+      <SearchField
+        placeholder={strings.people.searchPlaceholder}
+        query={searchText}
+        onSearch={setSearchText}
+      />
+
       {searchText ? (
         <SearchResults searchText={searchText} />
       ) : (

@@ -1,7 +1,6 @@
 import { createThemedStyles } from '../../styles/theme';
 
 export const useStyles = createThemedStyles(({ spacing }) => ({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   groupFooter: { minHeight: spacing.lg },
   skeleton: { gap: spacing.md, paddingTop: spacing.md },

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import type { SavedPerson } from '../../api/generated';
 import { useSavedPeople } from '../../api/savedPeople';
@@ -19,7 +18,6 @@ import { strings } from '../../i18n/en';
 import { filterByQuery } from '../../utils/search';
 import { DetachedDrafts } from './DetachedDrafts';
 import { SavedPersonRow } from './SavedPersonRow';
-import { useStyles } from './styles';
 
 /** Notes are never part of search. */
 function getSearchFields({ member }: SavedPerson) {
@@ -27,7 +25,6 @@ function getSearchFields({ member }: SavedPerson) {
 }
 
 export function SavedScreen({ navigation }: TabScreenProps<'Saved'>) {
-  const styles = useStyles();
   const now = useNow();
   // Unsubscribed behind a profile, so that typing a note does not re-render the list.
   const isFocused = useIsFocused();
@@ -47,13 +44,11 @@ export function SavedScreen({ navigation }: TabScreenProps<'Saved'>) {
       <TabHeader title={strings.saved.title} />
       <OfflineBanner message={strings.saved.offlineMessage} />
       {!isListEmpty && (
-        <View style={styles.search}>
-          <SearchField
-            placeholder={strings.saved.searchPlaceholder}
-            query={searchText}
-            onSearch={setSearchText}
-          />
-        </View>
+        <SearchField
+          placeholder={strings.saved.searchPlaceholder}
+          query={searchText}
+          onSearch={setSearchText}
+        />
       )}
       <QueryList
         key={searchText}

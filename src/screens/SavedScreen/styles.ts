@@ -3,7 +3,6 @@ import { createThemedStyles } from '../../styles/theme';
 export const SWIPE_ACTION_WIDTH = 104;
 
 export const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   detachedDrafts: { paddingBottom: spacing.lg },
   row: {
     flexDirection: 'row',
