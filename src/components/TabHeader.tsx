@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from '../styles/theme';
+import { type ColorName, createThemedStyles } from '../styles/theme';
 import { AppText } from './AppText';
 
 interface TabHeaderProps {
   title: string;
+  color?: ColorName;
   action?: ReactNode;
 }
 
-export function TabHeader({ title, action }: TabHeaderProps) {
+export function TabHeader({ title, color, action }: TabHeaderProps) {
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="display" style={styles.title}>
+      <AppText role="heading" variant="display" color={color} style={styles.title}>
         {title}
       </AppText>
       {action}

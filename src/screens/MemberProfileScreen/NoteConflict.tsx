@@ -4,6 +4,7 @@ import type { SavedEntry } from '../../api/generated';
 import type { NoteDraft } from '../../api/notes/noteStorage';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { useNoteQueue } from '../../hooks/useNoteQueue';
@@ -33,25 +34,23 @@ export function NoteConflict({ draft, entry }: NoteConflictProps) {
           {note.conflictTitle}
         </AppText>
       </View>
-      <AppText selectable color={entry.note ? 'text' : 'textSecondary'}>
+      <AppText selectable color={entry.note ? 'text' : 'textSecondary'} style={styles.conflictText}>
         {entry.note || note.conflictEmpty}
       </AppText>
-      <View style={styles.conflictActions}>
+      <ButtonRow>
         <Button
           label={note.keepMine}
           variant="secondary"
           isCompact
-          style={styles.conflictAction}
           onPress={() => replaceServerText(draft.text)}
         />
         <Button
           label={note.keepOther}
           variant="secondary"
           isCompact
-          style={styles.conflictAction}
           onPress={() => queue.discardDraft(draft.memberId)}
         />
-      </View>
+      </ButtonRow>
       {entry.note && draft.text ? (
         <Button
           label={note.keepBoth}

@@ -56,11 +56,5 @@ export const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) 
   },
   conflict: { gap: spacing.sm, borderColor: colors.warning },
   conflictHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  conflictActions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-  },
-  conflictAction: { flexGrow: 1 },
+  conflictText: { marginBottom: spacing.sm },
 }));

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
+import { ButtonRow } from '../../components/ButtonRow';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import type { Tone } from '../../styles/theme';
@@ -29,7 +30,7 @@ export function ErrorCard({ icon, tone, title, message, children }: ErrorCardPro
         </View>
       }
     >
-      <View style={styles.actions}>{children}</View>
+      <ButtonRow>{children}</ButtonRow>
     </ResultCard>
   );
 }

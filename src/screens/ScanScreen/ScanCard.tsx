@@ -3,7 +3,6 @@ import { Button } from '../../components/Button';
 import { strings } from '../../i18n/en';
 import { ErrorCard } from './ErrorCard';
 import { ScannedMemberCard } from './ScannedMemberCard';
-import { useStyles } from './styles';
 import type { ScanState } from './useScanSession';
 
 const text = strings.scan;
@@ -20,8 +19,6 @@ interface ScanCardProps {
 }
 
 export function ScanCard({ state, onRetry, onDismiss }: ScanCardProps) {
-  const styles = useStyles();
-
   switch (state.status) {
     case 'idle':
     case 'pending':
@@ -32,7 +29,7 @@ export function ScanCard({ state, onRetry, onDismiss }: ScanCardProps) {
     case 'ownCode':
       return (
         <ErrorCard tone="danger" {...refusals[state.status]}>
-          <Button label={text.scanAgain} style={styles.action} onPress={onDismiss} />
+          <Button label={text.scanAgain} onPress={onDismiss} />
         </ErrorCard>
       );
     case 'failed':
@@ -43,13 +40,8 @@ export function ScanCard({ state, onRetry, onDismiss }: ScanCardProps) {
           title={getErrorMessage(state.error)}
           message={text.codeKeptMessage}
         >
-          <Button
-            label={text.discard}
-            variant="secondary"
-            style={styles.action}
-            onPress={onDismiss}
-          />
-          <Button label={strings.common.retry} style={styles.action} onPress={onRetry} />
+          <Button label={text.discard} variant="secondary" onPress={onDismiss} />
+          <Button label={strings.common.retry} onPress={onRetry} />
         </ErrorCard>
       );
   }

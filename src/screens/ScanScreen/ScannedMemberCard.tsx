@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { ScanResult } from '../../api/generated';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
 import { strings } from '../../i18n/en';
 import { formatMemberHeadline, joinDetails } from '../../utils/text';
 import { AwardedPoints } from './AwardedPoints';
 import { RegisterOffer } from './RegisterOffer';
 import { ResultCard } from './ResultCard';
-import { EMBLEM_SIZE, useStyles } from './styles';
+import { EMBLEM_SIZE } from './styles';
 
 /** In a shorter window, a wrapped name and headline push the buttons out of view. */
 const MIN_HEIGHT_FOR_TWO_LINES = 700;
@@ -48,7 +49,6 @@ function describeOutcome(result: ScanResult): ComponentProps<typeof Notice> {
 }
 
 export function ScannedMemberCard({ result, onRescan, onDismiss }: ScannedMemberCardProps) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { member, event, pointsAwarded } = result;
   const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_TWO_LINES;
@@ -73,11 +73,10 @@ export function ScannedMemberCard({ result, onRescan, onDismiss }: ScannedMember
         trailing={pointsAwarded > 0 && <AwardedPoints points={pointsAwarded} />}
       />
       {canRegister && <RegisterOffer eventId={event.id} onRegistered={onRescan} />}
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           label={strings.scan.addNote}
           variant="secondary"
-          style={styles.action}
           onPress={() =>
             navigation.navigate('MemberProfile', { memberId: member.id, focusNote: true })
           }
@@ -85,10 +84,9 @@ export function ScannedMemberCard({ result, onRescan, onDismiss }: ScannedMember
         <Button
           label={strings.scan.scanNext}
           variant={canRegister ? 'secondary' : 'primary'}
-          style={styles.action}
           onPress={onDismiss}
         />
-      </View>
+      </ButtonRow>
     </ResultCard>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
@@ -6,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { strings } from '../../i18n/en';
 import { coverScrimGradient } from '../../styles/colors';
 import { darkTheme } from '../../styles/theme';
+import { ScanHeader } from './ScanHeader';
 import { useStyles } from './styles';
 import type { ScanState } from './useScanSession';
 
@@ -33,13 +32,12 @@ const frameColors: Record<ScanState['status'], string> = {
 
 interface ViewfinderOverlayProps {
   status: ScanState['status'];
-  /** The offset of the result card's top edge, or null without a card. */
+  /** The offset of the top of the result card's emblem, or null without a card. */
   cardTop: number | null;
 }
 
 export function ViewfinderOverlay({ status, cardTop }: ViewfinderOverlayProps) {
   const styles = useStyles();
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [frameTop, setFrameTop] = useState(0);
@@ -50,18 +48,7 @@ export function ViewfinderOverlay({ status, cardTop }: ViewfinderOverlayProps) {
     <View style={[styles.overlay, { paddingTop: insets.top }]}>
       <LightStatusBar />
       <LinearGradient colors={coverScrimGradient} style={styles.headerScrim} />
-      <View style={styles.header}>
-        <AppText role="heading" variant="display" color="white">
-          {strings.scan.title}
-        </AppText>
-        <Button
-          label={strings.scan.myQr}
-          icon="qr-code"
-          variant="overlay"
-          isCompact
-          onPress={() => navigation.navigate('MyQr')}
-        />
-      </View>
+      <ScanHeader isOverCamera />
       <OfflineBanner message={strings.scan.offline} />
       <View
         style={styles.aboveFrame}

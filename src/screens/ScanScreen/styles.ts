@@ -11,14 +11,6 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
 
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   headerScrim: { ...StyleSheet.absoluteFill, bottom: '70%', pointerEvents: 'none' },
-  header: {
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
   aboveFrame: { flex: 1, pointerEvents: 'none' },
   frame: { alignSelf: 'center', pointerEvents: 'none' },
   hidden: { opacity: 0 },
@@ -60,7 +52,4 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderColor: colors.surface,
   },
   points: { minWidth: 48, fontFamily: fontFamilies.extraBold },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  // Two buttons share a row equally, and wrap when large text makes one wider than half.
-  action: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
 }));
