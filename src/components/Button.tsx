@@ -5,6 +5,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+/** A ghost button aligns its label with an edge by a negative margin of this size. */
+export const COMPACT_BUTTON_PADDING = 14;
+
 const labelColors = {
   primary: 'white',
   secondary: 'text',
@@ -85,7 +88,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: 14 },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: COMPACT_BUTTON_PADDING },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

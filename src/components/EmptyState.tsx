@@ -49,7 +49,6 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
   topAligned: { justifyContent: 'flex-start' },

@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { createThemedStyles } from '../styles/theme';
 import { maxFontScales } from '../styles/typography';
 import { AppText } from './AppText';
@@ -20,6 +22,9 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const hasManySegments = options.length > MAX_EQUAL_SEGMENT_COUNT;
+  const isLargeText = useIsLargeText();
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option, index) => {
@@ -32,14 +37,11 @@ export function SegmentedControl<Value extends string>({
             count={options.length}
             isSelected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              options.length > MAX_EQUAL_SEGMENT_COUNT && styles.fittedSegment,
-            ]}
+            style={[styles.segment, (hasManySegments || isLargeText) && styles.fittedSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <AppText
-                variant="label"
+                variant={hasManySegments && isNarrow ? 'chip' : 'label'}
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
                 maxFontSizeMultiplier={maxFontScales.tab}

@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 
 const CARD_WIDTH = 148;
 const MAX_CARD_SCALE = 1.7;
-const MAX_CHIP_LENGTH = 18;
+const MAX_CHIP_LENGTH = 14;
 
 interface SuggestionCarouselProps {
   title: string;

@@ -10,8 +10,8 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   avatarOverlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   cameraBadge: {
     position: 'absolute',
-    right: -spacing.xs,
-    bottom: -2,
+    right: -spacing.sm,
+    bottom: -spacing.xs,
     width: 36,
     height: 36,
     alignItems: 'center',

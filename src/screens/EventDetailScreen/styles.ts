@@ -1,3 +1,4 @@
+import { COMPACT_BUTTON_PADDING } from '../../components/Button';
 import { createThemedStyles } from '../../styles/theme';
 
 export const TOOLBAR_HEIGHT = 60;
@@ -42,7 +43,7 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   factText: { flex: 1, gap: spacing.xxs },
   month: { fontSize: 10, lineHeight: 12, textTransform: 'uppercase' },
   day: { lineHeight: 20 },
-  mapButton: { marginRight: -14 },
+  mapButton: { marginRight: -COMPACT_BUTTON_PADDING },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { flexGrow: 1, flexBasis: 0 },
   fullWidth: { flexBasis: '100%' },

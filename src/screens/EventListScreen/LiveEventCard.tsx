@@ -9,6 +9,7 @@ import { Cover } from '../../components/Cover';
 import { EventChips } from '../../components/EventChips';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { strings } from '../../i18n/en';
 import { formatTime } from '../../utils/dates';
 import { hasEventEnded, hasEventStarted } from '../../utils/eventTiming';
@@ -30,6 +31,8 @@ export function LiveEventCard({ event, now }: { event: EventSummary; now: Date }
   const styles = useStyles();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
+  const progress = formatProgress(event, now);
   const openEvent = () => navigation.navigate('EventDetail', { eventId: event.id });
 
   return (
@@ -61,7 +64,9 @@ export function LiveEventCard({ event, now }: { event: EventSummary; now: Date }
           numberOfLines={2}
           style={[styles.liveDetails, isLargeText && styles.fullWidth]}
         >
-          {joinDetails(formatProgress(event, now), event.venueName)}
+          {isNarrow
+            ? `${progress}\n${event.venueName}`.trim()
+            : joinDetails(progress, event.venueName)}
         </AppText>
         {event.registrationState === 'registered' ? (
           <Button

@@ -49,7 +49,7 @@ function ProfileLink({ url }: { url: string }) {
     >
       <Icon name="link" size={17} color="brand" isInline />
       {/* Never truncated: the end of a host names its owner. */}
-      <AppText variant="label" color="brand" style={styles.shrinkable}>
+      <AppText variant="label" color="brand" align="center" style={styles.shrinkable}>
         {host}
       </AppText>
     </Touchable>
