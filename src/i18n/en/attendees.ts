@@ -5,6 +5,5 @@ export const attendees = {
   youHidden: 'You, hidden',
   emptyTitle: 'No one to show yet',
   emptyMessage: 'Members appear here when they register, unless they choose to stay hidden.',
-  backToEvent: 'Back to the event',
   noMatchesMessage: 'Try another name, company or interest.',
 };

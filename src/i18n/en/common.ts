@@ -20,6 +20,7 @@ export const common = {
   you: 'You',
   noMatches: 'No matches.',
   browseEvents: 'Browse events',
+  backToEvent: 'Back to the event',
   tooLong: (limit: number) => `Use ${limit} characters or fewer.`,
   characterCount: (count: number, limit: number) => `${count}/${limit}`,
   tabLabel: (label: string, position: number, count: number) =>

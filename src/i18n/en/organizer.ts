@@ -77,6 +77,8 @@ export const organizer = {
     lastSynced: (date: string, time: string) => `Last synced: ${date}, ${time}`,
     neverSynced: 'No sync has finished yet',
     syncFailed: 'The latest sync failed',
+    syncFailedMessage: 'Events may be out of date. The sync runs again every minute.',
+    syncError: 'Error details',
     stuckBookings: 'Stuck bookings',
     stuckBookingsHint: 'Still waiting for the booking platform',
     failedDeliveries: 'Failed deliveries',

@@ -28,6 +28,7 @@ export function AttendeesScreen({ navigation, route }: RootStackScreenProps<'Att
   const { data: event } = useEvent(eventId);
   const attendeesQuery = useAttendees(eventId, searchQuery);
   const isSearching = searchQuery !== '';
+  const isListEmpty = !isSearching && attendeesQuery.data?.length === 0;
 
   const listHeader = (
     <View style={styles.listHeader}>
@@ -42,7 +43,7 @@ export function AttendeesScreen({ navigation, route }: RootStackScreenProps<'Att
       icon="people-outline"
       title={text.emptyTitle}
       message={text.emptyMessage}
-      action={{ label: text.backToEvent, onPress: () => navigation.goBack() }}
+      action={{ label: strings.common.backToEvent, onPress: () => navigation.goBack() }}
     />
   );
 
@@ -51,7 +52,9 @@ export function AttendeesScreen({ navigation, route }: RootStackScreenProps<'Att
       <BackHeader title={text.title} subtitle={event?.title} />
       <OfflineBanner />
 
-      <SearchField placeholder={text.searchPlaceholder} onSearch={setSearchQuery} />
+      {!isListEmpty && (
+        <SearchField placeholder={text.searchPlaceholder} onSearch={setSearchQuery} />
+      )}
 
       <QueryList
         // The key returns the list to its first row when the query changes.

@@ -40,7 +40,7 @@ const firstPhotoPrompt = {
   message: strings.gallery.emptyMessage,
 } as const;
 
-export function GalleryScreen({ route }: RootStackScreenProps<'Gallery'>) {
+export function GalleryScreen({ navigation, route }: RootStackScreenProps<'Gallery'>) {
   const { eventId } = route.params;
   const styles = useStyles();
   const listRef = useRef<FlashListRef<GridItem>>(null);
@@ -50,6 +50,7 @@ export function GalleryScreen({ route }: RootStackScreenProps<'Gallery'>) {
   const uploads = usePhotoUploads(eventId);
   const items = [...uploads, ...(photosQuery.data ?? [])];
   const restriction = event ? getUploadRestriction(event, now) : null;
+  const backAction = { label: strings.common.backToEvent, onPress: () => navigation.goBack() };
 
   const header = (
     <View style={styles.notices}>
@@ -74,7 +75,13 @@ export function GalleryScreen({ route }: RootStackScreenProps<'Gallery'>) {
         contentContainerStyle={styles.grid}
         ListHeaderComponent={hasNotice && items.length > 0 ? header : null}
         skeleton={<GridSkeleton />}
-        empty={<EmptyState {...(restriction ?? firstPhotoPrompt)} />}
+        empty={
+          restriction ? (
+            <EmptyState {...restriction} action={backAction} />
+          ) : (
+            <EmptyState {...firstPhotoPrompt} />
+          )
+        }
       />
       {photosQuery.data && !restriction && (
         <AddPhotosBar eventId={eventId} onAdd={() => listRef.current?.scrollToTop()} />

@@ -6,6 +6,7 @@ import { getPhotoSource } from '../../api/photos';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
+import { IconLabel } from '../../components/IconLabel';
 import { Notice } from '../../components/Notice';
 import { strings } from '../../i18n/en';
 import { formatMemberHeadline, joinDetails } from '../../utils/text';
@@ -24,7 +25,7 @@ export function ReportedContent({ report }: { report: QueuedReport }) {
     return (
       <>
         <MemberIdentity member={member} subtitle={formatMemberHeadline(member)} avatarSize={72} />
-        {profileText ? <AppText variant="secondary">{profileText}</AppText> : null}
+        {profileText ? <IconLabel icon="pricetags-outline" label={profileText} /> : null}
       </>
     );
   }

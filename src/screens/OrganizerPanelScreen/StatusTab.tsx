@@ -24,11 +24,18 @@ export function StatusTab() {
               tone="danger"
               icon="alert-circle"
               title={text.syncFailed}
-              message={status.syncError}
+              message={text.syncFailedMessage}
             />
           )}
           <RowGroup>
             <SyncRow status={status} />
+            {status.syncError !== null && (
+              <ListRow
+                icon="code-slash-outline"
+                title={text.syncError}
+                subtitle={status.syncError}
+              />
+            )}
             <ListRow
               icon="ticket-outline"
               title={text.stuckBookings}
