@@ -10,7 +10,6 @@ import { IconButton } from './IconButton';
 
 const titleProps = {
   align: 'center',
-  numberOfLines: 1,
   maxFontSizeMultiplier: maxFontScales.header,
 } as const;
 
@@ -32,12 +31,12 @@ export function BackHeader({ title, subtitle, action }: BackHeaderProps) {
       />
       <View style={styles.titles}>
         {title ? (
-          <AppText role="heading" variant="section" {...titleProps}>
+          <AppText role="heading" variant="section" numberOfLines={2} {...titleProps}>
             {title}
           </AppText>
         ) : null}
         {subtitle ? (
-          <AppText variant="caption" color="textSecondary" {...titleProps}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} {...titleProps}>
             {subtitle}
           </AppText>
         ) : null}

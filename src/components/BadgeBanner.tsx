@@ -6,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { BadgeProgress } from '../api/generated';
 import { useServices } from '../context/ServicesContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { strings } from '../i18n/en';
 import { createThemedStyles, darkTheme } from '../styles/theme';
+import { maxFontScales } from '../styles/typography';
 import { AppText } from './AppText';
 import { BadgeEmblem } from './BadgeEmblem';
 import { CENTER_FOCUS, Constellation } from './Constellation';
@@ -23,6 +25,7 @@ const ARTWORK_SIZE = 88;
 export function BadgeBanner({ badge, onDismiss }: { badge: BadgeProgress; onDismiss: () => void }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { haptics } = useServices();
   const dismissBanner = useEffectEvent(onDismiss);
   const label = strings.me.badgeEarnedLabel(badge.title);
@@ -45,17 +48,19 @@ export function BadgeBanner({ badge, onDismiss }: { badge: BadgeProgress; onDism
         aria-label={label}
         accessibilityHint={strings.me.dismissHint}
         onPress={onDismiss}
-        style={styles.content}
+        style={[styles.content, isLargeText && styles.textOnlyContent]}
       >
-        <Animated.View entering={ZoomIn.delay(EMBLEM_DELAY_MS)} style={styles.artwork}>
-          <Constellation seed={badge.code} focus={CENTER_FOCUS} spread={0.48} />
-          <BadgeEmblem badge={badge} size={EMBLEM_SIZE} />
-        </Animated.View>
+        {!isLargeText && (
+          <Animated.View entering={ZoomIn.delay(EMBLEM_DELAY_MS)} style={styles.artwork}>
+            <Constellation seed={badge.code} focus={CENTER_FOCUS} spread={0.48} />
+            <BadgeEmblem badge={badge} size={EMBLEM_SIZE} />
+          </Animated.View>
+        )}
         <View style={styles.text}>
-          <AppText variant="label" color="toastAction">
+          <AppText variant="label" color="toastAction" maxFontSizeMultiplier={maxFontScales.header}>
             {strings.me.badgeEarned}
           </AppText>
-          <AppText variant="heading" color="white">
+          <AppText variant="heading" color="white" maxFontSizeMultiplier={maxFontScales.header}>
             {badge.title}
           </AppText>
         </View>
@@ -85,6 +90,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, spacing }) => ({
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },
+  textOnlyContent: { paddingLeft: spacing.lg },
   artwork: {
     width: ARTWORK_SIZE,
     height: ARTWORK_SIZE,

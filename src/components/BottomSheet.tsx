@@ -104,6 +104,9 @@ function SheetContent({ children }: PropsWithChildren) {
     <ScrollView
       ref={scrollView}
       bounces={false}
+      // With large text the buttons can be out of view, and only the scroll bar shows that.
+      persistentScrollbar
+      onContentSizeChange={() => scrollView.current?.flashScrollIndicators()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
     >

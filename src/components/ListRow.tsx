@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createThemedStyles } from '../styles/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -9,6 +10,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps extends PropsWithChildren {
   title: string;
   subtitle?: string | null;
+  /** Omitted with large text, whose words need the width. */
   icon?: IconName;
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row; null removes it. */
@@ -31,9 +33,10 @@ export function ListRow({
   children,
 }: ListRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'brand'} />}
+      {icon && !isLargeText && <Icon name={icon} color={isDestructive ? 'danger' : 'brand'} />}
       {leading}
       <View style={styles.text}>
         <AppText

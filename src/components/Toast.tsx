@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { getErrorMessage } from '../api/errors';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createThemedStyles } from '../styles/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -34,11 +35,16 @@ export function showErrorToast(error: unknown): void {
 
 function ToastMessage({ text1, isVisible, props: { action } }: ToastConfigParams<ToastOptions>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   // The library keeps a hidden toast mounted, where screen readers would still reach it.
   if (!isVisible) return null;
   return (
-    <View style={styles.toast}>
-      <AppText variant="secondary" color="white" style={styles.message}>
+    <View style={[styles.toast, isLargeText && styles.wrappingToast]}>
+      <AppText
+        variant="secondary"
+        color="white"
+        style={[styles.message, isLargeText && styles.fullWidthMessage]}
+      >
         {text1}
       </AppText>
       {action && (
@@ -90,7 +96,9 @@ const useStyles = createThemedStyles(({ colors, radii, shadows, sizes, spacing }
     backgroundColor: colors.toast,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  message: { flexGrow: 1, flexBasis: 0, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  wrappingToast: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  fullWidthMessage: { flexBasis: '100%' },
   action: {
     maxWidth: '50%',
     minHeight: sizes.touchTarget,

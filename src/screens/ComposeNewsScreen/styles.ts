@@ -17,5 +17,7 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.control,
   },
   notificationText: { flex: 1, gap: spacing.xxs },
+  notificationHeader: { flexDirection: 'row', gap: spacing.sm },
+  notificationTitle: { flex: 1 },
   audience: { paddingTop: spacing.sm },
 }));

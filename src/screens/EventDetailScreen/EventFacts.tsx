@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { showToast } from '../../components/Toast';
 import { useServices } from '../../context/ServicesContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { strings } from '../../i18n/en';
 import { formatDate, formatLongDate } from '../../utils/dates';
 import { formatTimeRange, formatTimeZone } from '../../utils/eventText';
@@ -70,6 +71,7 @@ interface FactProps {
 
 function Fact({ tile, title, subtitle, action }: FactProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.fact}>
       <View aria-hidden style={styles.factTile}>
@@ -82,8 +84,9 @@ function Fact({ tile, title, subtitle, action }: FactProps) {
             {subtitle}
           </AppText>
         )}
+        {isLargeText && <View style={styles.stackedFactAction}>{action}</View>}
       </View>
-      {action}
+      {!isLargeText && action}
     </View>
   );
 }

@@ -44,6 +44,7 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   month: { fontSize: 10, lineHeight: 12, textTransform: 'uppercase' },
   day: { lineHeight: 20 },
   mapButton: { marginRight: -COMPACT_BUTTON_PADDING },
+  stackedFactAction: { alignItems: 'flex-start', marginLeft: -COMPACT_BUTTON_PADDING },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { flexGrow: 1, flexBasis: 0 },
   fullWidth: { flexBasis: '100%' },

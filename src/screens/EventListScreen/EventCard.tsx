@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { Cover } from '../../components/Cover';
 import { EventChips } from '../../components/EventChips';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatTime } from '../../utils/dates';
 import { formatAttendeeCount } from '../../utils/eventText';
 import { joinDetails } from '../../utils/text';
@@ -20,6 +21,7 @@ export function EventCard({ event, now }: { event: EventSummary; now: Date }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const coverSize = useCoverSize();
+  const isLargeText = useIsLargeText();
   const isCancelled = event.status === 'cancelled';
 
   return (
@@ -28,15 +30,17 @@ export function EventCard({ event, now }: { event: EventSummary; now: Date }) {
       style={styles.row}
     >
       <Card style={styles.card}>
-        <Cover
-          type={event.type}
-          seed={event.id}
-          style={[
-            styles.cover,
-            { width: coverSize, height: coverSize },
-            isCancelled && styles.cancelledCover,
-          ]}
-        />
+        {!isLargeText && (
+          <Cover
+            type={event.type}
+            seed={event.id}
+            style={[
+              styles.cover,
+              { width: coverSize, height: coverSize },
+              isCancelled && styles.cancelledCover,
+            ]}
+          />
+        )}
         <View style={styles.cardText}>
           <EventChips event={event} now={now} />
           <AppText variant="section" numberOfLines={3} style={isCancelled && styles.cancelledTitle}>

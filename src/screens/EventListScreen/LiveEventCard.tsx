@@ -40,7 +40,7 @@ export function LiveEventCard({ event, now }: { event: EventSummary; now: Date }
       type={event.type}
       seed={event.id}
       focus={COVER_FOCUS}
-      spread={0.23}
+      spread={isLargeText ? 0 : 0.23}
       hasScrim
       style={styles.liveCard}
     >
@@ -53,7 +53,12 @@ export function LiveEventCard({ event, now }: { event: EventSummary; now: Date }
             </AppText>
           </View>
         </EventChips>
-        <AppText variant="heading" color="white" numberOfLines={3} style={styles.liveTitle}>
+        <AppText
+          variant="heading"
+          color="white"
+          numberOfLines={3}
+          style={!isLargeText && styles.liveTitle}
+        >
           {event.title}
         </AppText>
       </Touchable>

@@ -7,6 +7,7 @@ import { Chip } from '../../components/Chip';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { strings } from '../../i18n/en';
 import type { Tone } from '../../styles/theme';
 import { formatRecentDate, formatTime } from '../../utils/dates';
@@ -30,13 +31,14 @@ interface InboxRowProps {
 
 export function InboxRow({ item, isNew, now }: InboxRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   const navigation = useNavigation();
   const { eventId, createdAt } = item;
 
   const content = (
     <>
-      <IconTile {...kindIcons[item.kind]} />
+      {!isLargeText && <IconTile {...kindIcons[item.kind]} />}
       <View style={styles.text}>
         <AppText variant="rowTitle">{item.title}</AppText>
         <AppText variant="secondary" color="textSecondary">

@@ -1,11 +1,13 @@
 import type { LeaderboardEntry } from '../../api/generated';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { EntryButton } from './EntryButton';
 import { useStyles } from './styles';
 
 export function EntryRow({ entry }: { entry: LeaderboardEntry }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <EntryButton entry={entry} style={styles.row}>
       {({ name, isViewer }) => (
@@ -17,7 +19,7 @@ export function EntryRow({ entry }: { entry: LeaderboardEntry }) {
           >
             {entry.rank}
           </AppText>
-          <Avatar member={entry.member} size={38} />
+          {!isLargeText && <Avatar member={entry.member} size={38} />}
           <AppText variant="rowTitle" numberOfLines={2} style={styles.rowText}>
             {name}
           </AppText>

@@ -5,12 +5,14 @@ import type { LeaderboardEntry } from '../../api/generated';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { useCurrentMember } from '../../context/AuthContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { strings } from '../../i18n/en';
 import { EntryRow } from './EntryRow';
 import { useStyles } from './styles';
 
 export function ViewerBar({ entry }: { entry: LeaderboardEntry | null }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const member = useCurrentMember();
   return (
@@ -19,9 +21,9 @@ export function ViewerBar({ entry }: { entry: LeaderboardEntry | null }) {
         <EntryRow entry={entry} />
       ) : (
         <ListRow
-          leading={<Avatar member={member} size={38} />}
+          leading={!isLargeText && <Avatar member={member} size={38} />}
           title={strings.leaderboard.unranked}
-          subtitle={strings.leaderboard.unrankedMessage}
+          subtitle={isLargeText ? null : strings.leaderboard.unrankedMessage}
         />
       )}
     </View>

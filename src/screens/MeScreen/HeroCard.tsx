@@ -4,6 +4,7 @@ import type { Me, MemberProgress } from '../../api/generated';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Cover } from '../../components/Cover';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { strings } from '../../i18n/en';
 import { formatMemberHeadline } from '../../utils/text';
 import { useStyles } from './styles';
@@ -15,6 +16,7 @@ interface HeroCardProps {
 
 export function HeroCard({ member, progress }: HeroCardProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const headline = formatMemberHeadline(member);
   const rank = progress?.rank;
 
@@ -23,13 +25,13 @@ export function HeroCard({ member, progress }: HeroCardProps) {
       type="talk"
       seed={member.id}
       focus={{ x: 0.92, y: 0.16 }}
-      spread={0.21}
+      spread={isLargeText ? 0 : 0.21}
       hasScrim
       style={styles.hero}
     >
-      <View style={styles.identity}>
+      <View style={isLargeText ? styles.stackedIdentity : styles.identity}>
         <Avatar member={member} size={60} ringColor="white" />
-        <View style={styles.identityText}>
+        <View style={!isLargeText && styles.identityText}>
           <AppText variant="heading" color="white" numberOfLines={2}>
             {member.name}
           </AppText>

@@ -4,6 +4,7 @@ export const useStyles = createThemedStyles(({ radii, spacing }) => ({
   hero: { gap: spacing.xl, padding: spacing.lg, borderRadius: radii.hero },
   // The margin keeps the text clear of the cover's dots.
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: 52 },
+  stackedIdentity: { gap: spacing.sm },
   identityText: { flex: 1 },
 
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },

@@ -50,7 +50,11 @@ export function NoteEditor({ memberId, autoFocus, isMemberMissing = false }: Not
       <Card style={[styles.note, isFocused && styles.focusedNote]}>
         <View style={styles.noteHeader}>
           <AppText variant="rowTitle">{strings.memberProfile.note.title}</AppText>
-          <IconLabel icon="lock-closed" label={strings.memberProfile.note.privacy} />
+          <IconLabel
+            icon="lock-closed"
+            label={strings.memberProfile.note.privacy}
+            style={styles.shrinkable}
+          />
         </View>
         <TextInput
           aria-label={strings.memberProfile.note.title}

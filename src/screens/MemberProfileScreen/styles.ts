@@ -50,9 +50,10 @@ export const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) 
   },
   noteFooter: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
   },
   conflict: { gap: spacing.sm, borderColor: colors.warning },
   conflictHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -7,6 +7,7 @@ import { useMyProgress } from '../../api/points';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { useServices } from '../../context/ServicesContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n/en';
 import { useStyles } from './styles';
@@ -30,6 +31,7 @@ function useCheckInAnnouncement(checkInId: string | null | undefined): void {
 /** The socket refreshes the member's progress at the moment that someone scans this code. */
 export function CheckInStatus() {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const now = useNow();
   const { data: progress } = useMyProgress();
   const checkIn = progress?.latestCheckIn;
@@ -43,9 +45,9 @@ export function CheckInStatus() {
     );
   }
   return (
-    <Animated.View entering={FadeIn} style={styles.checkIn}>
-      <Icon name="checkmark-circle" size={26} color="white" />
-      <View style={styles.checkInText}>
+    <Animated.View entering={FadeIn} style={[styles.checkIn, !isLargeText && styles.checkInRow]}>
+      {!isLargeText && <Icon name="checkmark-circle" size={26} color="white" />}
+      <View style={!isLargeText && styles.checkInText}>
         <AppText variant="rowTitle" color="white">
           {strings.myQr.checkedIn}
         </AppText>

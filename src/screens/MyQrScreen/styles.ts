@@ -38,12 +38,10 @@ export const useStyles = createThemedStyles(({ radii, spacing }) => ({
   hint: { maxWidth: 240, paddingBottom: spacing.sm },
   checkIn: {
     alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
     padding: spacing.md,
     borderRadius: radii.control,
     backgroundColor: lightColors.success,
   },
+  checkInRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   checkInText: { flex: 1 },
 }));

@@ -1,3 +1,6 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+
 import type { ServerStatus } from '../../api/generated';
 import { useServerStatus } from '../../api/organizer';
 import { Chip } from '../../components/Chip';
@@ -7,9 +10,11 @@ import { QueryView } from '../../components/QueryView';
 import { RowGroup } from '../../components/RowGroup';
 import { RowListSkeleton } from '../../components/RowListSkeleton';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { strings } from '../../i18n/en';
 import { formatRecentDate, formatTime } from '../../utils/dates';
+import { useStyles } from './styles';
 
 const text = strings.organizer.status;
 
@@ -36,17 +41,17 @@ export function StatusTab() {
                 subtitle={status.syncError}
               />
             )}
-            <ListRow
+            <StatusRow
               icon="ticket-outline"
               title={text.stuckBookings}
               subtitle={text.stuckBookingsHint}
-              trailing={<FailureCount count={status.stuckBookingCount} />}
+              chip={<FailureCount count={status.stuckBookingCount} />}
             />
-            <ListRow
+            <StatusRow
               icon="notifications-off-outline"
               title={text.failedDeliveries}
               subtitle={text.failedDeliveriesHint}
-              trailing={<FailureCount count={status.failedDeliveryCount} />}
+              chip={<FailureCount count={status.failedDeliveryCount} />}
             />
           </RowGroup>
         </ScreenScrollView>
@@ -68,11 +73,11 @@ function SyncRow({ status }: { status: ServerStatus }) {
     ? text.lastSynced(formatRecentDate(lastSyncedAt, now), formatTime(lastSyncedAt))
     : text.neverSynced;
   return (
-    <ListRow
+    <StatusRow
       icon="sync-outline"
       title={text.sync}
       subtitle={subtitle}
-      trailing={<Chip {...getSyncChipProps(status)} />}
+      chip={<Chip {...getSyncChipProps(status)} />}
     />
   );
 }
@@ -80,4 +85,18 @@ function SyncRow({ status }: { status: ServerStatus }) {
 function FailureCount({ count }: { count: number }) {
   if (count === 0) return <Chip tone="success" label={text.none} />;
   return <Chip tone="warning" label={String(count)} />;
+}
+
+interface StatusRowProps extends ComponentProps<typeof ListRow> {
+  chip: ReactNode;
+}
+
+function StatusRow({ chip, ...rowProps }: StatusRowProps) {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  return (
+    <ListRow {...rowProps} trailing={!isLargeText && chip}>
+      {isLargeText && <View style={styles.chips}>{chip}</View>}
+    </ListRow>
+  );
 }

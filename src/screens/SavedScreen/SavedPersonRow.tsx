@@ -23,7 +23,8 @@ interface SavedPersonRowProps {
 export function SavedPersonRow({ person, draft, now, onUnsave }: SavedPersonRowProps) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const lineCount = useIsLargeText() ? 2 : 1;
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 2 : 1;
   const { member, event } = person;
   const headline = formatMemberHeadline(member);
   const notePreview = (draft?.text ?? person.note).replace(/\s+/g, ' ').trim();
@@ -36,8 +37,8 @@ export function SavedPersonRow({ person, draft, now, onUnsave }: SavedPersonRowP
     >
       <Avatar member={member} />
       <View style={styles.rowText}>
-        <View style={styles.rowHeader}>
-          <AppText variant="rowTitle" numberOfLines={lineCount} style={styles.name}>
+        <View style={!isLargeText && styles.rowHeader}>
+          <AppText variant="rowTitle" numberOfLines={lineCount} style={!isLargeText && styles.name}>
             {member.name}
           </AppText>
           <AppText variant="caption" color="textSecondary">

@@ -10,6 +10,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { strings } from '../../i18n/en';
 import { coverScrimGradient } from '../../styles/colors';
 import { darkTheme } from '../../styles/theme';
+import { maxFontScales } from '../../styles/typography';
 import { ScanHeader } from './ScanHeader';
 import { useStyles } from './styles';
 import type { ScanState } from './useScanSession';
@@ -73,7 +74,13 @@ export function ViewfinderOverlay({ status, cardTop }: ViewfinderOverlayProps) {
         {cardTop === null && (
           <View style={styles.hint}>
             {status === 'pending' && <ActivityIndicator aria-hidden color={colors.white} />}
-            <AppText variant="label" color="white" align="center" style={styles.hintText}>
+            <AppText
+              variant="label"
+              color="white"
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.header}
+              style={styles.hintText}
+            >
               {status === 'pending' ? strings.scan.pending : strings.scan.hint}
             </AppText>
           </View>
