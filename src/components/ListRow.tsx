@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createThemedStyles } from '../styles/theme';
 import { AppText } from './AppText';
+import { Chevron } from './Chevron';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -27,7 +28,7 @@ export function ListRow({
   icon,
   leading,
   onPress,
-  trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />,
+  trailing = onPress && <Chevron />,
   isDestructive = false,
   numberOfLines,
   children,

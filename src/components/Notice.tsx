@@ -27,7 +27,6 @@ export function Notice({ tone = 'neutral', icon, title, message, trailing }: Not
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-
       style={[
         styles.notice,
         isLargeText && styles.wrapping,

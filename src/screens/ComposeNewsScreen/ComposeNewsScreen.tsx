@@ -50,10 +50,6 @@ export function ComposeNewsScreen({ navigation }: RootStackScreenProps<'ComposeN
     setIsConfirming(true);
   }
 
-  function closeConfirmation() {
-    if (!sendMutation.isPending) setIsConfirming(false);
-  }
-
   return (
     <Screen>
       <BackHeader title={text.title} />
@@ -72,7 +68,7 @@ export function ComposeNewsScreen({ navigation }: RootStackScreenProps<'ComposeN
       {request && (
         <ConfirmationSheet
           isVisible={isConfirming && !sendMutation.isSuccess}
-          onClose={closeConfirmation}
+          onClose={() => setIsConfirming(false)}
           title={text.confirmTitle}
           message={text.confirmMessage(request.title)}
           confirmLabel={text.confirm}

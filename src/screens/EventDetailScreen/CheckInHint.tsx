@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { EventSummary } from '../../api/generated';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { Notice } from '../../components/Notice';
 import { Touchable } from '../../components/Touchable';
 import { strings } from '../../i18n/en';
@@ -41,7 +41,7 @@ export function CheckInHint({ event, now }: { event: EventSummary; now: Date }) 
     <Touchable onPress={() => navigation.navigate('Tabs', { screen: 'Scan' }, { pop: true })}>
       <Notice
         {...(event.isCheckedIn ? hints.checkedIn : hints.registered)}
-        trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+        trailing={<Chevron />}
       />
     </Touchable>
   );

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 
 import type { InboxNotification } from '../../api/generated';
 import { AppText } from '../../components/AppText';
+import { Chevron } from '../../components/Chevron';
 import { Chip } from '../../components/Chip';
-import { Icon, type IconName } from '../../components/Icon';
+import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -65,7 +66,7 @@ export function InboxRow({ item, isNew, now }: InboxRowProps) {
     <Touchable style={styles.row} onPress={() => navigation.navigate('EventDetail', { eventId })}>
       {content}
       <View style={styles.chevron}>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
+        <Chevron />
       </View>
     </Touchable>
   );

@@ -41,12 +41,7 @@ export function Lightbox({ photos, photo, hasMore, onSelect, ...pagerProps }: Li
     >
       <LightStatusBar />
       <View style={styles.header}>
-        <LightboxButton
-          icon="close"
-          label={strings.common.close}
-
-          onPress={pagerProps.onClose}
-        />
+        <LightboxButton icon="close" label={strings.common.close} onPress={pagerProps.onClose} />
         <AppText role="heading" variant="rowTitle" color="white">
           {positionLabel}
         </AppText>

@@ -62,12 +62,7 @@ export function PhotoActions({ photo, onPhotoRemoved }: PhotoActionsProps) {
 
   return (
     <>
-      <LightboxButton
-        icon="ellipsis-horizontal"
-        label={text.options}
-
-        onPress={openOptions}
-      />
+      <LightboxButton icon="ellipsis-horizontal" label={text.options} onPress={openOptions} />
       <ActionSheet {...getSheetProps('options')} title={text.options} actions={actions} />
       <ReportSheet {...getSheetProps('report')} targetType="photo" targetId={photo.id} />
       <ModerationSheet
