@@ -1,30 +1,24 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { Controller, useForm } from 'react-hook-form';
-import { View } from 'react-native';
 import { object, string } from 'yup';
 
 import { getErrorMessage } from '../api/errors';
-import type { ReportReason, ReportRequest } from '../api/generated';
+import type { ReportRequest } from '../api/generated';
 import { useCreateReport } from '../api/reports';
 import { strings } from '../i18n/en';
-import { createThemedStyles } from '../styles/theme';
 import { createTextSchema } from '../utils/textSchema';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
-import { FieldMessage } from './FieldMessage';
-import { Icon } from './Icon';
-import { RowGroup } from './RowGroup';
+import { REPORT_REASONS, ReportReasonField } from './ReportReasonField';
 import { TextField } from './TextField';
 import { showToast } from './Toast';
-import { Touchable } from './Touchable';
 
-const REASONS: ReportReason[] = ['spam', 'harassment', 'inappropriate', 'other'];
 const MAX_TEXT_LENGTH = 500;
 
 const reportSchema = object({
-  reason: string().oneOf(REASONS).required(strings.report.reasonRequired),
+  reason: string().oneOf(REPORT_REASONS).required(strings.report.reasonRequired),
   text: createTextSchema(MAX_TEXT_LENGTH),
 });
 
@@ -75,7 +69,7 @@ function ReportForm({ targetType, targetId, isVisible, onClose }: ReportSheetPro
         control={control}
         name="reason"
         render={({ field, fieldState }) => (
-          <ReasonField
+          <ReportReasonField
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}
@@ -108,48 +102,3 @@ function ReportForm({ targetType, targetId, isVisible, onClose }: ReportSheetPro
     </BottomSheet>
   );
 }
-
-interface ReasonFieldProps {
-  value: ReportReason | undefined;
-  onChange: (reason: ReportReason) => void;
-  error: string | undefined;
-}
-
-function ReasonField({ value, onChange, error }: ReasonFieldProps) {
-  const styles = useStyles();
-
-  return (
-    <View role="radiogroup" aria-label={strings.report.reasonLabel} style={styles.reasons}>
-      <RowGroup>
-        {REASONS.map((reason) => (
-          <Touchable
-            key={reason}
-            role="radio"
-            aria-checked={reason === value}
-            onPress={() => onChange(reason)}
-            style={styles.reason}
-          >
-            <Icon
-              name={reason === value ? 'radio-button-on' : 'radio-button-off'}
-              color={reason === value ? 'brand' : 'textSecondary'}
-            />
-            <AppText style={styles.reasonLabel}>{strings.report.reasons[reason]}</AppText>
-          </Touchable>
-        ))}
-      </RowGroup>
-      <FieldMessage error={error} />
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  reasons: { gap: spacing.sm },
-  reason: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  reasonLabel: { flex: 1 },
-}));
