@@ -5,7 +5,7 @@ import { pressButton } from '../harness/navigation';
 import { captureAfterText, captureScreen, captureSkeleton } from '../harness/screenshot';
 import { expect, test } from '../harness/test';
 
-const UNTIDY_EVENT = {
+const LONGEST_EVENT = {
   title:
     '🚀 Everything we learned from running forty-one autonomous agents in production for a whole year (and what we would never do again)',
   location: 'Upstairs at The Old Printing House and Bookbindery, entrance on Example Lane',
@@ -92,17 +92,17 @@ test('registration outcomes', async ({ api, openApp }) => {
   await captureAfterText(page, 'This event was cancelled', 'event-cancelled');
 });
 
-test('an untidy event', async ({ api, openApp }) => {
+test('an event with the longest text', async ({ api, openApp }) => {
   await api.send('POST', '/dev/events', {
-    data: { ...UNTIDY_EVENT, type: 'social', startsAt: new Date() },
+    data: { ...LONGEST_EVENT, type: 'social', startsAt: new Date() },
   });
-  await api.createEvent({ ...UNTIDY_EVENT, type: 'workshop' });
+  await api.createEvent({ ...LONGEST_EVENT, type: 'workshop' });
   const page = await openApp(await api.createMember('Ana Cruz'));
-  await captureAfterText(page, 'Live now', 'events-untidy');
+  await captureAfterText(page, 'Live now', 'events-longest');
 
   await pressButton(page, 'Details');
-  await captureDetail(page, 'event-untidy');
-  await captureScreen(page, 'event-untidy-description', page.getByText('Floor plan'));
+  await captureDetail(page, 'event-longest');
+  await captureScreen(page, 'event-longest-description', page.getByText('Floor plan'));
 });
 
 test('loading, empty, error and offline states', async ({ api, openApp }) => {

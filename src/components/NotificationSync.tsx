@@ -71,7 +71,7 @@ function useNotificationListeners(): void {
   );
 }
 
-/** Keeps the device's notifications in step with the server while a member is signed in. */
+/** Synchronizes the device's notifications with the server while a member is signed in. */
 export function NotificationSync() {
   const permission = usePermission(useServices().localNotifications);
   useDeviceRegistration();

@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string>({
                 variant={hasManySegments && isNarrow ? 'chip' : 'label'}
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
-                maxFontSizeMultiplier={maxFontScales.tab}
+                maxFontSizeMultiplier={maxFontScales.compact}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >

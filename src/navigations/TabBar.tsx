@@ -65,7 +65,7 @@ function Tab({ name, isSelected, ...buttonProps }: TabProps) {
           <Icon name={tabIcons[name][isSelected ? 'active' : 'inactive']} size={24} color={color} />
         </View>
       )}
-      <AppText variant="tabLabel" color={color} maxFontSizeMultiplier={maxFontScales.tab}>
+      <AppText variant="tabLabel" color={color} maxFontSizeMultiplier={maxFontScales.compact}>
         {label}
       </AppText>
     </TabButton>

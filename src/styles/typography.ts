@@ -40,7 +40,10 @@ export const typography = {
 /** Has no line height, which would push the text of a one-line iOS input off centre. */
 export const inputTypography = { fontFamily: regular, fontSize: 16 } satisfies TextStyle;
 
-/** Upper limits of the system's font scale. `header` is for text that never scrolls out of view. */
-export const maxFontScales = { body: 2, title: 1.7, header: 1.5, icon: 1.5, tab: 1.3 };
+/**
+ * Upper limits of the system's font scale. `header` is for text that never scrolls out of view, and
+ * `compact` for text in a cell of fixed width, such as a tab.
+ */
+export const maxFontScales = { body: 2, title: 1.7, header: 1.5, icon: 1.5, compact: 1.3 };
 
 export type TextVariant = keyof typeof typography;

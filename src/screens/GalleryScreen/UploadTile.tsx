@@ -34,7 +34,7 @@ export function UploadTile({ upload }: { upload: PhotoUpload }) {
           >
             <View style={styles.retryLabel}>
               <Icon name="refresh" size={16} color="white" />
-              <AppText variant="label" color="white" maxFontSizeMultiplier={maxFontScales.tab}>
+              <AppText variant="label" color="white" maxFontSizeMultiplier={maxFontScales.compact}>
                 {strings.common.retry}
               </AppText>
             </View>
@@ -69,7 +69,7 @@ function UploadProgress({ upload }: { upload: PhotoUpload }) {
       aria-valuenow={percent}
       style={styles.overlay}
     >
-      <AppText variant="label" color="white" maxFontSizeMultiplier={maxFontScales.tab}>
+      <AppText variant="label" color="white" maxFontSizeMultiplier={maxFontScales.compact}>
         {upload.status === 'queued' ? text.waiting : text.percent(percent)}
       </AppText>
       <ProgressBar fraction={upload.progress} isOnScrim />

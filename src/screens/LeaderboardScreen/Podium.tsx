@@ -55,7 +55,7 @@ function OccupiedStep({ step, entry }: { step: Step; entry: LeaderboardEntry }) 
             color={isViewer ? 'accent' : 'text'}
             align="center"
             numberOfLines={2}
-            maxFontSizeMultiplier={maxFontScales.tab}
+            maxFontSizeMultiplier={maxFontScales.compact}
           >
             {name}
           </AppText>
@@ -66,7 +66,11 @@ function OccupiedStep({ step, entry }: { step: Step; entry: LeaderboardEntry }) 
             <AppText variant="title" color={textColor}>
               {entry.rank}
             </AppText>
-            <AppText variant="label" color={textColor} maxFontSizeMultiplier={maxFontScales.tab}>
+            <AppText
+              variant="label"
+              color={textColor}
+              maxFontSizeMultiplier={maxFontScales.compact}
+            >
               {strings.leaderboard.shortPoints(entry.points)}
             </AppText>
           </LinearGradient>

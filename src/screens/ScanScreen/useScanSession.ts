@@ -62,7 +62,7 @@ export function useScanSession() {
     submitLastScan();
   }
 
-  // Leaving the tab readies the scanner, unless the code has yet to reach the server.
+  // Leaving the tab resets the scanner, unless the code has yet to reach the server.
   useFocusEffect(
     useCallback(
       () => () => {

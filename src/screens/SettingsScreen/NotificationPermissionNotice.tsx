@@ -14,7 +14,8 @@ export function NotificationPermissionNotice() {
   if (permission.status === null || permission.status === 'granted') return null;
 
   // Once denied, the permission can be granted only in the system settings.
-  const turnOn = permission.status === 'denied' ? links.openSystemSettings : permission.request;
+  const enableNotifications =
+    permission.status === 'denied' ? links.openSystemSettings : permission.request;
 
   return (
     <View style={styles.permissionNotice}>
@@ -22,7 +23,9 @@ export function NotificationPermissionNotice() {
         tone="warning"
         icon="notifications-off-outline"
         title={strings.settings.permissionOff}
-        trailing={<Button label={strings.settings.turnOn} isCompact onPress={turnOn} />}
+        trailing={
+          <Button label={strings.settings.turnOn} isCompact onPress={enableNotifications} />
+        }
       />
     </View>
   );
