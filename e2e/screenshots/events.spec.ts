@@ -148,3 +148,14 @@ test('loading, error and not-found states of one event', async ({ api, openApp }
   await pressButton(page, 'Retry');
   await captureAfterText(page, "isn't available", 'event-not-found');
 });
+
+test('an event that is opened from a notification', async ({ api, openApp }) => {
+  const page = await openApp(await api.createMember('Ana Cruz'));
+  await expect(page.getByText('No upcoming events yet.')).toBeVisible();
+  const message = { key: 'reminder', title: '', body: '', eventId: crypto.randomUUID() };
+  await page.route(`${api.url}/events/${message.eventId}`, () => {});
+
+  await page.evaluate((tapped) => window.previewDevice.tapNotification(tapped), message);
+
+  await captureSkeleton(page, 'event-loading');
+});
