@@ -8,7 +8,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { strings } from '../../i18n/en';
 import { CameraPrompt } from './CameraPrompt';
 import { ScanCard } from './ScanCard';
-import { useStyles } from './styles';
+import { EMBLEM_SIZE, useStyles } from './styles';
 import { useAndroidBack } from './useAndroidBack';
 import { useScanSession } from './useScanSession';
 import { ViewfinderOverlay } from './ViewfinderOverlay';
@@ -69,7 +69,7 @@ export function ScanScreen() {
       )}
       <ViewfinderOverlay
         status={session.state.status}
-        cardTop={session.hasResult ? cardAreaTop : null}
+        cardTop={session.hasResult ? cardAreaTop + EMBLEM_SIZE / 2 : null}
       />
       <View
         style={styles.cardArea}

@@ -17,6 +17,7 @@ import type { ScanState } from './useScanSession';
 
 const FRAME_WIDTH_RATIO = 0.62;
 const FRAME_HEIGHT_RATIO = 0.3;
+const MIN_FRAME_CLEARANCE = 24;
 const CORNERS_PATH =
   'M2 24V12Q2 2 12 2H24 M76 2H88Q98 2 98 12V24 M98 76V88Q98 98 88 98H76 M24 98H12Q2 98 2 88V76';
 
@@ -33,7 +34,7 @@ const frameColors: Record<ScanState['status'], string> = {
 
 interface ViewfinderOverlayProps {
   status: ScanState['status'];
-  /** The offset of the top of the result card's emblem, or null without a card. */
+  /** The offset of the result card's top edge, or null without a card. */
   cardTop: number | null;
 }
 
@@ -43,7 +44,7 @@ export function ViewfinderOverlay({ status, cardTop }: ViewfinderOverlayProps) {
   const { width, height } = useWindowDimensions();
   const [frameTop, setFrameTop] = useState(0);
   const frameSize = Math.min(width * FRAME_WIDTH_RATIO, height * FRAME_HEIGHT_RATIO);
-  const isFrameCovered = cardTop !== null && cardTop < frameTop + frameSize;
+  const isFrameCovered = cardTop !== null && cardTop < frameTop + frameSize + MIN_FRAME_CLEARANCE;
 
   return (
     <View style={[styles.overlay, { paddingTop: insets.top }]}>

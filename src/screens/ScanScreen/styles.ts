@@ -50,6 +50,7 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     overflow: 'hidden',
     borderWidth: spacing.xs,
     borderColor: colors.surface,
+    backgroundColor: colors.surface,
   },
   points: { minWidth: 48, fontFamily: fontFamilies.extraBold },
 }));
