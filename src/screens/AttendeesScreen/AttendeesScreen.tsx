@@ -28,7 +28,6 @@ export function AttendeesScreen({ navigation, route }: RootStackScreenProps<'Att
   const { data: event } = useEvent(eventId);
   const attendeesQuery = useAttendees(eventId, searchQuery);
   const isSearching = searchQuery !== '';
-  const isListEmpty = !isSearching && attendeesQuery.data?.length === 0;
 
   const listHeader = (
     <View style={styles.listHeader}>
@@ -52,9 +51,7 @@ export function AttendeesScreen({ navigation, route }: RootStackScreenProps<'Att
       <BackHeader title={text.title} subtitle={event?.title} />
       <OfflineBanner />
 
-      {!isListEmpty && (
-        <SearchField placeholder={text.searchPlaceholder} onSearch={setSearchQuery} />
-      )}
+      <SearchField placeholder={text.searchPlaceholder} onSearch={setSearchQuery} />
 
       <QueryList
         // The key returns the list to its first row when the query changes.
