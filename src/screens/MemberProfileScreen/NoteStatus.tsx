@@ -52,7 +52,11 @@ export function NoteStatus({ text, status }: NoteStatusProps) {
     <View style={styles.noteFooter}>
       <IconLabel style={styles.shrinkable} {...statusLabel} />
       {characterCount >= MIN_LENGTH_FOR_COUNTER && (
-        <AppText variant="caption" color={excessCount > 0 ? 'danger' : 'textSecondary'}>
+        <AppText
+          variant="caption"
+          color={excessCount > 0 ? 'danger' : 'textSecondary'}
+          style={styles.characterCount}
+        >
           {strings.common.characterCount(characterCount, MAX_NOTE_LENGTH)}
         </AppText>
       )}

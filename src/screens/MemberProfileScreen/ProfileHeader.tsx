@@ -47,10 +47,9 @@ function ProfileLink({ url }: { url: string }) {
       onPress={() => openUrl(url)}
       style={styles.link}
     >
-      <Icon name="link" size={17} color="brand" isInline />
       {/* Never truncated: the end of a host names its owner. */}
-      <AppText variant="label" color="brand" align="center" style={styles.shrinkable}>
-        {host}
+      <AppText variant="label" color="brand" align="center">
+        <Icon name="link" size={15} color="brand" isInline /> {host}
       </AppText>
     </Touchable>
   );

@@ -12,9 +12,7 @@ export const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) 
   link: {
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
+    justifyContent: 'center',
     marginBottom: -spacing.sm,
     padding: spacing.sm,
   },
@@ -55,6 +53,7 @@ export const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) 
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  characterCount: { marginLeft: 'auto' },
   conflict: { gap: spacing.sm, borderColor: colors.warning },
   conflictHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   conflictText: { marginBottom: spacing.sm },
