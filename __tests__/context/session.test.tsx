@@ -21,7 +21,7 @@ test('a stored session opens Events before the server answers', async () => {
 
   await renderApp();
 
-  expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Events' })).toBeSelected();
 });
 
 test('requests carry the stored token', async () => {
@@ -53,7 +53,7 @@ test('a network error keeps the session', async () => {
 
   await act(() => expect(getMe()).rejects.toThrow());
 
-  expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Events' })).toBeSelected();
 });
 
 test('a 401 from a proxy keeps the session', async () => {
@@ -62,7 +62,7 @@ test('a 401 from a proxy keeps the session', async () => {
 
   await act(() => expect(getMe()).rejects.toThrow());
 
-  expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Events' })).toBeSelected();
 });
 
 describe('an unreadable keychain', () => {
@@ -78,7 +78,7 @@ describe('an unreadable keychain', () => {
 
     setAppState('active');
 
-    expect(await screen.findByRole('tab', { name: 'Events' })).toBeSelected();
+    expect(await screen.findByRole('button', { name: 'Events' })).toBeSelected();
   });
 
   test('in the foreground opens Sign-in', async () => {
@@ -125,7 +125,7 @@ describe('expiry', () => {
     releaseResponse(UNAUTHENTICATED);
 
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-    expect(screen.getByRole('tab', { name: 'Events' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Events' })).toBeSelected();
   });
 });
 
@@ -153,6 +153,6 @@ describe('suspension', () => {
 
     await act(() => queryClient.refetchQueries());
 
-    expect(await screen.findByRole('tab', { name: 'Events' })).toBeSelected();
+    expect(await screen.findByRole('button', { name: 'Events' })).toBeSelected();
   });
 });

@@ -73,7 +73,7 @@ test('All time loads the all_time period', async () => {
   const { user } = await renderScreen('Leaderboard');
   await screen.findByText('No points this season yet');
 
-  await user.press(screen.getByRole('tab', { name: 'All time' }));
+  await user.press(screen.getByRole('button', { name: 'All time' }));
 
   expect(await screen.findByText('Mei Lin')).toBeOnTheScreen();
 });

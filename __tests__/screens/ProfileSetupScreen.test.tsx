@@ -21,7 +21,7 @@ test('saving a name opens Events', async () => {
   await user.paste(screen.getByLabelText('Name'), 'Alex Moreno');
   await user.press(screen.getByRole('button', { name: 'Save' }));
 
-  expect(await screen.findByRole('tab', { name: 'Events' })).toBeSelected();
+  expect(await screen.findByRole('button', { name: 'Events' })).toBeSelected();
 });
 
 test('a name is required', async () => {
@@ -41,7 +41,7 @@ test('hiding is saved in the request that makes the profile visible', async () =
   await user.press(screen.getByRole('switch', { name: 'Hide from attendee lists' }));
   await user.press(screen.getByRole('button', { name: 'Save' }));
 
-  await screen.findByRole('tab', { name: 'Events' });
+  await screen.findByRole('button', { name: 'Events' });
   expect(server.getBodies('PATCH /me')).toMatchObject([
     { name: 'Alex Moreno', hiddenFromLists: true },
   ]);

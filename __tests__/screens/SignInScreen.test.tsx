@@ -64,7 +64,7 @@ describe('Google', () => {
 
     await user.press(await findGoogleButton());
 
-    expect(await screen.findByRole('tab', { name: 'Events' })).toBeSelected();
+    expect(await screen.findByRole('button', { name: 'Events' })).toBeSelected();
     expect(server.getBodies('POST /auth/social')).toEqual([{ idToken: 'google-id-token' }]);
   });
 

@@ -22,7 +22,7 @@ test('a pasted code with spaces is submitted without a tap', async () => {
 
   await pasteCode(' 123 456 ');
 
-  expect(await screen.findByRole('tab', { name: 'Events' })).toBeSelected();
+  expect(await screen.findByRole('button', { name: 'Events' })).toBeSelected();
   expect(server.getBodies('POST /auth/code/verify')).toEqual([{ email, code: '123456' }]);
 });
 
@@ -31,7 +31,7 @@ test('the session token is kept in the token store', async () => {
 
   const { services } = await pasteCode('123456');
 
-  await screen.findByRole('tab', { name: 'Events' });
+  await screen.findByRole('button', { name: 'Events' });
   expect(await services.tokenStore.getToken()).toBe('new-token');
 });
 

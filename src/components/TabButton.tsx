@@ -16,7 +16,7 @@ export function TabButton({ label, index, count, isSelected, ...touchableProps }
   const isIos = Platform.OS === 'ios';
   return (
     <Touchable
-      role="tab"
+      role={isIos ? 'button' : 'tab'}
       aria-label={isIos ? strings.common.tabLabel(label, index + 1, count) : label}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer

@@ -65,13 +65,13 @@ test("the live card's Check in button opens the Scan tab", async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Check in' }));
 
-  expect(screen.getByRole('tab', { name: 'Scan' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Scan' })).toBeSelected();
 });
 
 test('Going requests the registered scope', async () => {
   const { user } = await renderEventList();
 
-  await user.press(await screen.findByRole('tab', { name: 'Going' }));
+  await user.press(await screen.findByRole('button', { name: 'Going' }));
 
   expect(await screen.findByText('Nothing booked yet')).toBeOnTheScreen();
   expect(server.getRequests('GET /events').at(-1)?.query.scope).toBe('registered');
@@ -83,7 +83,7 @@ test('the empty list leads to past events', async () => {
 
   await user.press(screen.getByRole('button', { name: 'See past events' }));
 
-  expect(screen.getByRole('tab', { name: 'Past' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Past' })).toBeSelected();
 });
 
 test('the end of the list loads the next page', async () => {

@@ -11,7 +11,7 @@ async function renderTab(name: string) {
   server.on('GET /organizer/reports', { items: [], nextCursor: null });
   const member = buildMe({ isOrganizer: true });
   const { user } = await renderScreen('OrganizerPanel', undefined, { member });
-  await user.press(await screen.findByRole('tab', { name }));
+  await user.press(await screen.findByRole('button', { name }));
   return user;
 }
 

@@ -52,7 +52,7 @@ test('the camera starts on return from the settings with the permission', async 
 test('the camera stops on another tab', async () => {
   const { user } = await renderViewfinder();
 
-  await user.press(screen.getByRole('tab', { name: 'Events' }));
+  await user.press(screen.getByRole('button', { name: 'Events' }));
 
   expect(screen.queryByTestId('viewfinder', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });

@@ -79,8 +79,8 @@ test('the scanner works again after a visit to Events', async () => {
   showCode();
   await findCard();
 
-  await user.press(screen.getByRole('tab', { name: 'Events' }));
-  await user.press(screen.getByRole('tab', { name: 'Scan' }));
+  await user.press(screen.getByRole('button', { name: 'Events' }));
+  await user.press(screen.getByRole('button', { name: 'Scan' }));
   showCode(OTHER_TOKEN);
 
   await findCard();
@@ -106,8 +106,8 @@ test('a code that failed to send survives a visit to another tab', async () => {
   showCode();
   await screen.findByRole('button', { name: 'Retry' });
 
-  await user.press(screen.getByRole('tab', { name: 'Events' }));
-  await user.press(screen.getByRole('tab', { name: 'Scan' }));
+  await user.press(screen.getByRole('button', { name: 'Events' }));
+  await user.press(screen.getByRole('button', { name: 'Scan' }));
 
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
