@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildMe } from '../../test/fixtures/me';
 import { pressButton } from '../../test/pressButton';
@@ -116,6 +116,21 @@ describe('photo', () => {
     expect(server.getBodies('PUT /me/photo')).toEqual([
       { file: { uri: 'file:///picked.jpg', name: 'photo.jpg', type: 'image/jpeg' } },
     ]);
+  });
+
+  test('an upload deletes the picked and the converted file', async () => {
+    const pickedImage = { uri: 'file:///picked.heic' };
+    const convertedFile = { uri: 'file:///converted.jpg', name: 'photo.jpg', type: 'image/jpeg' };
+    server.on('PUT /me/photo', buildMe({ photoUrl: '/profile-photos/key' }));
+    const { imagePicker } = (await openEditProfile()).services;
+    imagePicker.pickImages.mockResolvedValue([pickedImage]);
+    imagePicker.prepareUpload.mockResolvedValue(convertedFile);
+
+    await pressButton('Add a photo');
+
+    await waitFor(() =>
+      expect(imagePicker.deleteFile.mock.calls).toEqual([[pickedImage], [convertedFile]]),
+    );
   });
 
   test('changing the photo keeps unsaved text', async () => {

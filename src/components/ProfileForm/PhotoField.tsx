@@ -36,7 +36,12 @@ export function PhotoField() {
   async function pickPhoto() {
     try {
       const [image] = await imagePicker.pickImages(1);
-      if (image) upload.mutate(await imagePicker.prepareUpload(image), { onError: showErrorToast });
+      if (!image) return;
+      const file = await imagePicker
+        .prepareUpload(image)
+        .finally(() => imagePicker.deleteFile(image));
+      await upload.mutateAsync(file).catch(showErrorToast);
+      imagePicker.deleteFile(file);
     } catch {
       showToast(text.photoUnreadable);
     }
