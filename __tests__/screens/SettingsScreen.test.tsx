@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
 
 import { AccountActions } from '../../src/components/AccountActions';
 import { PhotoUploadProvider } from '../../src/components/PhotoUploadProvider';
+import { showToast } from '../../src/components/Toast';
 import { usePhotoUploadQueue } from '../../src/context/PhotoUploadContext';
 import { addUnsyncedNote } from '../../test/addUnsyncedNote';
 import { createFakeServices } from '../../test/fakeServices';
@@ -101,6 +102,20 @@ describe('sign-out', () => {
     await pressButton('Yes, sign out');
 
     expect(await screen.findByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+  });
+
+  test('a toast with an action does not outlast the session', async () => {
+    await renderSettings();
+    await act(() =>
+      showToast('Removed Mei Lin', { action: { label: 'Undo', onPress: jest.fn() } }),
+    );
+    await screen.findByRole('button', { name: 'Undo' });
+
+    await pressButton(/^Sign out/);
+    await pressButton('Yes, sign out');
+
+    await screen.findByRole('button', { name: 'Send me a code' });
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
   });
 
   test('a keychain error does not leave the notes or reminders behind', async () => {

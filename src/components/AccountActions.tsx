@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import { useDeleteAccount } from '../api/auth';
 import { getErrorMessage } from '../api/errors';
-import { useCurrentMember } from '../context/AuthContext';
+import { useAuth, useCurrentMember } from '../context/AuthContext';
 import { useUnfinishedUploadCount } from '../context/PhotoUploadContext';
 import { useUnsyncedNoteCount } from '../hooks/useNoteQueue';
-import { useClearMemberData, useSignOut } from '../hooks/useSignOut';
+import { useSignOut } from '../hooks/useSignOut';
 import { strings } from '../i18n/en';
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { ListRow } from './ListRow';
@@ -39,10 +39,10 @@ function SignOutSheet(sheetProps: SheetProps) {
 }
 
 function DeleteAccountSheet({ isVisible, onClose }: SheetProps) {
-  const clearMemberData = useClearMemberData();
+  const { endSession } = useAuth();
   const deletion = useDeleteAccount(() => {
     showToast(strings.settings.deleted);
-    return clearMemberData();
+    return endSession();
   });
 
   function closeSheet() {

@@ -29,6 +29,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showErrorToast(error: unknown): void {
   showToast(getErrorMessage(error));
 }
@@ -51,7 +55,7 @@ function ToastMessage({ text1, isVisible, props: { action } }: ToastConfigParams
         <Touchable
           style={styles.action}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         >

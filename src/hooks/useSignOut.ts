@@ -1,15 +1,13 @@
 import { revokeSession } from '../api/auth';
+import { hideToast } from '../components/Toast';
 import { useAuth } from '../context/AuthContext';
-
-/** Returns a function that ends the session and removes everything the device holds about the member. */
-export function useClearMemberData(): () => Promise<void> {
-  return useAuth().endSession;
-}
 
 export function useSignOut(): () => void {
   const { endSession } = useAuth();
 
   return () => {
+    // A toast's Undo or Retry would act for a member who is no longer signed in.
+    hideToast();
     revokeSession();
     void endSession();
   };
