@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import AsyncIterator, Container, Mapping
 from datetime import timedelta
+from functools import cache
 from http import HTTPStatus
 from itertools import count
 from typing import Any, TypeVar
@@ -22,17 +23,24 @@ QUEUE_TIMEOUT_SECONDS = 2
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
 
-class QueuingClient(httpx.AsyncClient):
+get_ssl_context = cache(httpx.create_ssl_context)
+
+
+class QueuingClient:
     """Queues the requests of a rush, and reports a long queue as a busy platform.
 
-    The booking then stays pending instead of timing out. httpx's own queue takes quadratic time.
+    The booking then stays pending instead of timing out. Each concurrent request has its own httpx
+    client, because a shared one inspects all of its connections and queued requests per request.
     """
 
     def __init__(self, **options: Any) -> None:
-        super().__init__(**options)
         self._slots = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
+        self._idle_clients = [
+            httpx.AsyncClient(verify=get_ssl_context(), **options)
+            for _ in range(MAX_CONCURRENT_REQUESTS)
+        ]
 
-    async def send(self, request: httpx.Request, **options: Any) -> httpx.Response:
+    async def request(self, method: str, path: str, **options: Any) -> httpx.Response:
         try:
             async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
                 await self._slots.acquire()
@@ -40,14 +48,16 @@ class QueuingClient(httpx.AsyncClient):
             raise PlatformBusyError(
                 "too many pretix requests are queued", DEFAULT_RETRY_AFTER
             ) from error
+        client = self._idle_clients.pop()
         try:
-            return await super().send(request, **options)
+            return await client.request(method, path, **options)
         finally:
+            self._idle_clients.append(client)
             self._slots.release()
 
 
 async def send_request(
-    client: httpx.AsyncClient,
+    client: QueuingClient,
     method: str,
     path: str,
     *,
@@ -79,7 +89,7 @@ def parse_response(response: httpx.Response, model: type[ModelT]) -> ModelT:
 
 
 async def iterate_pages(
-    client: httpx.AsyncClient,
+    client: QueuingClient,
     path: str,
     params: Mapping[str, str],
     page_model: type[Page[ResourceT]],
@@ -95,7 +105,7 @@ async def iterate_pages(
 
 
 async def list_resources(
-    client: httpx.AsyncClient,
+    client: QueuingClient,
     path: str,
     params: Mapping[str, str],
     page_model: type[Page[ResourceT]],

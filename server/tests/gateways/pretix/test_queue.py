@@ -18,7 +18,9 @@ async def test_request_behind_a_long_queue_finds_the_platform_busy(monkeypatch):
     client = QueuingClient(
         base_url="http://127.0.0.1", transport=httpx.MockTransport(answer_when_allowed)
     )
-    requests = [asyncio.create_task(client.get("/")) for _ in range(MAX_CONCURRENT_REQUESTS + 1)]
+    requests = [
+        asyncio.create_task(client.request("GET", "/")) for _ in range(MAX_CONCURRENT_REQUESTS + 1)
+    ]
 
     with pytest.raises(PlatformBusyError):
         await requests.pop()
