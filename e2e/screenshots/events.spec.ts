@@ -109,11 +109,12 @@ test('loading, empty, error and offline states', async ({ api, openApp }) => {
   const page = await openApp(await api.createMember('Ana Cruz'));
   await captureAfterText(page, 'No upcoming events yet.', 'events-empty');
 
-  await page.route(/scope=registered/, () => {});
-  await page.getByRole('tab', { name: 'Going' }).click();
+  await page.route(/scope=past/, () => {});
+  await page.getByRole('tab', { name: 'Past' }).click();
   await captureSkeleton(page, 'events-loading');
 
   await page.route(/scope=past/, (route) => route.fulfill({ status: 500, json: {} }));
+  await page.reload();
   await page.getByRole('tab', { name: 'Past' }).click();
   await captureAfterText(page, "Couldn't load this", 'events-error');
 
