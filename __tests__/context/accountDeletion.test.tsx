@@ -136,7 +136,7 @@ describe('unsynced notes are kept', () => {
     await expectExpiryWithNote();
   });
 
-  test('when the session expires after the account outlasted a failed deletion', async () => {
+  test('when the session expires after a response has proved that the deletion failed', async () => {
     const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - HOUR_MS);
     await storeDeletionAttempt(MEMBER_ID);
     nowSpy.mockRestore();

@@ -104,7 +104,7 @@ describe('sign-out', () => {
     expect(await screen.findByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
   });
 
-  test('a toast with an action does not outlast the session', async () => {
+  test('a toast with an action is hidden', async () => {
     await renderSettings();
     await act(() =>
       showToast('Removed Mei Lin', { action: { label: 'Undo', onPress: jest.fn() } }),

@@ -58,7 +58,7 @@ async def test_request_enqueues_only_the_first_batch(factory, organizer_client):
 
 
 @pytest.mark.usefixtures("three_batches_of_members")
-async def test_job_brings_news_to_all_other_members(factory, context, organizer_client):
+async def test_job_enqueues_news_for_all_other_members(factory, context, organizer_client):
     await send_news(organizer_client)
 
     await news.enqueue_remaining_news(context)

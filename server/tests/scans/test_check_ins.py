@@ -43,7 +43,9 @@ async def test_both_members_earn_ten_points(factory, client, scanned):
     assert await get_points(await factory.create_client(scanned)) == 10
 
 
-async def test_check_in_and_its_points_outlast_a_cancellation(factory, client, event, scanned):
+async def test_check_in_and_its_points_persist_after_a_cancellation(
+    factory, client, event, scanned
+):
     await scan_member(client, scanned)
 
     (await cancel_registration(client, event)).raise_for_status()

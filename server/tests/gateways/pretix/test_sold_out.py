@@ -58,7 +58,7 @@ async def test_caller_after_a_cancellation_ignores_an_earlier_lookup(
     assert (await platform.is_sold_out(str(date.id)), await earlier_call) == (False, True)
 
 
-async def test_lookup_that_fails_after_its_callers_left_logs_nothing(
+async def test_lookup_that_fails_after_its_callers_were_cancelled_logs_nothing(
     monkeypatch, caplog, platform, date
 ):
     has_failed = asyncio.Event()
