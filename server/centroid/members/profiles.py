@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, intersect, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from centroid.core.records import fetch_records
+from centroid.core.records import fetch_records, find_record
 from centroid.members.errors import MemberNotFoundError
 from centroid.members.saved_entries import find_saved_entry
 from centroid.members.schemas import (
@@ -44,10 +44,10 @@ async def get_visible_member(
     session: AsyncSession, viewer_id: UUID, member_id: UUID
 ) -> MemberDetails:
     parameters = {"viewer_id": viewer_id, "member_id": member_id}
-    row = (await session.execute(VISIBLE_MEMBER_LOOKUP, parameters)).first()
-    if row is None:
+    record = await find_record(session, VISIBLE_MEMBER_LOOKUP, parameters)
+    if record is None:
         raise MemberNotFoundError
-    return MemberDetails.model_validate(row)
+    return MemberDetails.model_validate(record)
 
 
 async def get_profile(session: AsyncSession, viewer_id: UUID, member_id: UUID) -> MemberProfile:

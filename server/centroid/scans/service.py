@@ -6,6 +6,7 @@ from sqlalchemy.orm import aliased
 
 from centroid.context import AppContext
 from centroid.core.errors import ApiError
+from centroid.core.records import find_record
 from centroid.members.summary import MEMBER_SUMMARY_COLUMNS, MemberSummary
 from centroid.members.visibility import VIEWER_ID, is_visible_to
 from centroid.models.members import Member
@@ -65,9 +66,9 @@ async def _get_scanned_member(
     session: AsyncSession, scanner_id: UUID, qr_token: str
 ) -> MemberSummary:
     parameters = {"qr_token": qr_token, "viewer_id": scanner_id}
-    row = (await session.execute(MEMBER_BY_QR_TOKEN, parameters)).first()
-    if row is None:
+    record = await find_record(session, MEMBER_BY_QR_TOKEN, parameters)
+    if record is None:
         raise CodeNotRecognisedError
-    if row.id == scanner_id:
+    if record["id"] == scanner_id:
         raise OwnCodeError
-    return MemberSummary.model_validate(row)
+    return MemberSummary.model_validate(record)
